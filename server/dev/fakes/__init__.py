@@ -1,0 +1,1 @@
+"""Fake adapters for development and tests."""

@@ -1,0 +1,1 @@
+"""Interfaces to external systems, with their production implementations."""

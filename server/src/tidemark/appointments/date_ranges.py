@@ -1,0 +1,25 @@
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, and_, false, or_, select
+from sqlalchemy.orm import Session
+
+from tidemark.appointments.models import Appointment
+from tidemark.offices.models import Office
+
+
+def build_date_range_filter(db: Session, first_date: date, last_date: date) -> ColumnElement[bool]:
+    """Match the undeleted appointments on these office-local dates. The query must join `Office`."""
+    conditions = [
+        and_(
+            Office.timezone == timezone,
+            Appointment.scheduled_start >= _get_day_start(first_date, timezone),
+            Appointment.scheduled_start < _get_day_start(last_date + timedelta(days=1), timezone),
+        )
+        for timezone in db.scalars(select(Office.timezone).distinct())
+    ]
+    return and_(Appointment.deleted_at.is_(None), or_(false(), *conditions))
+
+
+def _get_day_start(local_date: date, timezone: str) -> datetime:
+    return datetime.combine(local_date, time.min, ZoneInfo(timezone))

@@ -1,0 +1,71 @@
+from collections.abc import Mapping
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tidemark.accounts.models import Role, User
+from tidemark.appointments.errors import AppointmentHasChartError
+from tidemark.appointments.models import Appointment, AppointmentStatus
+from tidemark.appointments.schemas import AppointmentCreateRequest, AppointmentUpdateRequest
+from tidemark.auth.errors import ForbiddenError
+from tidemark.core.errors import NotFoundError
+from tidemark.core.queries import apply_changes, get_record, insert_once, lock_record
+from tidemark.offices.models import Office
+from tidemark.patients.models import Patient
+
+STATUS_FIELDS = {"status", "cancel_reason"}
+
+
+def get_appointment(db: Session, appointment_id: UUID) -> Appointment:
+    return _reject_deleted(get_record(db, Appointment, appointment_id))
+
+
+def lock_appointment(db: Session, appointment_id: UUID) -> Appointment:
+    return _reject_deleted(lock_record(db, Appointment, appointment_id))
+
+
+def create_appointment(db: Session, request: AppointmentCreateRequest) -> Appointment:
+    _check_references(db, dict(request))
+    return insert_once(db, Appointment(**dict(request)), request.id)
+
+
+def update_appointment(
+    db: Session, user: User, appointment_id: UUID, request: AppointmentUpdateRequest
+) -> Appointment:
+    changes = request.get_changes()
+    if user.role is Role.ANES_ASSISTANT and not changes.keys() <= STATUS_FIELDS:
+        raise ForbiddenError(f"role={user.role} may change only status and cancelReason")
+    appointment = lock_appointment(db, appointment_id)
+    _check_references(db, changes)
+    if appointment.has_chart and changes.get("patient_id", appointment.patient_id) != appointment.patient_id:
+        raise AppointmentHasChartError(
+            f"Appointment with id={appointment_id} has a chart; patient_id is fixed"
+        )
+    if changes.get("status", appointment.status) is not AppointmentStatus.CANCELLED:
+        changes["cancel_reason"] = None
+    apply_changes(appointment, changes, request.version)
+    return appointment
+
+
+def advance_status(db: Session, appointment_id: UUID, status: AppointmentStatus) -> None:
+    """Follow the chart's progress. A completed or cancelled appointment keeps its status."""
+    appointment = lock_appointment(db, appointment_id)
+    if appointment.status not in (AppointmentStatus.COMPLETED, AppointmentStatus.CANCELLED):
+        apply_changes(appointment, {"status": status}, expected_version=None)
+
+
+def _reject_deleted(appointment: Appointment) -> Appointment:
+    if appointment.deleted_at is not None:
+        raise NotFoundError(Appointment.__name__, appointment.id)
+    return appointment
+
+
+def _check_references(db: Session, values: Mapping[str, Any]) -> None:
+    """Raise `NotFoundError` for an id of another organization, which a foreign key would accept."""
+    if "patient_id" in values:
+        get_record(db, Patient, values["patient_id"])
+    if "office_id" in values:
+        get_record(db, Office, values["office_id"])
+    for user_id in [*values.get("provider_ids", []), *values.get("anes_assistant_ids", [])]:
+        get_record(db, User, user_id)

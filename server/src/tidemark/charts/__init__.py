@@ -1,0 +1,1 @@
+"""Anesthesia charts and the operations that edit them."""

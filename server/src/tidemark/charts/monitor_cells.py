@@ -1,0 +1,113 @@
+"""Summarizes monitor readings into a chart's columns. Callers hold the lock of each chart."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import delete, select, tuple_
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from tidemark.charts.models import Chart, MonitorColumn
+from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
+from tidemark.charts.stream import publish_cells, publish_version
+from tidemark.charts.time_shifts import get_time_shifts, shift_time
+from tidemark.charts.vitals import VitalKind, floor_to_column
+from tidemark.core.models import JsonObject
+
+Summaries = dict[VitalKind, MonitorSummary]
+SUMMARIES_ADAPTER = TypeAdapter(Summaries)
+
+
+class Measurement(NamedTuple):
+    measured_at: datetime
+    kind: VitalKind
+    value: float
+
+
+def merge_summaries(stored: MonitorSummary | None, received: MonitorSummary) -> MonitorSummary:
+    """Keep the value that was measured last, so a late reading only widens the range."""
+    if stored is None:
+        return received
+    newest = stored if stored.measured_at > received.measured_at else received
+    return MonitorSummary(
+        value=newest.value,
+        measured_at=newest.measured_at,
+        lowest=min(stored.lowest, received.lowest),
+        highest=max(stored.highest, received.highest),
+    )
+
+
+def add_measurements(db: Session, measurements_by_chart: Mapping[Chart, Sequence[Measurement]]) -> None:
+    """Merge measurements into any number of charts with one read and one write."""
+    received_columns = [
+        (chart, column, summaries)
+        for chart, measurements in measurements_by_chart.items()
+        for column, summaries in _summarize_by_column(measurements).items()
+    ]
+    if not received_columns:
+        return
+    stored_columns = _load_columns(db, [(chart.id, column) for chart, column, _ in received_columns])
+
+    rows = []
+    for chart, column, received in received_columns:
+        stored = stored_columns.get((chart.id, column), {})
+        merged = {kind: merge_summaries(stored.get(kind), summary) for kind, summary in received.items()}
+        rows.append(_build_row(chart, column, stored | merged))
+        shown_column = shift_time(column, get_time_shifts(chart))
+        cells = [MonitorCell(column=shown_column, kind=kind, monitor=item) for kind, item in merged.items()]
+        publish_cells(db, chart, cells)
+    _upsert_rows(db, rows)
+
+
+def replace_measurements(db: Session, chart: Chart, measurements: Iterable[Measurement]) -> None:
+    db.execute(delete(MonitorColumn).where(MonitorColumn.chart_id == chart.id))
+    columns = _summarize_by_column(measurements)
+    _upsert_rows(db, [_build_row(chart, column, summaries) for column, summaries in columns.items()])
+    chart.monitor_revision += 1
+    publish_version(db, chart)
+
+
+def _summarize_by_column(measurements: Iterable[Measurement]) -> dict[datetime, Summaries]:
+    groups: dict[tuple[datetime, VitalKind], list[Measurement]] = {}
+    for measurement in sorted(measurements, key=lambda item: item.measured_at):
+        key = (floor_to_column(measurement.measured_at), measurement.kind)
+        groups.setdefault(key, []).append(measurement)
+
+    columns: dict[datetime, Summaries] = {}
+    for (column, kind), group in groups.items():
+        values = [measurement.value for measurement in group]
+        columns.setdefault(column, {})[kind] = MonitorSummary(
+            value=values[-1], measured_at=group[-1].measured_at, lowest=min(values), highest=max(values)
+        )
+    return columns
+
+
+def _load_columns(db: Session, keys: list[tuple[UUID, datetime]]) -> dict[tuple[UUID, datetime], Summaries]:
+    rows = db.execute(
+        select(MonitorColumn.chart_id, MonitorColumn.column_start, MonitorColumn.summaries).where(
+            tuple_(MonitorColumn.chart_id, MonitorColumn.column_start).in_(keys)
+        )
+    )
+    return {
+        (row.chart_id, row.column_start): SUMMARIES_ADAPTER.validate_python(row.summaries) for row in rows
+    }
+
+
+def _build_row(chart: Chart, column: datetime, summaries: Summaries) -> JsonObject:
+    return {
+        "org_id": chart.org_id,
+        "chart_id": chart.id,
+        "column_start": column,
+        "summaries": SUMMARIES_ADAPTER.dump_python(summaries, mode="json", by_alias=True),
+    }
+
+
+def _upsert_rows(db: Session, rows: list[JsonObject]) -> None:
+    if rows:
+        statement = insert(MonitorColumn)
+        db.connection().execute(
+            statement.on_duplicate_key_update(summaries=statement.inserted.summaries), rows
+        )

@@ -1,0 +1,1 @@
+"""Infrastructure that every feature uses: settings, database, errors and base schemas."""

@@ -1,0 +1,50 @@
+from uuid import UUID
+
+from sqlalchemy import Engine, create_engine, event, literal
+from sqlalchemy.orm import ORMExecuteState, Session, sessionmaker, with_loader_criteria
+
+from tidemark.core.models import UUID_TYPE, OrganizationOwned
+
+REQUEST_CONNECTION_LIMIT = 20
+# Sockets and the ingest writer take connections outside the request limit.
+SOCKET_CONNECTION_LIMIT = 10
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        database_url,
+        # Under REPEATABLE READ, plain reads keep their old snapshot after a FOR UPDATE has waited.
+        isolation_level="READ COMMITTED",
+        pool_size=REQUEST_CONNECTION_LIMIT,
+        max_overflow=SOCKET_CONNECTION_LIMIT,
+        pool_pre_ping=True,
+        # Bound parameters hold patient data, and exceptions reach the log.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: Engine) -> sessionmaker[Session]:
+    session_factory = sessionmaker(engine, expire_on_commit=False)
+    event.listen(session_factory, "do_orm_execute", _filter_by_organization)
+    event.listen(session_factory, "transient_to_pending", _stamp_organization)
+    return session_factory
+
+
+def scope_to_organization(db: Session, org_id: UUID) -> None:
+    """Restrict every later ORM statement on `db` to the rows of `org_id`."""
+    db.info["org_id"] = org_id
+
+
+def _filter_by_organization(state: ORMExecuteState) -> None:
+    if "org_id" not in state.session.info or not (state.is_select or state.is_update or state.is_delete):
+        return
+    # A bare UUID in the lambda would be bound as MariaDB's native type, which matches no row.
+    org_id = literal(state.session.info["org_id"], UUID_TYPE)
+    state.statement = state.statement.options(
+        with_loader_criteria(OrganizationOwned, lambda model: model.org_id == org_id, include_aliases=True)
+    )
+
+
+def _stamp_organization(db: Session, record: object) -> None:
+    if isinstance(record, OrganizationOwned) and "org_id" in db.info:
+        record.org_id = db.info["org_id"]

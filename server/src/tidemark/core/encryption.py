@@ -1,0 +1,19 @@
+import hashlib
+import secrets
+
+from cryptography.fernet import Fernet, MultiFernet
+
+from tidemark.core.settings import Settings
+
+
+def create_cipher(settings: Settings) -> MultiFernet:
+    return MultiFernet([Fernet(key.get_secret_value()) for key in settings.encryption_keys])
+
+
+def generate_token() -> str:
+    return secrets.token_hex(32)
+
+
+def hash_token(token: str) -> str:
+    """Hash a random token for storage. Its 256 bits of entropy make a salt unnecessary."""
+    return hashlib.sha256(token.encode()).hexdigest()

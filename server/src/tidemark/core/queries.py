@@ -1,0 +1,57 @@
+"""The reads and writes that every service repeats."""
+
+from collections.abc import Mapping
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session
+
+from tidemark.core.errors import NotFoundError, VersionConflictError
+from tidemark.core.models import Base, Versioned
+
+ModelT = TypeVar("ModelT", bound=Base)
+
+MYSQL_DUPLICATE_KEY = 1062
+
+
+def get_record(db: Session, model: type[ModelT], record_id: UUID | str) -> ModelT:
+    record = db.get(model, record_id)
+    if record is None:
+        raise NotFoundError(model.__name__, record_id)
+    return record
+
+
+def lock_record(db: Session, model: type[ModelT], record_id: UUID | str) -> ModelT:
+    """Read a row's current values and hold its lock until the transaction ends."""
+    record = db.get(model, record_id, with_for_update=True, populate_existing=True)
+    if record is None:
+        raise NotFoundError(model.__name__, record_id)
+    return record
+
+
+def insert_once(db: Session, record: ModelT, record_id: UUID | str) -> ModelT:
+    """Insert `record`, or return the row that an earlier request stored under `record_id`."""
+    try:
+        with db.begin_nested():
+            db.add(record)
+    except IntegrityError as error:
+        if error.orig is None or error.orig.args[0] != MYSQL_DUPLICATE_KEY:
+            raise
+        return get_record(db, type(record), record_id)
+    return record
+
+
+def apply_changes(record: Versioned, changes: Mapping[str, object], expected_version: int | None) -> None:
+    """Set attributes on a locked row and increment its version.
+
+    A request that changes nothing succeeds with any `expected_version`, so a retry is safe.
+    """
+    new_values = {name: value for name, value in changes.items() if getattr(record, name) != value}
+    if not new_values:
+        return
+    if expected_version is not None and expected_version != record.version:
+        raise VersionConflictError(expected_version, record.version)
+    for name, value in new_values.items():
+        setattr(record, name, value)
+    record.version += 1

@@ -1,0 +1,1 @@
+"""Vitals kits: ingest, sessions and the relay."""

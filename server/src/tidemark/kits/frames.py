@@ -1,0 +1,65 @@
+"""The messages of the ingest socket, and which of their readings are charted."""
+
+from collections.abc import Iterable
+from contextlib import suppress
+from datetime import datetime, timedelta
+from typing import Any
+
+from pydantic import Field, ValidationError
+
+from tidemark.charts.monitor_cells import Measurement
+from tidemark.charts.vitals import VitalKind, is_plausible
+from tidemark.core.clock import floor_to_second
+from tidemark.core.schemas import ApiModel, Instant
+from tidemark.kits.models import READING_DECIMALS
+
+MAX_FRAME_READINGS = 1000
+MAX_CLOCK_SKEW = timedelta(seconds=10)
+PRESSURE_KINDS = (VitalKind.SBP, VitalKind.DBP)
+
+
+class Reading(ApiModel):
+    measured_at: Instant
+    kind: VitalKind
+    value: float = Field(strict=True)
+    held: bool = False
+
+
+class Frame(ApiModel):
+    sequence_number: int
+    # Validated one by one, so that a malformed reading does not fail its frame.
+    readings: list[Any] = Field(max_length=MAX_FRAME_READINGS)
+
+
+class FrameAcknowledgment(ApiModel):
+    ack_sequence_number: int
+    server_time: datetime
+
+
+def select_measurements(frame: Frame, now: datetime) -> list[Measurement]:
+    """Return the frame's readings in time order, without held, implausible and future ones."""
+    readings = sorted(_parse_readings(frame.readings), key=lambda reading: reading.measured_at)
+    # An aborted cuff cycle can report one plausible number, such as the 238 of 2047/238.
+    failed_cuff_times = {
+        reading.measured_at
+        for reading in readings
+        if reading.kind in PRESSURE_KINDS and not is_plausible(reading.kind, reading.value)
+    }
+    return [
+        Measurement(
+            floor_to_second(reading.measured_at), reading.kind, round(reading.value, READING_DECIMALS)
+        )
+        for reading in readings
+        if not reading.held
+        and is_plausible(reading.kind, reading.value)
+        and reading.measured_at <= now + MAX_CLOCK_SKEW
+        and not (reading.kind in PRESSURE_KINDS and reading.measured_at in failed_cuff_times)
+    ]
+
+
+def _parse_readings(items: Iterable[object]) -> list[Reading]:
+    readings = []
+    for item in items:
+        with suppress(ValidationError):
+            readings.append(Reading.model_validate(item))
+    return readings

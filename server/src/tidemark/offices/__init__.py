@@ -1,0 +1,1 @@
+"""The dental offices that a practice visits."""

@@ -1,0 +1,1 @@
+"""Fonts, styles and page layout that all PDFs share."""

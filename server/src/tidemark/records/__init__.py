@@ -1,0 +1,1 @@
+"""The anesthesia record PDF."""

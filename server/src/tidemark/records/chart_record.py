@@ -1,0 +1,39 @@
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tidemark.accounts.models import Organization
+from tidemark.accounts.schemas import UserResponse
+from tidemark.accounts.service import list_users
+from tidemark.charts.chart_view import build_chart_view
+from tidemark.charts.models import Chart
+from tidemark.charts.schemas.chart import ChartResponse
+from tidemark.core.clock import get_current_time
+from tidemark.core.queries import get_record
+from tidemark.schedule.cases import get_case
+from tidemark.schedule.schemas import ScheduledCase
+
+
+@dataclass(frozen=True)
+class ChartRecord:
+    """Everything that the anesthesia record prints."""
+
+    practice_name: str
+    is_checklist_enabled: bool
+    case: ScheduledCase
+    chart: ChartResponse
+    users_by_id: dict[UUID, UserResponse]
+    printed_at: datetime = field(default_factory=get_current_time)
+
+
+def load_chart_record(db: Session, chart: Chart) -> ChartRecord:
+    organization = get_record(db, Organization, chart.org_id)
+    return ChartRecord(
+        practice_name=organization.name,
+        is_checklist_enabled=organization.preop_checklist_enabled,
+        case=get_case(db, chart.id),
+        chart=build_chart_view(db, chart),
+        users_by_id={user.id: UserResponse.model_validate(user) for user in list_users(db)},
+    )

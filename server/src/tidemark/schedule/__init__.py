@@ -1,0 +1,1 @@
+"""Read models that combine appointments, patients, offices and charts."""

@@ -1,0 +1,1 @@
+"""The users of the signed-in organization."""
