@@ -1,0 +1,30 @@
+"""The production entry point: `uvicorn --factory tidemark.asgi:create_production_app`."""
+
+from fastapi import FastAPI
+
+from tidemark.adapters.file_storage import DirectoryFileStorage
+from tidemark.adapters.mailer import SmtpMailer
+from tidemark.adapters.redis_event_bus import RedisEventBus
+from tidemark.core.context import Adapters
+from tidemark.core.settings import ProductionSettings
+from tidemark.main import create_app
+
+
+def create_production_adapters(settings: ProductionSettings) -> Adapters:
+    return Adapters(
+        mailer=SmtpMailer(
+            host=settings.smtp_host,
+            port=settings.smtp_port,
+            security=settings.smtp_security,
+            sender=settings.smtp_sender,
+            username=settings.smtp_username,
+            password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+        ),
+        file_storage=DirectoryFileStorage(settings.file_directory),
+        event_bus=RedisEventBus(settings.redis_url),
+    )
+
+
+def create_production_app() -> FastAPI:
+    settings = ProductionSettings()
+    return create_app(settings, create_production_adapters(settings))

@@ -1,0 +1,1 @@
+"""Reviewing, signing and locking charts."""
