@@ -1,6 +1,9 @@
 from base64 import urlsafe_b64encode
+from pathlib import Path
 
 from tidemark.core.settings import Settings
+
+REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
 
 
 def create_dev_settings(database_url: str) -> Settings:

@@ -1,0 +1,1 @@
+"""The `/dev/*` routes, which only the development server has."""
