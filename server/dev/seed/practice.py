@@ -30,7 +30,14 @@ class Practice:
 
     @property
     def today(self) -> date:
-        return self.now.astimezone(self.zone).date()
+        return self.get_local_date(self.now)
+
+    @property
+    def day_start(self) -> datetime:
+        return self.build_instant(self.today, time.min)
+
+    def get_local_date(self, instant: datetime) -> date:
+        return instant.astimezone(self.zone).date()
 
     def derive_id(self, *key_parts: object) -> UUID:
         """Return the same id on every run, which is how a run recognizes existing records."""
