@@ -1,0 +1,1 @@
+"""The text sections of the anesthesia record."""
