@@ -5,7 +5,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from tidemark.core.context import Adapters, AppContext
-from tidemark.core.middleware import ResponseHeadersMiddleware
+from tidemark.core.middleware import BodyLimitMiddleware, ResponseHeadersMiddleware
 from tidemark.core.problem_details import ProblemDetails, add_exception_handlers
 from tidemark.core.settings import Settings
 from tidemark.kits.frame_writer import FrameWriter
@@ -33,6 +33,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     add_exception_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ResponseHeadersMiddleware)
     for router in [*PUBLIC_ROUTERS, *PROTECTED_ROUTERS]:
         app.include_router(router)
