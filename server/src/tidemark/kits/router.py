@@ -16,6 +16,7 @@ from tidemark.kits.models import Kit
 from tidemark.kits.schemas import (
     KitConnectRequest,
     KitCreateRequest,
+    KitId,
     KitReleaseRequest,
     KitResponse,
     KitSessionResponse,
@@ -37,7 +38,7 @@ def create_kit(request: KitCreateRequest, _actor: Coordinator, db: Database) -> 
 
 @router.post("/{kit_id}/connect")
 def connect_kit(
-    kit_id: str, request: KitConnectRequest, actor: Clinician, db: Database
+    kit_id: KitId, request: KitConnectRequest, actor: Clinician, db: Database
 ) -> KitSessionResponse:
     session = sessions.connect_kit(db, actor, kit_id, request)
     record_access(
@@ -47,7 +48,7 @@ def connect_kit(
 
 
 @router.post("/{kit_id}/release", status_code=status.HTTP_204_NO_CONTENT)
-def release_kit(kit_id: str, request: KitReleaseRequest, actor: Clinician, db: Database) -> None:
+def release_kit(kit_id: KitId, request: KitReleaseRequest, actor: Clinician, db: Database) -> None:
     sessions.release_kit(db, kit_id, request)
     record_access(
         db, actor, AuditAction.UPDATE, "kitSession", get_record(db, Chart, request.chart_id).patient_id
@@ -55,12 +56,12 @@ def release_kit(kit_id: str, request: KitReleaseRequest, actor: Clinician, db: D
 
 
 @router.websocket("/{kit_id}/ingest")
-async def ingest_readings(websocket: WebSocket, kit_id: str, context: Context) -> None:
+async def ingest_readings(websocket: WebSocket, kit_id: KitId, context: Context) -> None:
     await serve_ingest_socket(websocket, context, kit_id)
 
 
 @router.websocket("/{kit_id}/stream")
-async def stream_readings(websocket: WebSocket, kit_id: str, context: Context) -> None:
+async def stream_readings(websocket: WebSocket, kit_id: KitId, context: Context) -> None:
     def check_kit_exists(db: Session) -> list[BaseModel]:
         get_record(db, Kit, kit_id)
         return []

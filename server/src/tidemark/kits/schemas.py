@@ -7,6 +7,7 @@ from pydantic import Field
 from tidemark.core.clock import get_current_time
 from tidemark.core.schemas import ApiModel, Instant, Name
 
+# Paths use this type too: MySQL ignores trailing spaces, so "a " would select the kit "a".
 KitId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 
 

@@ -35,11 +35,13 @@ def connect_kit(db: Session, actor: Actor, kit_id: str, request: KitConnectReque
     lock_record(db, Kit, kit_id)
     chart = lock_record(db, Chart, request.chart_id)
     check_draft(chart)
-    started_at = floor_to_second(request.started_at)
+    started_at = _clamp_to_now(request.started_at)
 
     overlapping_sessions = db.scalars(
         select(KitSession)
         .where(KitSession.kit_id == kit_id, build_ends_after_filter(started_at))
+        # An empty interval holds no readings, so it overlaps nothing.
+        .where(KitSession.ended_at.is_distinct_from(KitSession.started_at))
         .order_by(KitSession.started_at)
     ).all()
     if overlapping_sessions and overlapping_sessions[0].chart_id == chart.id:
@@ -64,9 +66,13 @@ def connect_kit(db: Session, actor: Actor, kit_id: str, request: KitConnectReque
 def release_kit(db: Session, kit_id: str, request: KitReleaseRequest) -> None:
     lock_record(db, Kit, kit_id)
     chart = lock_record(db, Chart, request.chart_id)
-    for session in list_chart_sessions(db, chart.id):
-        if session.kit_id == kit_id and session.ended_at is None:
-            session.ended_at = max(session.started_at, floor_to_second(request.ended_at))
+    ended_at = _clamp_to_now(request.ended_at)
+    sessions = [session for session in list_chart_sessions(db, chart.id) if session.kit_id == kit_id]
+    for session in sessions:
+        # A delayed or repeated release of an earlier session must not end the session that followed it.
+        is_stale = session is not sessions[0] and ended_at < session.started_at
+        if session.ended_at is None and not is_stale:
+            session.ended_at = max(session.started_at, ended_at)
             rebuild_monitor_cells(db, chart)
 
 
@@ -81,8 +87,8 @@ def release_chart_kits(db: Session, chart: Chart) -> None:
     for session in list_chart_sessions(db, chart.id):
         if session.ended_at is None:
             kit = lock_record(db, Kit, session.kit_id)
-            last_time = max(filter(None, [session.started_at, chart.anes_end, kit.last_reading_at]))
-            ended_at = floor_to_second(min(last_time + timedelta(seconds=1), get_current_time()))
+            readings_end = kit.last_reading_at + timedelta(seconds=1) if kit.last_reading_at else None
+            ended_at = _clamp_to_now(max(filter(None, [session.started_at, chart.anes_end, readings_end])))
             session.ended_at = max(session.started_at, ended_at)
 
 
@@ -96,3 +102,8 @@ def rebuild_monitor_cells(db: Session, chart: Chart) -> None:
         for measurement in load_measurements(db, session.kit_id, session.started_at, session.ended_at)
     ]
     replace_measurements(db, chart, measurements)
+
+
+def _clamp_to_now(instant: datetime) -> datetime:
+    """An interval that ended in the future would take the next patient's readings."""
+    return floor_to_second(min(instant, get_current_time()))
