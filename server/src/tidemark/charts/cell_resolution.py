@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime
 
 from tidemark.charts.models import ChartEntry, EntryType, MonitorColumn
-from tidemark.charts.monitor_cells import SUMMARIES_ADAPTER, merge_summaries
+from tidemark.charts.monitor_cells import SUMMARIES_ADAPTER, build_shifted_cells, merge_summaries
 from tidemark.charts.schemas.cells import CellAddress, EnteredCell, MonitorSummary, VitalReading
 from tidemark.charts.schemas.chart import TimeShift
 from tidemark.charts.time_shifts import shift_time
@@ -59,11 +59,10 @@ def _collect_monitor_cells(
 ) -> dict[CellKey, MonitorSummary]:
     cells: dict[CellKey, MonitorSummary] = {}
     for row in monitor_columns:
-        column = shift_time(row.column_start, shifts)
-        for kind, summary in SUMMARIES_ADAPTER.validate_python(row.summaries).items():
-            if column != row.column_start:
-                summary.measured_at += column - row.column_start
-            cells[column, kind] = merge_summaries(cells.get((column, kind)), summary)
+        summaries = SUMMARIES_ADAPTER.validate_python(row.summaries)
+        for cell in build_shifted_cells(row.column_start, summaries, shifts):
+            key = (cell.column, cell.kind)
+            cells[key] = merge_summaries(cells.get(key), cell.monitor)
     return cells
 
 

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 
 from tidemark.charts.models import Chart, MonitorColumn
 from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
+from tidemark.charts.schemas.chart import TimeShift
 from tidemark.charts.stream import publish_cells, publish_version
 from tidemark.charts.time_shifts import get_time_shifts, shift_time
 from tidemark.charts.vitals import VitalKind, floor_to_column
@@ -40,6 +41,20 @@ def merge_summaries(stored: MonitorSummary | None, received: MonitorSummary) -> 
     )
 
 
+def build_shifted_cells(
+    column: datetime, summaries: Summaries, shifts: Sequence[TimeShift]
+) -> list[MonitorCell]:
+    offset = shift_time(column, shifts) - column
+    return [
+        MonitorCell(
+            column=column + offset,
+            kind=kind,
+            monitor=summary.model_copy(update={"measured_at": summary.measured_at + offset}),
+        )
+        for kind, summary in summaries.items()
+    ]
+
+
 def add_measurements(db: Session, measurements_by_chart: Mapping[Chart, Sequence[Measurement]]) -> None:
     """Merge measurements into any number of charts with one read and one write."""
     received_columns = [
@@ -56,9 +71,7 @@ def add_measurements(db: Session, measurements_by_chart: Mapping[Chart, Sequence
         stored = stored_columns.get((chart.id, column), {})
         merged = {kind: merge_summaries(stored.get(kind), summary) for kind, summary in received.items()}
         rows.append(_build_row(chart, column, stored | merged))
-        shown_column = shift_time(column, get_time_shifts(chart))
-        cells = [MonitorCell(column=shown_column, kind=kind, monitor=item) for kind, item in merged.items()]
-        publish_cells(db, chart, cells)
+        publish_cells(db, chart, build_shifted_cells(column, merged, get_time_shifts(chart)))
     _upsert_rows(db, rows)
 
 

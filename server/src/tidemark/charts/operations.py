@@ -1,5 +1,6 @@
 """Applies batches of edits to a chart."""
 
+import json
 from uuid import UUID
 
 from sqlalchemy import select
@@ -26,6 +27,7 @@ from tidemark.charts.stamps import build_stamp
 from tidemark.charts.stream import publish_version
 from tidemark.core.clock import get_current_time
 from tidemark.core.errors import DomainError, InvalidRequestError
+from tidemark.core.models import JsonObject
 from tidemark.core.queries import get_record, lock_record
 
 
@@ -84,7 +86,7 @@ def _store_and_apply(db: Session, actor: Actor, chart: Chart, operation: Receive
         ChartOperation(
             chart_id=chart.id,
             id=operation.id,
-            content=operation.model_dump(mode="json", exclude_unset=True),
+            content=_serialize_operation(operation),
             author_id=actor.user.id,
             device_name=actor.device.name,
             received_at=get_current_time(),
@@ -92,6 +94,13 @@ def _store_and_apply(db: Session, actor: Actor, chart: Chart, operation: Receive
         )
     )
     return rejection_code
+
+
+def _serialize_operation(operation: ReceivedOperation) -> JsonObject:
+    if isinstance(operation, MalformedOperation):
+        # Stored as escaped text, because a JSON column refuses lone surrogates and deep nesting.
+        return {"id": str(operation.id), "rawJson": json.dumps(operation.model_extra)}
+    return operation.model_dump(mode="json", exclude_unset=True)
 
 
 def _apply_operation(db: Session, actor: Actor, chart: Chart, operation: ReceivedOperation) -> None:
