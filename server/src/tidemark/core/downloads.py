@@ -1,14 +1,17 @@
 import re
+import unicodedata
 from urllib.parse import quote
 
 from fastapi import Response
 
 MAX_STEM_LENGTH = 80
-UNSAFE_CHARACTERS = re.compile(r"[^\w .,'&()+-]")
+UNSAFE_CHARACTERS = re.compile(r"[^\w .,'’&()+-]")
 
 
 def build_file_name(stem: str, extension: str) -> str:
     """Turn user text into a name that is safe in a header, an archive and a file system."""
+    # `\w` does not match the combining accents of decomposed text.
+    stem = unicodedata.normalize("NFC", stem)
     safe_stem = " ".join(UNSAFE_CHARACTERS.sub(" ", stem).split())[:MAX_STEM_LENGTH].strip(" .")
     return f"{safe_stem or 'File'}.{extension}"
 

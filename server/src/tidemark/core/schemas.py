@@ -1,3 +1,4 @@
+import re
 from datetime import UTC, date, datetime
 from typing import Annotated, Any
 
@@ -6,6 +7,7 @@ from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 
 
 def convert_to_utc(instant: datetime) -> datetime:
@@ -18,12 +20,19 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
+def normalize_name(text: str) -> str:
+    name = collapse_whitespace(CONTROL_CHARACTERS.sub(" ", text))
+    if not name:
+        raise ValueError("name must have a printable character")
+    return name
+
+
 Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 CalendarDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
 Name = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=120),
-    AfterValidator(collapse_whitespace),
+    AfterValidator(normalize_name),
 ]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=255)]
 LongText = Annotated[str, StringConstraints(max_length=10_000)]

@@ -1,7 +1,8 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import BeforeValidator, Field, SecretStr
+from cryptography.fernet import Fernet
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -11,21 +12,30 @@ def split_comma_separated(value: object) -> object:
     return value
 
 
+def check_fernet_key(key: SecretStr) -> SecretStr:
+    """`Fernet` raises `ValueError` for a malformed key."""
+    Fernet(key.get_secret_value())
+    return key
+
+
+FernetKey = Annotated[SecretStr, AfterValidator(check_fernet_key)]
+
+
 class DatabaseSettings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^(mysql|mariadb)\+pymysql://")
 
 
 class Settings(DatabaseSettings):
     """What `create_app` needs, whichever adapters it is given."""
 
     secret_key: SecretStr = Field(min_length=32)
-    # Fernet keys. The first encrypts; each of them decrypts.
+    # The first key encrypts; each of them decrypts.
     encryption_keys: Annotated[
-        list[SecretStr], NoDecode, BeforeValidator(split_comma_separated), Field(min_length=1)
+        list[FernetKey], NoDecode, BeforeValidator(split_comma_separated), Field(min_length=1)
     ]
 
 
