@@ -4,6 +4,7 @@ from datetime import timedelta
 from email.message import EmailMessage
 
 import anyio.from_thread
+from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from tidemark.accounts.models import User
@@ -27,14 +28,13 @@ MAX_ATTEMPTS = 5
 def send_code(db: Session, context: AppContext, email: str) -> None:
     user = _get_active_user(db, email)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    db.merge(
-        SignInCode(
-            user_id=user.id,
-            code_hash=_hash_code(context.settings, code),
-            expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
-            attempt_count=0,
-        )
-    )
+    values = {
+        "code_hash": _hash_code(context.settings, code),
+        "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+        "attempt_count": 0,
+    }
+    # The upsert's row lock serializes concurrent requests, so the last email holds the valid code.
+    db.execute(insert(SignInCode).values(user_id=user.id, **values).on_duplicate_key_update(values))
     try:
         anyio.from_thread.run(context.adapters.mailer.send_message, _build_message(user, code))
     except MailDeliveryError as error:
