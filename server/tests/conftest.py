@@ -11,6 +11,7 @@ from tests.support.chart_client import ChartClient
 from tests.support.kit_client import KitClient
 from tests.support.practice import Practice
 from tidemark.adapters.file_storage import DirectoryFileStorage
+from tidemark.core.clock import get_current_time
 from tidemark.core.context import Adapters
 from tidemark.main import create_app
 from tidemark.migrations.runner import upgrade_database
@@ -57,6 +58,13 @@ def mailer(adapters):
     adapters.mailer.messages.clear()
     yield adapters.mailer
     adapters.mailer.is_failing = False
+
+
+@pytest.fixture
+def clock(time_machine):
+    """The process's clock, which `clock.shift(delta)` advances."""
+    time_machine.move_to(get_current_time())
+    return time_machine
 
 
 @pytest.fixture

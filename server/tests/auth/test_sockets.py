@@ -1,0 +1,44 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.responses import receive_close_frame
+
+
+@pytest.fixture(params=["chart", "kit"])
+def stream_path(request):
+    return f"{request.getfixturevalue(request.param).path}/stream"
+
+
+def test_stream_refuses_a_first_message_without_a_token(client, stream_path):
+    with client.websocket_connect(stream_path) as socket:
+        socket.send_text("text")
+
+        assert receive_close_frame(socket) == (4401, "unauthenticated")
+
+
+def test_stream_refuses_an_expired_session(provider, stream_path, clock):
+    clock.shift(timedelta(minutes=16))
+
+    with provider.open_socket(stream_path) as socket:
+        assert receive_close_frame(socket) == (4401, "sessionExpired")
+
+
+def test_stream_refuses_office_staff(practice, stream_path):
+    with practice.add_user("officeStaff").open_socket(stream_path) as socket:
+        assert receive_close_frame(socket) == (4403, "forbidden")
+
+
+def test_stream_of_another_organization_is_not_found(other_practice, stream_path):
+    with other_practice.provider.open_socket(stream_path) as socket:
+        assert receive_close_frame(socket) == (4404, "notFound")
+
+
+def test_sign_out_closes_an_open_stream(chart, provider, monkeypatch):
+    monkeypatch.setattr("tidemark.auth.sockets.SESSION_CHECK_INTERVAL_SECONDS", 0.01)
+    with provider.open_socket(f"{chart.path}/stream") as socket:
+        socket.receive_json()
+
+        provider.post("/auth/sign-out")
+
+        assert receive_close_frame(socket) == (4401, "deviceRevoked")
