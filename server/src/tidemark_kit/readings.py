@@ -1,6 +1,5 @@
 from collections.abc import Iterable, Iterator
 from datetime import datetime
-from itertools import groupby
 from typing import NamedTuple
 
 MAX_FRAME_READINGS = 1000
@@ -15,16 +14,16 @@ class Reading(NamedTuple):
 
 
 def pack_frames(readings: Iterable[Reading]) -> Iterator[list[Reading]]:
-    """Split `readings` into frames, keeping consecutive readings of one instant together.
+    """Split `readings` into frames, keeping each sbp with the dbp that follows it.
 
     The server discards a failed cuff cycle only if both of its numbers are in the same frame.
     """
     frame: list[Reading] = []
-    for _, group in groupby(readings, key=lambda reading: reading.measured_at):
-        simultaneous_readings = list(group)
-        if len(frame) + len(simultaneous_readings) > MAX_FRAME_READINGS:
+    for reading in readings:
+        required_capacity = len(CUFF_KINDS) if reading.kind == "sbp" else 1
+        if len(frame) + required_capacity > MAX_FRAME_READINGS:
             yield frame
             frame = []
-        frame += simultaneous_readings
+        frame.append(reading)
     if frame:
         yield frame
