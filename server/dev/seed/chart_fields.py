@@ -24,6 +24,8 @@ def build_field_operations(case: Case) -> list[JsonObject]:
 
 
 def _build_preop_fields(case: Case) -> JsonObject:
+    previous_day = case.get_time(-24 * 60).astimezone(case.appointment.office.zone_info)
+    previous_dinner_at = previous_day.replace(hour=19, minute=30)
     return {
         "anesthesia_type": "general",
         "office_assistants": "Kelly Moran",
@@ -36,7 +38,7 @@ def _build_preop_fields(case: Case) -> JsonObject:
         ],
         "baseline": _get_vital_values(case, elapsed_seconds=0),
         "asa_class": 2 if case.is_adult else 1,
-        "last_solids_at": case.get_time(-12 * 60).replace(minute=0),
+        "last_solids_at": min(previous_dinner_at, case.get_time(-8 * 60)),
         "last_liquids_at": case.get_time(-150).replace(minute=0),
         "mallampati_class": 2 if case.is_adult else 1,
         "tonsil_grade": 1 if case.is_adult else 2,
