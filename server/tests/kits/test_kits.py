@@ -1,6 +1,7 @@
 from tests.support.chart_client import ChartClient
 from tests.support.concurrency import run_concurrently
 from tests.support.kit_client import KitClient, build_reading
+from tests.support.practice import generate_id
 from tests.support.responses import list_invalid_fields, receive_close_frame
 from tests.support.times import build_time
 
@@ -15,6 +16,14 @@ def test_repeated_create_issues_a_valid_token(practice, kit):
     kit.token = reissue_token(practice, kit)
 
     assert kit.send_frame([])["ackSequenceNumber"] == 1
+
+
+def test_concurrent_creates_of_one_kit_all_succeed(practice, provider):
+    fields = {"id": generate_id(), "name": "Kit 1", "officeId": practice.office["id"]}
+
+    responses = run_concurrently(*[lambda: provider.post("/kits", fields)] * 3)
+
+    assert [response.status_code for response in responses] == [201, 201, 201]
 
 
 def test_replaced_token_closes_an_open_ingest_socket(practice, kit):

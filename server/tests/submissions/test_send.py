@@ -5,6 +5,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_problem, list_rejection_codes
 from tests.support.rows import load_operation_row
 from tidemark.adapters.file_storage import DirectoryFileStorage
+from tidemark.kits.sessions import lock_chart_kits
 
 
 @pytest.fixture(autouse=True)
@@ -76,6 +77,17 @@ def test_either_a_send_or_its_concurrent_edit_is_refused(connected_kit, chart):
     )
 
     assert (response.status_code, list_rejection_codes(batch_result)) in [(200, ["chartSent"]), (409, [])]
+
+
+def test_kit_that_connects_during_a_send_causes_a_conflict(kit, chart, monkeypatch):
+    def lock_kits_then_connect(db, chart_id):
+        kit_ids = lock_chart_kits(db, chart_id)
+        kit.connect_chart(chart, started_at="10:00").raise_for_status()
+        return kit_ids
+
+    monkeypatch.setattr("tidemark.submissions.service.lock_chart_kits", lock_kits_then_connect)
+
+    assert get_problem(chart.send_chart()) == (409, "versionConflict")
 
 
 def test_operation_after_send_is_rejected(chart):

@@ -1,8 +1,9 @@
 from sqlalchemy import select
+from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from tidemark.core.encryption import generate_token, hash_token
-from tidemark.core.queries import get_record, insert_once
+from tidemark.core.queries import get_record, lock_record
 from tidemark.kits.models import Kit, KitSession
 from tidemark.kits.schemas import KitCreateRequest, KitResponse, KitSessionResponse, KitTokenResponse
 from tidemark.offices.models import Office
@@ -10,8 +11,10 @@ from tidemark.offices.models import Office
 
 def create_kit(db: Session, request: KitCreateRequest) -> KitTokenResponse:
     """Only the token's hash is stored, so a repeated request issues a new token."""
-    get_record(db, Office, request.office_id)
-    kit = insert_once(db, Kit(**dict(request)), request.id)
+    office = get_record(db, Office, request.office_id)
+    # `insert_once` takes a shared lock on an existing row, so two repeats would deadlock on the update.
+    db.execute(insert(Kit).values(org_id=office.org_id, **dict(request)).on_duplicate_key_update(id=Kit.id))
+    kit = lock_record(db, Kit, request.id)
     token = generate_token()
     kit.token_hash = hash_token(token)
     return KitTokenResponse(id=kit.id, token=token)

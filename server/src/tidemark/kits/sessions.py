@@ -76,10 +76,16 @@ def release_kit(db: Session, kit_id: str, request: KitReleaseRequest) -> None:
             rebuild_monitor_cells(db, chart)
 
 
-def lock_chart_kits(db: Session, chart_id: UUID) -> None:
-    """Take the locks that `release_chart_kits` needs. Call it before locking the chart."""
-    for kit_id in sorted({session.kit_id for session in list_chart_sessions(db, chart_id)}):
+def list_chart_kit_ids(db: Session, chart_id: UUID) -> list[str]:
+    return sorted({session.kit_id for session in list_chart_sessions(db, chart_id)})
+
+
+def lock_chart_kits(db: Session, chart_id: UUID) -> list[str]:
+    """Lock the kits that `release_chart_kits` needs, before locking the chart. Return their ids."""
+    kit_ids = list_chart_kit_ids(db, chart_id)
+    for kit_id in kit_ids:
         lock_record(db, Kit, kit_id)
+    return kit_ids
 
 
 def release_chart_kits(db: Session, chart: Chart) -> None:

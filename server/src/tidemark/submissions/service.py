@@ -14,10 +14,14 @@ from tidemark.charts.stream import publish_version
 from tidemark.core.clock import get_current_time
 from tidemark.core.errors import VersionConflictError
 from tidemark.core.queries import get_record, lock_record
-from tidemark.kits.sessions import lock_chart_kits, release_chart_kits
+from tidemark.kits.sessions import list_chart_kit_ids, lock_chart_kits, release_chart_kits
 from tidemark.records.chart_pdf import render_chart_pdf
 from tidemark.records.chart_record import load_chart_record
-from tidemark.submissions.errors import ChartIncompleteError, WarningsNotAcknowledgedError
+from tidemark.submissions.errors import (
+    ChartIncompleteError,
+    ConcurrentKitConnectError,
+    WarningsNotAcknowledgedError,
+)
 from tidemark.submissions.models import Submission
 from tidemark.submissions.review import review_chart
 from tidemark.submissions.schemas import ChartReview, ChartSendRequest
@@ -27,12 +31,15 @@ def send_chart(
     db: Session, files: FileStorage, user: User, chart_id: UUID, request: ChartSendRequest
 ) -> Chart:
     """Sign and lock the chart, complete its appointment, release its kit and store its PDF."""
-    lock_chart_kits(db, chart_id)
+    locked_kit_ids = lock_chart_kits(db, chart_id)
     chart = lock_record(db, Chart, chart_id)
     submission = db.get(Submission, chart_id)
     if submission is not None and submission.reviewed_version == request.version:
         return chart
     check_draft(chart)
+    if list_chart_kit_ids(db, chart_id) != locked_kit_ids:
+        # Locking the new kit after the chart could deadlock with that kit's ingest.
+        raise ConcurrentKitConnectError(f"A kit connected to chart_id={chart_id} during the send")
     review = review_chart(build_chart_view(db, chart))
     _check_review(review, request)
 
