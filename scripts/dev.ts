@@ -1,4 +1,10 @@
-import { concurrently, type ConcurrentlyResult } from 'concurrently';
+import {
+  createConcurrently,
+  LogError,
+  Logger,
+  LogOutput,
+  type ConcurrentlyResult,
+} from 'concurrently';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
@@ -10,7 +16,6 @@ import { runScript } from './runScript';
 const POLL_INTERVAL_MS = 500;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
-/** Starts the servers. When one exits, or on a stop signal, concurrently stops all of them. */
 function startServers(settings: DevSettings, shouldReset: boolean): ConcurrentlyResult {
   const env = {
     HOST: settings.host,
@@ -24,9 +29,12 @@ function startServers(settings: DevSettings, shouldReset: boolean): Concurrently
     metro: `${metroCommand} --port ${settings.metroPort}`,
     preview: `${metroCommand} --port ${settings.previewPort} --config dev/preview/metro.config.js`,
   };
-  return concurrently(
+  const logger = new Logger({});
+  // The default controllers relay Ctrl-C, and a second SIGINT makes uvicorn abort its shutdown.
+  const controllers = [new LogOutput({ logger }), new LogError({ logger })];
+  return createConcurrently(
     Object.entries(commands).map(([name, command]) => ({ name, command, env })),
-    { killOthersOn: ['success', 'failure'], padPrefix: true, prefixColors: ['auto'] },
+    { controllers, logger, outputStream: process.stdout, prefixColors: ['auto'] },
   );
 }
 
@@ -54,19 +62,33 @@ async function printAddressesWhenReady(
   }
 }
 
-async function waitUntilStopped({ result }: ConcurrentlyResult): Promise<void> {
-  let isStopRequested = false;
-  for (const signal of STOP_SIGNALS) {
-    process.on(signal, () => {
-      isStopRequested = true;
-    });
+/** Resolves on a stop signal, and rejects if a server exits before one. */
+function waitForStopSignal({ commands }: ConcurrentlyResult): Promise<void> {
+  return new Promise((resolve, reject) => {
+    for (const signal of STOP_SIGNALS) {
+      process.on(signal, resolve);
+    }
+    for (const { name, close } of commands) {
+      close.subscribe(({ exitCode }) => {
+        reject(new Error(`The ${name} server exited with ${exitCode}, so all were stopped.`));
+      });
+    }
+  });
+}
+
+async function stopServers({ commands, result }: ConcurrentlyResult): Promise<void> {
+  for (const command of commands) {
+    command.kill('SIGTERM');
   }
-  // `result` also rejects after a requested stop, because a signal gives a nonzero exit code.
+  // `result` rejects here, because a signal gives a nonzero exit code.
   await Promise.allSettled([result]);
-  if (!isStopRequested) {
-    throw new Error(
-      'A development server exited, so the others were stopped. See its output above.',
-    );
+}
+
+async function superviseServers(servers: ConcurrentlyResult): Promise<void> {
+  try {
+    await waitForStopSignal(servers);
+  } finally {
+    await stopServers(servers);
   }
 }
 
@@ -77,5 +99,5 @@ runScript(async () => {
   const settings = readDevSettings();
   await checkPrerequisites(settings);
   const servers = startServers(settings, options.reset);
-  await Promise.all([printAddressesWhenReady(settings, servers), waitUntilStopped(servers)]);
+  await Promise.all([printAddressesWhenReady(settings, servers), superviseServers(servers)]);
 });
