@@ -6,6 +6,7 @@ from tidemark.appointments import router as appointments
 from tidemark.auth import router as auth
 from tidemark.auth.access import ProtectedRouter
 from tidemark.charts import router as charts
+from tidemark.drugs import router as drugs
 from tidemark.exports import router as exports
 from tidemark.health import router as health
 from tidemark.kits import router as kits
@@ -21,6 +22,7 @@ PROTECTED_ROUTERS: list[ProtectedRouter] = [
     appointments.router,
     auth.router,
     charts.router,
+    drugs.router,
     exports.router,
     kits.router,
     offices.router,

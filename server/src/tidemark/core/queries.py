@@ -11,18 +11,19 @@ from tidemark.core.errors import NotFoundError, VersionConflictError
 from tidemark.core.models import Base, Versioned
 
 ModelT = TypeVar("ModelT", bound=Base)
+PrimaryKey = UUID | str | tuple[object, ...]
 
 MYSQL_DUPLICATE_KEY = 1062
 
 
-def get_record(db: Session, model: type[ModelT], record_id: UUID | str) -> ModelT:
+def get_record(db: Session, model: type[ModelT], record_id: PrimaryKey) -> ModelT:
     record = db.get(model, record_id)
     if record is None:
         raise NotFoundError(model.__name__, record_id)
     return record
 
 
-def lock_record(db: Session, model: type[ModelT], record_id: UUID | str) -> ModelT:
+def lock_record(db: Session, model: type[ModelT], record_id: PrimaryKey) -> ModelT:
     """Read a row's current values and hold its lock until the transaction ends."""
     record = db.get(model, record_id, with_for_update=True, populate_existing=True)
     if record is None:
@@ -30,7 +31,7 @@ def lock_record(db: Session, model: type[ModelT], record_id: UUID | str) -> Mode
     return record
 
 
-def insert_once(db: Session, record: ModelT, record_id: UUID | str) -> ModelT:
+def insert_once(db: Session, record: ModelT, record_id: PrimaryKey) -> ModelT:
     """Insert `record`, or return the row that an earlier request stored under `record_id`."""
     try:
         with db.begin_nested():
