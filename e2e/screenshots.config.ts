@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+import { createBaseConfig } from './support/baseConfig';
+import { VIEWPORTS } from './support/environment';
+
+export default defineConfig(createBaseConfig({ isSeeded: true }), {
+  testDir: 'screenshots',
+  projects: Object.values(VIEWPORTS).map(viewport => ({
+    name: `${viewport.width}x${viewport.height}`,
+    use: { viewport, deviceScaleFactor: 2 },
+  })),
+});

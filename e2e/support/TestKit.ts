@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { WebSocket } from 'ws';
+
+import { API_URL } from './environment';
+import type { Practice } from './Practice';
+import type { Schemas } from '../../src/domain/types';
+
+type Reading = Pick<Schemas['Reading'], 'kind' | 'value'> & Partial<Schemas['Reading']>;
+
+/** A kit at the practice's default office that sends exactly the readings that a flow gives it. */
+export class TestKit {
+  private constructor(
+    private readonly practice: Practice,
+    readonly id: string,
+    readonly token: string,
+  ) {}
+
+  static async create(practice: Practice, name = 'Kit 2'): Promise<TestKit> {
+    const officeId = (await practice.getOffice()).id;
+    const { id, token } = await practice.callApi<Schemas['KitTokenResponse']>('POST', '/kits', {
+      name,
+      officeId,
+    });
+    return new TestKit(practice, id, token);
+  }
+
+  async connectChart(chartId: string, startedAt: string): Promise<void> {
+    await this.practice.callApi('POST', `/kits/${this.id}/connect`, { chartId, startedAt });
+  }
+
+  /** Resolves when the server has acknowledged the frame. A reading is measured now unless it says otherwise. */
+  async sendReadings(...readings: Reading[]): Promise<void> {
+    const measuredAt = new Date().toISOString();
+    const socket = new WebSocket(`${API_URL.replace('http', 'ws')}/kits/${this.id}/ingest`);
+    await once(socket, 'open');
+    socket.send(JSON.stringify({ token: this.token }));
+    socket.send(
+      JSON.stringify({
+        sequenceNumber: 1,
+        readings: readings.map(reading => ({ measuredAt, ...reading })),
+      }),
+    );
+    await once(socket, 'message');
+    socket.close();
+  }
+}

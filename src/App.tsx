@@ -1,0 +1,57 @@
+import './translations';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useReducer, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { RuntimeContext } from './hooks/useRuntime';
+import { SessionGate } from './routes/SessionGate';
+import type { DevicePlatform } from './services/platform';
+import { createRuntime } from './services/runtime';
+
+export interface AppProps {
+  platform: DevicePlatform;
+  apiBaseUrl: string;
+  /** Extra content below the sign-in card. */
+  signInFooter?: ReactNode;
+}
+
+export function App(appProps: AppProps) {
+  // A new key discards every service and screen of the user who signed out.
+  const [runtimeKey, replaceRuntime] = useReducer((key: number) => key + 1, 0);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="dark-content" />
+        <RuntimeRoot key={runtimeKey} {...appProps} onSessionEnded={replaceRuntime} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RuntimeRoot({
+  platform,
+  apiBaseUrl,
+  signInFooter,
+  onSessionEnded,
+}: AppProps & { onSessionEnded: () => void }) {
+  const [runtime] = useState(() => createRuntime(platform, apiBaseUrl, onSessionEnded));
+  useEffect(() => runtime.start(), [runtime]);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <StoreProvider store={runtime.store}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <ErrorBoundary>
+            <SessionGate signInFooter={signInFooter} />
+          </ErrorBoundary>
+        </QueryClientProvider>
+      </StoreProvider>
+    </RuntimeContext>
+  );
+}

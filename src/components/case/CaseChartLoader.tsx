@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import type { Chart } from '../../domain/chart/types';
+import type { ScheduledCase } from '../../domain/types';
+import { useChart } from '../../hooks/useChart';
+import { useCase } from '../../hooks/useSchedule';
+import { QueryPlaceholder } from '../common/QueryView';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+
+export interface CaseChart {
+  scheduledCase: ScheduledCase;
+  chart: Chart;
+}
+
+interface LoaderProps {
+  /** The screen's title while it loads. */
+  title: string;
+  children: (loaded: CaseChart, isRefreshFailed: boolean) => ReactNode;
+}
+
+/** Shows a loading or error screen until a case and its chart are available. */
+export function CaseChartLoader({ chartId, title, children }: LoaderProps & { chartId: string }) {
+  const caseQuery = useCase(chartId);
+  if (!caseQuery.data) {
+    return (
+      <Screen header={<ScreenHeader title={title} />}>
+        <QueryPlaceholder query={caseQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <ChartLoader key={chartId} scheduledCase={caseQuery.data} title={title}>
+      {children}
+    </ChartLoader>
+  );
+}
+
+function ChartLoader({
+  scheduledCase,
+  title,
+  children,
+}: LoaderProps & { scheduledCase: ScheduledCase }) {
+  const chartQuery = useChart(scheduledCase);
+  if (!chartQuery.data) {
+    return (
+      <Screen header={<ScreenHeader title={title} subtitle={scheduledCase.patient.name} />}>
+        <QueryPlaceholder query={chartQuery} />
+      </Screen>
+    );
+  }
+  return children({ scheduledCase, chart: chartQuery.data }, chartQuery.error !== null);
+}

@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { layoutStyles } from './Layout';
+import { Touchable } from './Touchable';
+import { colors, type Tone, tones } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
+interface MenuButtonProps {
+  /** What the button chooses, for screen readers. */
+  label: string;
+  value: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  tone?: Tone;
+}
+
+/** Shows a current choice, and opens the sheet that changes it. */
+export function MenuButton({ label, value, onPress, icon: Icon, tone }: MenuButtonProps) {
+  const color = tone ? tones[tone].foreground : colors.text;
+  return (
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={() => onPress()}
+      style={[styles.button, tone ? { backgroundColor: tones[tone].background } : styles.outline]}
+    >
+      {Icon && <Icon size={18} color={tone ? color : colors.primary} />}
+      <AppText variant="label" numberOfLines={1} isDense style={[layoutStyles.shrink, { color }]}>
+        {value}
+      </AppText>
+      <ChevronDown size={16} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm - 2,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+  },
+  outline: { borderWidth: 1, borderColor: colors.borderStrong },
+});

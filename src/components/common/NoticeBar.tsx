@@ -1,0 +1,27 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { layoutStyles, Row } from './Layout';
+import { colors, tones } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
+
+/** The thin bar above content that may be out of date. */
+export function NoticeBar({ message }: { message: string }) {
+  return (
+    <Row role="alert" justify="center" style={styles.bar}>
+      <CloudOff size={14} color={colors.warning} />
+      <AppText variant="caption" weight="semibold" color="warning" style={layoutStyles.shrink}>
+        {message}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    backgroundColor: tones.warning.background,
+  },
+});

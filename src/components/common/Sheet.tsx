@@ -1,0 +1,167 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { layoutStyles, Stack } from './Layout';
+import { useBackButton } from '../../hooks/useBackButton';
+import { colors } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
+// Keeps the patient's name and allergies in view above the tallest sheet.
+const VISIBLE_HEADER_HEIGHT = 62;
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the title and subtitle. Screen readers still announce `title`. */
+  header?: ReactNode;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted, and as tall as its content. */
+export function Sheet({ title, subtitle, header, footer, onClose, children }: SheetProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - sizes.sheetMaxWidth) / 2);
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
+
+  useBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The library also reports the dismissal that follows unmounting, when another sheet may be open.
+      onDismiss={() => isMounted.current && onClose()}
+      stackBehavior="push"
+      topInset={insets.top + VISIBLE_HEADER_HEIGHT}
+      keyboardBlurBehavior="restore"
+      // Dragging the content would conflict with time wheels, and discard input by accident.
+      enableContentPanningGesture={false}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal }}
+    >
+      <IsInSheetContext value>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={layoutStyles.fill}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Stack
+              gap="md"
+              style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+            >
+              {header ?? <SheetTitle title={title} subtitle={subtitle} />}
+              {children}
+            </Stack>
+          </BottomSheetScrollView>
+          {!!footer && (
+            <Stack
+              gap="sm"
+              onLayout={event => setFooterHeight(event.nativeEvent.layout.height + spacing.xs)}
+              style={[styles.footer, { paddingBottom: bottomPadding }]}
+            >
+              {footer}
+            </Stack>
+          )}
+        </View>
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+export function SheetTitle({ title, subtitle }: Pick<SheetProps, 'title' | 'subtitle'>) {
+  return (
+    <Stack style={styles.title}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {!!subtitle && (
+        <AppText variant="detail" color="muted">
+          {subtitle}
+        </AppText>
+      )}
+    </Stack>
+  );
+}
+
+function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessibilityLabel={t('common.close')}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      style={[backdropProps.style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.text },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.borderStrong,
+  },
+  content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  title: { flexGrow: 1, flexShrink: 1 },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,24 @@
+import type { ChartEventInput, RecoveryScore } from './types';
+import { t } from '../../translations';
+
+export function describeEventDetails(event: ChartEventInput): string {
+  const details = [
+    event.ivGauge && `${event.ivGauge} G`,
+    event.ivSite && t(`events.ivSites.${event.ivSite}`),
+    event.airwayDevice && t(`events.airwayDevices.${event.airwayDevice}`),
+    event.airwaySize && t('events.sizeValue', { size: event.airwaySize }),
+    event.attemptCount && t('events.attemptCount', { count: event.attemptCount }),
+    event.note,
+  ];
+  return details.filter(Boolean).join(', ');
+}
+
+export function getScoreTotal({
+  activity,
+  breathing,
+  circulation,
+  consciousness,
+  oxygenation,
+}: RecoveryScore): number {
+  return activity + breathing + circulation + consciousness + oxygenation;
+}

@@ -1,0 +1,25 @@
+import Joi from 'joi';
+
+import { t } from '../translations';
+
+/** Makes every failure of `schema` report `message`. */
+export function setMessage<Schema extends Joi.AnySchema>(schema: Schema, message: string): Schema {
+  return schema.messages({ '*': message });
+}
+
+export function createEmailSchema(): Joi.StringSchema {
+  return setMessage(Joi.string().trim().email({ tlds: false }), t('common.invalidEmail'));
+}
+
+/** Returns the first error of each field, in the shape that Formik's `validate` expects. */
+export function findFormErrors<Values>(
+  schema: Joi.ObjectSchema<Values>,
+  values: Values,
+): Record<string, string> {
+  const { error } = schema.validate(values, { abortEarly: false, allowUnknown: true });
+  const errors: Record<string, string> = {};
+  for (const { path, message } of error?.details ?? []) {
+    errors[String(path[0])] ??= message;
+  }
+  return errors;
+}

@@ -1,0 +1,15 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+import type { DevicePlatform } from '../services/platform';
+import type { Runtime } from '../services/runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  return useRequiredContext(RuntimeContext, 'RuntimeContext');
+}
+
+export function usePlatform(): DevicePlatform {
+  return useRuntime().platform;
+}

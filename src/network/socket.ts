@@ -1,0 +1,52 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { getSessionToken, httpClient } from './httpClient';
+
+const MIN_RECONNECT_DELAY_MS = 500;
+const MAX_RECONNECT_DELAY_MS = 10_000;
+
+export interface SocketHandlers<Message> {
+  onMessage(message: Message, isFirstOfConnection: boolean): void;
+}
+
+/** Keeps an authenticated socket open, reconnecting with backoff, until the returned function is called. */
+export function openSocket<Message>(path: string, handlers: SocketHandlers<Message>): () => void {
+  let socket: WebSocket | null = null;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+
+  function closeConnection() {
+    clearTimeout(reconnectTimer);
+    if (socket) {
+      socket.onopen = socket.onmessage = socket.onclose = null;
+      socket.close();
+      socket = null;
+    }
+  }
+
+  function openConnection() {
+    closeConnection();
+    let messageCount = 0;
+    socket = new WebSocket(httpClient.getUri({ url: path }).replace(/^http/, 'ws'));
+    socket.onopen = () => socket?.send(JSON.stringify({ token: getSessionToken() }));
+    socket.onmessage = event => {
+      reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+      messageCount += 1;
+      handlers.onMessage(JSON.parse(event.data), messageCount === 1);
+    };
+    socket.onclose = () => {
+      reconnectTimer = setTimeout(openConnection, reconnectDelayMs);
+      reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
+    };
+  }
+
+  openConnection();
+  // After a network change the old socket can stay open and silent for minutes.
+  const unsubscribe = onlineManager.subscribe(isOnline =>
+    isOnline ? openConnection() : closeConnection(),
+  );
+  return () => {
+    unsubscribe();
+    closeConnection();
+  };
+}

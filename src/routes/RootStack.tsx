@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useOfflinePreload } from '../hooks/useOfflinePreload';
+import { chartScreens } from './areas/chart';
+import { schedulingScreens } from './areas/scheduling';
+import { sendScreens } from './areas/send';
+import { AppStack } from './stack';
+
+/** Each screen hosts its own sheets, so they stay behind when another screen is pushed. */
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+}
+
+/** Work that runs on every screen. It is a component so that its updates re-render nothing else. */
+function BackgroundTasks() {
+  useOfflinePreload();
+  return null;
+}
+
+export function RootStack() {
+  return (
+    <NavigationContainer>
+      <BackgroundTasks />
+      <AppStack.Navigator
+        initialRouteName="Calendar"
+        screenOptions={{ headerShown: false, title: 'Tidemark' }}
+        screenLayout={renderScreenLayout}
+      >
+        {schedulingScreens}
+        {chartScreens}
+        {sendScreens}
+      </AppStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,96 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AllergyPill } from '../../components/case/AllergyPill';
+import { StatusPill } from '../../components/case/StatusPill';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { layoutStyles, Row, Stack } from '../../components/common/Layout';
+import { Touchable } from '../../components/common/Touchable';
+import { formatAgeAtVisit, isCaseRunning } from '../../domain/cases';
+import { joinDetails } from '../../domain/text';
+import { formatMeridiem, formatShortTime, formatTime, formatTimeRange } from '../../domain/time';
+import type { ScheduledCase } from '../../domain/types';
+import { colors } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
+
+export function CaseCard({
+  scheduledCase,
+  onPress,
+}: {
+  scheduledCase: ScheduledCase;
+  onPress: () => void;
+}) {
+  const { patient, office, status, scheduledStart, procedure, cancelReason } = scheduledCase;
+  const isCancelled = status === 'cancelled';
+  const textColor = isCancelled ? 'muted' : 'text';
+
+  return (
+    <Touchable onPress={onPress}>
+      <Card style={[styles.card, isCaseRunning(scheduledCase) && styles.running]}>
+        <Stack style={styles.time}>
+          <AppText variant="strong" color={textColor}>
+            {formatShortTime(scheduledStart, office.timezone)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {formatMeridiem(scheduledStart, office.timezone)}
+          </AppText>
+        </Stack>
+        <Stack fill style={styles.body}>
+          <Row align="flex-start">
+            <AppText
+              variant="strong"
+              color={textColor}
+              style={[layoutStyles.fill, isCancelled && styles.cancelled]}
+            >
+              {patient.name}
+            </AppText>
+            <StatusPill scheduledCase={scheduledCase} />
+          </Row>
+          <AppText variant="detail" color="muted">
+            {joinDetails(formatAgeAtVisit(scheduledCase), isCancelled ? cancelReason : procedure)}
+          </AppText>
+          <Row wrap style={styles.badges}>
+            <ActualTime scheduledCase={scheduledCase} />
+            <AllergyPill allergies={patient.allergies} />
+          </Row>
+        </Stack>
+      </Card>
+    </Touchable>
+  );
+}
+
+function ActualTime({ scheduledCase: { chart, office } }: { scheduledCase: ScheduledCase }) {
+  const { t } = useTranslation();
+  if (!chart?.anesStart) {
+    return null;
+  }
+  return (
+    <Row gap="xs">
+      <Clock size={14} color={colors.muted} />
+      <AppText variant="caption" color="muted">
+        {chart.anesEnd
+          ? t('cases.actual', {
+              range: formatTimeRange(chart.anesStart, chart.anesEnd, office.timezone),
+            })
+          : t('cases.started', { time: formatTime(chart.anesStart, office.timezone) })}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+  running: { borderColor: colors.brand },
+  time: { minWidth: 44 },
+  body: { rowGap: 2 },
+  cancelled: { textDecorationLine: 'line-through' },
+  badges: { rowGap: spacing.xs },
+});

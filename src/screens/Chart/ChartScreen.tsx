@@ -1,0 +1,83 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartContext, type ChartContextValue, type ChartSheet } from './chartContext';
+import { ChartHeader } from './ChartHeader';
+import { ChartSheets } from './ChartSheets';
+import { MonitorBar } from './MonitorBar';
+import { getInitialStage, StageContent } from './StageContent';
+import { SyncNotices } from './sync/SyncNotices';
+import { type CaseChart, CaseChartLoader } from '../../components/case/CaseChartLoader';
+import { Screen } from '../../components/common/Screen';
+import type { ChartStage } from '../../domain/chart/types';
+import { useChartStream, useEditChart, useEnsureChart } from '../../hooks/useChart';
+import { useStoreDispatch } from '../../hooks/useStore';
+import { recentChartActions } from '../../shared/redux/recentChartSlice';
+
+export type ChartParams = {
+  chartId: string;
+  stage?: ChartStage;
+  /** A sheet to open on arrival. */
+  sheet?: ChartSheet;
+};
+
+export function ChartScreen({ route: { params } }: StaticScreenProps<ChartParams>) {
+  const { t } = useTranslation();
+  return (
+    <CaseChartLoader chartId={params.chartId} title={t('chart.title')}>
+      {(loaded, isRefreshFailed) => (
+        <LoadedChart {...loaded} params={params} isRefreshFailed={isRefreshFailed} />
+      )}
+    </CaseChartLoader>
+  );
+}
+
+interface LoadedChartProps extends CaseChart {
+  params: ChartParams;
+  isRefreshFailed: boolean;
+}
+
+function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedChartProps) {
+  const dispatch = useStoreDispatch();
+  const editChart = useEditChart(chart);
+  const [stage, setStage] = useState(params.stage ?? getInitialStage(chart));
+  const [sheet, setSheet] = useState<ChartSheet | null>(null);
+
+  useEnsureChart(scheduledCase);
+  useChartStream(chart);
+  useEffect(() => {
+    setStage(currentStage => params.stage ?? currentStage);
+    setSheet(params.sheet ?? null);
+  }, [params]);
+  useEffect(() => {
+    dispatch(recentChartActions.chartOpened(chart.id));
+  }, [chart.id, dispatch]);
+
+  const context: ChartContextValue = {
+    scheduledCase,
+    chart,
+    timezone: scheduledCase.office.timezone,
+    isReadOnly: chart.state === 'sent',
+    editChart,
+    updateFields: fields => editChart({ type: 'updateFields', fields }),
+    showStage: setStage,
+    openSheet: setSheet,
+    closeSheet: () => setSheet(null),
+  };
+
+  return (
+    <ChartContext value={context}>
+      {/* Sheets render inside their provider, so this one gives them the chart's context. */}
+      <BottomSheetModalProvider>
+        <Screen header={<ChartHeader stage={stage} />}>
+          <MonitorBar stage={stage} />
+          <SyncNotices isRefreshFailed={isRefreshFailed} />
+          <StageContent stage={stage} />
+        </Screen>
+        {sheet && <ChartSheets sheet={sheet} />}
+      </BottomSheetModalProvider>
+    </ChartContext>
+  );
+}

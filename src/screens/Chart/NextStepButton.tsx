@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useChartContext } from './chartContext';
+import { ExportChartButton } from '../../components/case/ExportChartButton';
+import { Button, type ButtonProps } from '../../components/common/Button';
+import type { Chart } from '../../domain/chart/types';
+
+function getNextStep(chart: Chart) {
+  if (chart.anesStart === null) {
+    return 'start';
+  }
+  return chart.anesEnd === null ? 'end' : 'review';
+}
+
+interface NextStepButtonProps extends Pick<ButtonProps, 'variant' | 'fill' | 'style'> {
+  hasShortLabel?: boolean;
+}
+
+/** Moves the case on: start, end, review, and at last export. */
+export function NextStepButton({ hasShortLabel, ...buttonProps }: NextStepButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { chart, isReadOnly, openSheet } = useChartContext();
+  const step = getNextStep(chart);
+
+  if (isReadOnly) {
+    return <ExportChartButton chartId={chart.id} />;
+  }
+  return (
+    <Button
+      label={t(`chart.steps.${step}.${hasShortLabel ? 'short' : 'long'}`)}
+      onPress={() =>
+        step === 'review'
+          ? navigation.navigate('SendChart', { chartId: chart.id })
+          : openSheet({ name: step })
+      }
+      {...buttonProps}
+    />
+  );
+}

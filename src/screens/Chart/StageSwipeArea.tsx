@@ -1,0 +1,17 @@
+import type { ViewProps } from 'react-native';
+
+import { useChartContext } from './chartContext';
+import { STAGES } from './stages';
+import { SwipeArea } from '../../components/common/SwipeArea';
+import type { ChartStage } from '../../domain/chart/types';
+
+/** An area where a sideways swipe changes the stage. The grid is outside it, so the grid only scrolls. */
+export function StageSwipeArea({ stage, ...viewProps }: ViewProps & { stage: ChartStage }) {
+  const { showStage } = useChartContext();
+  return (
+    <SwipeArea
+      onSwipe={step => showStage(STAGES[STAGES.indexOf(stage) + step] ?? stage)}
+      {...viewProps}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextField, type TextFieldProps } from '../../../components/common/TextField';
+import { useAutosavedText } from '../../../hooks/useAutosavedText';
+import { useChartContext } from '../chartContext';
+import type { FieldName } from './fieldNames';
+
+const MAX_LINE_LENGTH = 255;
+export const MAX_NOTE_LENGTH = 10_000;
+
+export function ChartTextField({
+  name,
+  ...fieldProps
+}: Partial<TextFieldProps> & { name: FieldName<string> }) {
+  const { t } = useTranslation();
+  const { chart, isReadOnly, updateFields } = useChartContext();
+  const inputProps = useAutosavedText(chart[name] ?? '', text => updateFields({ [name]: text }));
+  const maxLength = fieldProps.multiline ? MAX_NOTE_LENGTH : MAX_LINE_LENGTH;
+
+  return (
+    <TextField
+      label={t(`chart.fields.${name}`)}
+      readOnly={isReadOnly}
+      maxLength={maxLength}
+      error={
+        inputProps.value.length >= maxLength
+          ? t('common.maxLength', { count: maxLength })
+          : undefined
+      }
+      {...inputProps}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { layoutStyles } from '../../../components/common/Layout';
+import { TimeWheel } from '../../../components/common/TimeWheel';
+import { Touchable } from '../../../components/common/Touchable';
+import { joinDetails } from '../../../domain/text';
+import { formatTime, MINUTE_MS } from '../../../domain/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { colors } from '../../../styles/colors';
+import { sizes, spacing } from '../../../styles/metrics';
+import { useChartContext } from '../chartContext';
+import { useEntryTime } from '../useEntryTime';
+
+interface EntryTimeFieldProps {
+  label: string;
+  /** Null stands for the moment of saving. */
+  value: number | null;
+  onChange: (value: number) => void;
+}
+
+/** A row with an entry's time, which unfolds into the time wheel. */
+export function EntryTimeField({ label, value, onChange }: EntryTimeFieldProps) {
+  const { t } = useTranslation();
+  const { timezone } = useChartContext();
+  const { getDefaultTime, isDefaultNow, windowStart } = useEntryTime();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const now = useCurrentTime(MINUTE_MS);
+  const isNow = value === null && isDefaultNow;
+  const time = isNow ? now : (value ?? getDefaultTime());
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  function toggleWheel() {
+    // Fixes the time, so the wheel does not move with the clock.
+    onChange(time);
+    setIsExpanded(!isExpanded);
+  }
+
+  return (
+    <>
+      <Touchable aria-expanded={isExpanded} onPress={toggleWheel} style={styles.row}>
+        <AppText color="muted" style={layoutStyles.fill}>
+          {label}
+        </AppText>
+        <AppText variant="strong" color="primary">
+          {joinDetails(isNow && t('common.now'), formatTime(time, timezone))}
+        </AppText>
+        <Chevron size={18} color={colors.primary} />
+      </Touchable>
+      {isExpanded && (
+        <TimeWheel value={time} onChange={onChange} timezone={timezone} windowStart={windowStart} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: -spacing.xs,
+  },
+});

@@ -1,0 +1,69 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+
+import { TimeSheet } from '../../../components/common/TimeSheet';
+import { detectTwelveHourShift, getDefaultStartTime } from '../../../domain/chart/caseTimes';
+import { formatTime, toIsoString, toMilliseconds } from '../../../domain/time';
+import { useConfirmation } from '../../../hooks/useConfirmation';
+import { usePlatform } from '../../../hooks/useRuntime';
+import { getCurrentTime } from '../../../network/serverClock';
+import { useChartContext } from '../chartContext';
+
+export function StartTimeSheet() {
+  const { t } = useTranslation();
+  const { triggerHaptic } = usePlatform();
+  const requestConfirmation = useConfirmation();
+  const { chart, scheduledCase, timezone, editChart, updateFields, showStage, closeSheet } =
+    useChartContext();
+
+  const isAfterEnd = (time: number) => time > toMilliseconds(chart.anesEnd ?? Infinity);
+
+  function offerShift(time: number): Promise<boolean> {
+    return requestConfirmation({
+      icon: Clock,
+      title: t('chart.shift.title'),
+      message: t('chart.shift.message', { time: formatTime(time, timezone) }),
+      confirmLabel: t('chart.shift.confirm'),
+      cancelLabel: t(isAfterEnd(time) ? 'common.cancel' : 'chart.shift.decline'),
+    });
+  }
+
+  async function saveStart(time: number) {
+    const anesStart = toIsoString(time);
+    const hours = detectTwelveHourShift(chart.anesStart, time);
+    if (chart.anesStart === null) {
+      updateFields({ anesStart, stage: 'intraop' });
+      showStage('intraop');
+    } else if (hours !== null && (await offerShift(time))) {
+      editChart({ type: 'shiftTimes', hours, anesStart });
+    } else if (isAfterEnd(time)) {
+      return;
+    } else {
+      updateFields({ anesStart });
+    }
+    triggerHaptic('success');
+    closeSheet();
+  }
+
+  function clearStart() {
+    updateFields({ anesStart: null });
+    closeSheet();
+  }
+
+  return (
+    <TimeSheet
+      title={t('chart.fields.anesStart')}
+      subtitle={scheduledCase.patient.name}
+      initialTime={getDefaultStartTime(chart, scheduledCase, getCurrentTime())}
+      timezone={timezone}
+      findError={time =>
+        isAfterEnd(time) && detectTwelveHourShift(chart.anesStart, time) === null
+          ? t('chart.startAfterEnd')
+          : null
+      }
+      onSave={saveStart}
+      onClear={chart.anesStart !== null && chart.anesEnd === null ? clearStart : undefined}
+      onClose={closeSheet}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { NumberSheet } from '../../../components/common/NumberSheet';
+import { formatNumber } from '../../../domain/numbers';
+import { POUNDS_PER_KG } from '../../../domain/units';
+import { useChartContext } from '../chartContext';
+
+export function WeightSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { chart, scheduledCase, updateFields } = useChartContext();
+
+  return (
+    <NumberSheet
+      title={t('chart.fields.weightKg')}
+      subtitle={t('chart.weightPurpose')}
+      unit="kg"
+      initialValue={chart.weightKg ?? scheduledCase.patient.weightKg}
+      minimum={1}
+      maximum={500}
+      describeValue={weightKg => `${formatNumber(weightKg * POUNDS_PER_KG, 1)} lb`}
+      onSave={weightKg => {
+        updateFields({ weightKg });
+        onClose();
+      }}
+      onClose={onClose}
+    />
+  );
+}

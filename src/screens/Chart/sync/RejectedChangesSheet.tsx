@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Row, Stack } from '../../../components/common/Layout';
+import { Sheet } from '../../../components/common/Sheet';
+import { describeOperation } from '../../../domain/chart/operationText';
+import type { OutboxEntry } from '../../../domain/outbox';
+import { useRejectedEntries } from '../../../hooks/useOutbox';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { getMessageForCode } from '../../../translations/errorMessages';
+import { useChartContext } from '../chartContext';
+
+export function RejectedChangesSheet() {
+  const { t } = useTranslation();
+  const { outbox } = useRuntime();
+  const { chart, timezone, isReadOnly, closeSheet } = useChartContext();
+  const entries = useRejectedEntries(chart.id);
+
+  function resolveEntry(entry: OutboxEntry, action: 'retryEntries' | 'removeEntries') {
+    void outbox[action]([entry]);
+    if (entries.length === 1) {
+      closeSheet();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('chart.rejected.title', { count: entries.length })}
+      subtitle={t('chart.rejected.subtitle')}
+      onClose={closeSheet}
+    >
+      {entries.map(entry => (
+        <Card key={entry.sequenceNumber} isOutlined>
+          <Stack>
+            <AppText variant="strong" selectable>
+              {entry.request.kind === 'operation'
+                ? describeOperation(entry.request.operation, timezone)
+                : t(`chart.requests.${entry.request.kind}`)}
+            </AppText>
+            <AppText variant="detail" color="danger">
+              {getMessageForCode(entry.rejectionCode ?? '')}
+            </AppText>
+          </Stack>
+          <Row>
+            <Button
+              label={t('chart.rejected.dismiss')}
+              variant="outline"
+              isCompact
+              fill
+              onPress={() => resolveEntry(entry, 'removeEntries')}
+            />
+            {!isReadOnly && (
+              <Button
+                label={t('chart.rejected.retry')}
+                variant="tinted"
+                isCompact
+                fill
+                onPress={() => resolveEntry(entry, 'retryEntries')}
+              />
+            )}
+          </Row>
+        </Card>
+      ))}
+    </Sheet>
+  );
+}

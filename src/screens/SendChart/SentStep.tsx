@@ -1,0 +1,44 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+
+import { CaseSummaryCard } from './CaseSummaryCard';
+import type { CaseChart } from '../../components/case/CaseChartLoader';
+import { ExportChartButton } from '../../components/case/ExportChartButton';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Screen, ScreenContent, ScreenFooter } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { useStaffNames } from '../../hooks/useStaff';
+
+export function SentStep({ scheduledCase, chart }: CaseChart) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getStaffNames = useStaffNames();
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('send.title')} subtitle={scheduledCase.patient.name} />}
+      footer={
+        <ScreenFooter>
+          <ExportChartButton chartId={chart.id} />
+          <Button
+            label={t('common.done')}
+            variant="outline"
+            onPress={() => navigation.dispatch(StackActions.popToTop())}
+          />
+        </ScreenFooter>
+      }
+    >
+      <ScreenContent>
+        <EmptyState
+          icon={Check}
+          tone="solid"
+          title={t('send.sent')}
+          message={t('chart.signedBy', { name: getStaffNames(chart.sentById) })}
+        />
+        <CaseSummaryCard scheduledCase={scheduledCase} chart={chart} />
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  onProgress(fraction: number): void;
+}
+
+export interface DownloadResponse {
+  status: number;
+  getHeader(lowercaseName: string): string | undefined;
+  readJson(): Promise<unknown>;
+  /** Gives the temporary file its name, and returns its URI. */
+  saveAs(fileName: string): Promise<string>;
+}
+
+export interface FileTransfer {
+  downloadFile(request: DownloadRequest): Promise<DownloadResponse>;
+  /** Opens the share sheet. Dismissing it is not an error. */
+  shareFile(file: LocalFile): Promise<void>;
+  removeTemporaryFiles(): Promise<void>;
+}

@@ -1,0 +1,22 @@
+import type { Biometrics } from './biometrics';
+import type { FileTransfer } from './fileTransfer';
+import type { CacheStorage, KeyValueStorage } from './storage';
+
+export type HapticKind = 'selection' | 'success' | 'error';
+
+/** Everything that the app needs from the device. An entry point passes the implementations. */
+export interface DevicePlatform {
+  /** Holds encryption keys, in the keychain with no prompt. */
+  keyStorage: KeyValueStorage;
+  /** Holds the session and the outbox, as ciphertext. */
+  secureStorage: KeyValueStorage;
+  /** Holds cached records, as ciphertext. */
+  cacheStorage: CacheStorage;
+  biometrics: Biometrics;
+  files: FileTransfer;
+  /** Calls `listener` now and on each change, and returns a function that unsubscribes. */
+  subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
+  triggerHaptic(kind: HapticKind): void;
+  getDeviceName(): Promise<string>;
+  setKeepAwake(isEnabled: boolean): void;
+}

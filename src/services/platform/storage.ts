@@ -1,0 +1,10 @@
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface CacheStorage extends KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  clear(): Promise<void>;
+}

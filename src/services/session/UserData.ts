@@ -1,0 +1,61 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { type Persistor, persistStore } from 'redux-persist';
+
+import { MINUTE_MS } from '../../domain/time';
+import type { QueryPersister } from '../../network/queryClient';
+import type { AppStore } from '../../shared/redux/store';
+import type { DevicePlatform } from '../platform';
+import type { EncryptedCache } from '../storage/EncryptedCache';
+import { OutboxStore } from '../storage/OutboxStore';
+import type { Outbox } from '../sync/Outbox';
+
+const CACHE_CLEANUP_DELAY_MS = MINUTE_MS;
+
+interface UserDataParts {
+  platform: DevicePlatform;
+  store: AppStore;
+  cache: EncryptedCache;
+  queryClient: QueryClient;
+  persister: QueryPersister;
+  outbox: Outbox;
+}
+
+/** Opens and closes everything that the device stores for the signed-in user. */
+export class UserData {
+  private persistor: Persistor | null = null;
+  private cleanupTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly parts: UserDataParts) {}
+
+  async open(userId: string, cacheKey: string): Promise<void> {
+    const { platform, store, cache, persister, outbox } = this.parts;
+    if (this.persistor !== null) {
+      void outbox.flushEntries();
+      return;
+    }
+    cache.open(cacheKey);
+    await outbox.open(new OutboxStore(platform, userId));
+    await new Promise<void>(resolve => {
+      this.persistor = persistStore(store, null, resolve);
+    });
+    // A failed cleanup only leaves expired records until the next launch.
+    this.cleanupTimer = setTimeout(
+      () => persister.persisterGc().catch(() => {}),
+      CACHE_CLEANUP_DELAY_MS,
+    );
+  }
+
+  close(): void {
+    clearTimeout(this.cleanupTimer);
+    this.persistor?.pause();
+    this.parts.outbox.close();
+    this.parts.cache.close();
+    this.parts.queryClient.clear();
+  }
+
+  /** Deletes the cache and temporary files. Outboxes stay, for their users' next sign-in. */
+  async wipeCache(): Promise<void> {
+    await this.parts.platform.cacheStorage.clear();
+    await this.parts.platform.files.removeTemporaryFiles();
+  }
+}

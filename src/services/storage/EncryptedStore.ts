@@ -1,0 +1,46 @@
+import { decryptText, encryptText } from './cipher';
+import type { KeyValueStorage } from '../platform/storage';
+
+/** Encrypts each record of a storage separately. It is usable between `open` and `close`. */
+export class EncryptedStore implements KeyValueStorage {
+  private encryptionKey: string | null = null;
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  open(encryptionKey: string): void {
+    this.encryptionKey = encryptionKey;
+  }
+
+  close(): void {
+    this.encryptionKey = null;
+  }
+
+  async getItem(key: string): Promise<string | null> {
+    const encryptionKey = this.getEncryptionKey();
+    const ciphertext = await this.storage.getItem(key);
+    return ciphertext === null ? null : decryptText(encryptionKey, key, ciphertext);
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    await this.storage.setItem(key, encryptText(this.getEncryptionKey(), key, value));
+  }
+
+  removeItem(key: string): Promise<void> {
+    return this.storage.removeItem(key);
+  }
+
+  async readJson<Value>(key: string): Promise<Value | null> {
+    return JSON.parse((await this.getItem(key)) ?? 'null');
+  }
+
+  writeJson(key: string, value: unknown): Promise<void> {
+    return this.setItem(key, JSON.stringify(value));
+  }
+
+  private getEncryptionKey(): string {
+    if (this.encryptionKey === null) {
+      throw new Error('EncryptedStore is closed');
+    }
+    return this.encryptionKey;
+  }
+}

@@ -1,0 +1,100 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { listOperations, type OutboxEntry } from '../../domain/outbox';
+import { isRefusal } from '../../network/apiError';
+import type { QueryPersister } from '../../network/queryClient';
+import { fetchChart, getChartQuery, openChart, postOperations } from '../api/charts';
+import { connectKit, getKitsQuery, releaseKit } from '../api/kits';
+import { SCHEDULE_KEY } from '../api/schedule';
+
+const MAX_BATCH_SIZE = 50;
+// The request itself is fine, and will succeed after an unlock or a wait.
+const TEMPORARY_STATUSES = [401, 408, 429];
+
+export type Batch = [OutboxEntry, ...OutboxEntry[]];
+
+/** Returns the first entry, with the operations on the same chart that directly follow an operation. */
+export function takeBatch([first, ...others]: readonly OutboxEntry[]): Batch | null {
+  if (!first) {
+    return null;
+  }
+  const batch: Batch = [first];
+  for (const entry of others.slice(0, MAX_BATCH_SIZE - 1)) {
+    const areOperations = first.request.kind === 'operation' && entry.request.kind === 'operation';
+    if (!areOperations || entry.chartId !== first.chartId) {
+      break;
+    }
+    batch.push(entry);
+  }
+  return batch;
+}
+
+/** Returns the entries, with `rejectionCode` on those that were refused. Rejects if it should be retried. */
+export async function deliverBatch(batch: Batch): Promise<OutboxEntry[]> {
+  try {
+    return await sendBatch(batch);
+  } catch (error) {
+    if (isRefusal(error) && !TEMPORARY_STATUSES.includes(error.status ?? 0)) {
+      return batch.map(entry => ({ ...entry, rejectionCode: error.code }));
+    }
+    throw error;
+  }
+}
+
+async function sendBatch(batch: Batch): Promise<OutboxEntry[]> {
+  const [first] = batch;
+  const { chartId, request } = first;
+  switch (request.kind) {
+    case 'openChart':
+      await openChart(first);
+      return batch;
+    case 'connectKit':
+      await connectKit(request.kitId, { chartId, startedAt: request.startedAt });
+      return batch;
+    case 'releaseKit':
+      await releaseKit(request.kitId, { chartId, endedAt: request.endedAt });
+      return batch;
+    case 'operation': {
+      const operations = listOperations(batch);
+      const { rejections } = await postOperations(first, operations);
+      return batch.map((entry, index) => ({
+        ...entry,
+        rejectionCode: rejections.find(({ operationId }) => operationId === operations[index]?.id)
+          ?.code,
+      }));
+    }
+  }
+}
+
+function affectsSchedule({ request }: OutboxEntry): boolean {
+  if (request.kind !== 'operation') {
+    return request.kind === 'openChart';
+  }
+  const { operation } = request;
+  if (operation.type === 'updateFields') {
+    return 'anesStart' in operation.fields || 'anesEnd' in operation.fields;
+  }
+  return operation.type === 'shiftTimes';
+}
+
+/** Stores what a delivered batch changed, so that it stays on screen after it leaves the outbox. */
+export async function refreshCaches(
+  batch: Batch,
+  queryClient: QueryClient,
+  persister: QueryPersister,
+): Promise<void> {
+  const [{ chartId, request }] = batch;
+  const { queryKey } = getChartQuery(chartId);
+  const chart = await fetchChart(chartId);
+  // A read that started before the batch would replace this chart with an older one.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, chart);
+  await persister.persistQueryByKey(queryKey, queryClient);
+
+  if ('kitId' in request) {
+    await queryClient.invalidateQueries({ queryKey: getKitsQuery().queryKey });
+  }
+  if (batch.some(affectsSchedule)) {
+    await queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });
+  }
+}

@@ -1,0 +1,41 @@
+import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer, type Storage } from 'redux-persist';
+
+import { chartStreamReducer } from './chartStreamSlice';
+import { outboxReducer } from './outboxSlice';
+import { recentChartReducer } from './recentChartSlice';
+import { sendsReducer } from './sendsSlice';
+import { sessionReducer } from './sessionSlice';
+
+export function createAppStore(storage: Storage) {
+  function persistSlice<State>(key: string, reducer: Reducer<State>) {
+    const config = {
+      key,
+      storage,
+      // With a timeout, a slow read would rehydrate an empty state and then overwrite the stored one.
+      timeout: 0,
+      // A write that is still queued at sign-out fails, as it should.
+      writeFailHandler: () => {},
+    };
+    return persistReducer(config, reducer);
+  }
+
+  const rootReducer = combineReducers({
+    session: sessionReducer,
+    outbox: outboxReducer,
+    chartStreams: chartStreamReducer,
+    recentChart: persistSlice('recentChart', recentChartReducer),
+    unconfirmedSends: persistSlice('unconfirmedSends', sendsReducer),
+  });
+
+  return configureStore({
+    reducer: rootReducer,
+    // redux-persist puts callbacks in its actions.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
+    devTools: false,
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppState = ReturnType<AppStore['getState']>;

@@ -1,0 +1,22 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React renders values as text, so HTML escaping would only garble names such as O'Brien.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components. Components use `useTranslation`. */
+export const t = i18next.t;

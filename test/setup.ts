@@ -1,0 +1,14 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import '../src/translations';
+import { MockSocket } from './MockSocket';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+Object.assign(globalThis, { WebSocket: MockSocket });
+configure({ asyncUtilTimeout: 15_000 });
+setUpTests();
