@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import { httpClient, SERVER_TIME_HEADER } from '../src/network/httpClient';
 import { SERVER_TIME } from './fixtures';
+import { httpClient, SERVER_TIME_HEADER } from '../src/network/httpClient';
 
 export interface RecordedRequest {
   /** The method and path, such as "GET /schedule". */

@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { buildDrug, buildOffice, buildSchedule, buildUser, SERVER_TIME } from './fixtures';
+import { MockApi } from './MockApi';
 import { createFakePlatform } from '../dev/fakes/platform';
 import { App } from '../src/App';
 import type { ScheduledCase, User } from '../src/domain/types';
-import { buildDrug, buildOffice, buildSchedule, buildUser, SERVER_TIME } from './fixtures';
-import { MockApi } from './MockApi';
 
 export const API_BASE_URL = 'https://tidemark.test';
 
@@ -25,6 +25,7 @@ export function createPracticeApi({
     .setResponse('GET /staff', [user])
     .setResponse('GET /drugs', [buildDrug()])
     .setResponse('GET /kits', [])
+    .setResponse('GET /templates', [])
     .setResponse('GET /schedule', ({ params }) =>
       buildSchedule(...(params?.date === SERVER_TIME.slice(0, 10) ? cases : [])),
     );

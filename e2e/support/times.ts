@@ -3,7 +3,10 @@ import moment from 'moment-timezone';
 const MORNING_HOUR = 10;
 
 function findMorningTimezone(): string {
-  const names = [...moment.tz.zonesForCountry('US'), ...Intl.supportedValuesOf('timeZone').reverse()];
+  const names = [
+    ...moment.tz.zonesForCountry('US'),
+    ...Intl.supportedValuesOf('timeZone').reverse(),
+  ];
   return names.find(name => moment.tz(name).hour() === MORNING_HOUR) ?? 'UTC';
 }
 

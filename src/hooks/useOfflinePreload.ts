@@ -8,8 +8,10 @@ import { MINUTE_MS } from '../domain/time';
 import { getChartQuery } from '../services/api/charts';
 import { getDrugsQuery } from '../services/api/drugs';
 import { getKitsQuery } from '../services/api/kits';
+import { getOrganizationQuery } from '../services/api/organization';
 import { getDayScheduleQuery } from '../services/api/schedule';
 import { getStaffQuery } from '../services/api/staff';
+import { getTemplatesQuery } from '../services/api/templates';
 
 const refetchInterval = 10 * MINUTE_MS;
 
@@ -31,6 +33,8 @@ export function useOfflinePreload(): void {
       .map(item => ({ ...getChartQuery(item.id), enabled, refetchInterval })),
   });
   useQuery(getStaffQuery());
+  useQuery(getOrganizationQuery());
+  useQuery({ ...getTemplatesQuery(), enabled });
   useQuery({ ...getDrugsQuery(), enabled });
   useQuery({ ...getKitsQuery(), enabled });
 }

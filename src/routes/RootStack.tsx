@@ -4,8 +4,11 @@ import type { ReactNode } from 'react';
 
 import { useOfflinePreload } from '../hooks/useOfflinePreload';
 import { chartScreens } from './areas/chart';
+import { kitScreens } from './areas/kits';
 import { schedulingScreens } from './areas/scheduling';
+import { securityScreens } from './areas/security';
 import { sendScreens } from './areas/send';
+import { settingsScreens } from './areas/settings';
 import { AppStack } from './stack';
 
 /** Each screen hosts its own sheets, so they stay behind when another screen is pushed. */
@@ -31,6 +34,9 @@ export function RootStack() {
         {schedulingScreens}
         {chartScreens}
         {sendScreens}
+        {settingsScreens}
+        {kitScreens}
+        {securityScreens}
       </AppStack.Navigator>
     </NavigationContainer>
   );

@@ -3,31 +3,41 @@
 from fastapi import APIRouter
 
 from tidemark.appointments import router as appointments
+from tidemark.audit import router as audit
 from tidemark.auth import router as auth
 from tidemark.auth.access import ProtectedRouter
 from tidemark.charts import router as charts
 from tidemark.drugs import router as drugs
+from tidemark.exports import day_list_router as day_lists
 from tidemark.exports import router as exports
 from tidemark.health import router as health
 from tidemark.kits import router as kits
 from tidemark.offices import router as offices
+from tidemark.organizations import router as organizations
 from tidemark.patients import router as patients
+from tidemark.payers import router as payers
 from tidemark.schedule import router as schedule
 from tidemark.staff import router as staff
 from tidemark.submissions import router as submissions
+from tidemark.templates import router as templates
 
 PUBLIC_ROUTERS: list[APIRouter] = [auth.public_router, health.public_router]
 
 PROTECTED_ROUTERS: list[ProtectedRouter] = [
     appointments.router,
+    audit.router,
     auth.router,
     charts.router,
+    day_lists.router,
     drugs.router,
     exports.router,
     kits.router,
     offices.router,
+    organizations.router,
     patients.router,
+    payers.router,
     schedule.router,
     staff.router,
     submissions.router,
+    templates.router,
 ]

@@ -1,12 +1,12 @@
 import { CalendarScreen } from '../../screens/Calendar/CalendarScreen';
-import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+import { PatientsScreen } from '../../screens/Patients/PatientsScreen';
 import { AppStack, TAB_SCREEN_OPTIONS } from '../stack';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Calendar: undefined;
-      Settings: undefined;
+      Patients: undefined;
     }
   }
 }
@@ -14,6 +14,6 @@ declare global {
 export const schedulingScreens = (
   <AppStack.Group>
     <AppStack.Screen name="Calendar" component={CalendarScreen} options={TAB_SCREEN_OPTIONS} />
-    <AppStack.Screen name="Settings" component={SettingsScreen} options={TAB_SCREEN_OPTIONS} />
+    <AppStack.Screen name="Patients" component={PatientsScreen} options={TAB_SCREEN_OPTIONS} />
   </AppStack.Group>
 );

@@ -1,9 +1,11 @@
+import { ChartsScreen } from '../../screens/Charts/ChartsScreen';
 import { SendChartScreen } from '../../screens/SendChart/SendChartScreen';
-import { AppStack } from '../stack';
+import { AppStack, TAB_SCREEN_OPTIONS } from '../stack';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
+      Charts: undefined;
       SendChart: { chartId: string };
     }
   }
@@ -11,6 +13,7 @@ declare global {
 
 export const sendScreens = (
   <AppStack.Group>
+    <AppStack.Screen name="Charts" component={ChartsScreen} options={TAB_SCREEN_OPTIONS} />
     <AppStack.Screen name="SendChart" component={SendChartScreen} />
   </AppStack.Group>
 );

@@ -6,6 +6,7 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tidemark.accounts.models import Organization
 from tidemark.core.queries import apply_changes, insert_once, lock_record
 from tidemark.drugs.errors import DrugNameInUseError
 from tidemark.drugs.models import PracticeDrug
@@ -35,6 +36,8 @@ def list_drugs(db: Session) -> list[DrugResponse]:
 
 
 def save_drug(db: Session, org_id: UUID, drug_id: UUID, request: DrugSaveRequest) -> DrugResponse:
+    # Serializes the practice's saves, so that two of them cannot take one name.
+    lock_record(db, Organization, org_id)
     if any(drug.name.casefold() == request.name.casefold() and drug.id != drug_id for drug in list_drugs(db)):
         raise DrugNameInUseError(f"Another drug has name={request.name!r}")
     primary_key = (org_id, drug_id)

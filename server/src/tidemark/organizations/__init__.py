@@ -1,0 +1,1 @@
+"""The signed-in practice's own details."""

@@ -1,0 +1,3 @@
+export function KitsScreen() {
+  return null;
+}

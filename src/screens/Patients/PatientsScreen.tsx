@@ -1,0 +1,3 @@
+export function PatientsScreen() {
+  return null;
+}

@@ -1,0 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MonitorDot from 'lucide-react-native/icons/monitor-dot';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
+import type { Permission } from '../../domain/permissions';
+
+interface SettingsLink {
+  route: 'Kits' | 'Devices' | 'AuditLog';
+  icon: LucideIcon;
+  permission?: Permission;
+}
+
+export const SETTINGS_LINKS: SettingsLink[] = [
+  { route: 'Kits', icon: MonitorDot, permission: 'managePractice' },
+  { route: 'Devices', icon: Smartphone },
+  { route: 'AuditLog', icon: ScrollText, permission: 'manageStaff' },
+];
