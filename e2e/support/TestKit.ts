@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
+import type { AppDriver } from './AppDriver';
 import { API_URL } from './environment';
 import type { Practice } from './Practice';
 import type { Schemas } from '../../src/domain/types';
@@ -43,4 +44,11 @@ export class TestKit {
     await once(socket, 'message');
     socket.close();
   }
+}
+
+/** Connects the open chart to its office's only kit, through the kit sheet. */
+export async function connectKit({ page }: AppDriver): Promise<void> {
+  await page.getByRole('button', { name: /Tap to connect/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Connect', exact: true }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
