@@ -2,9 +2,16 @@ import Joi from 'joi';
 
 import { t } from '../translations';
 
+export const MAX_NAME_LENGTH = 120;
+export const MAX_SHORT_TEXT_LENGTH = 255;
+
 /** Makes every failure of `schema` report `message`. */
 export function setMessage<Schema extends Joi.AnySchema>(schema: Schema, message: string): Schema {
   return schema.messages({ '*': message });
+}
+
+export function createRequiredTextSchema(message: string): Joi.StringSchema {
+  return setMessage(Joi.string().trim().required(), message);
 }
 
 export function createEmailSchema(): Joi.StringSchema {

@@ -41,5 +41,5 @@ export function useScreenForm<Values extends FormikValues>({
   });
   const leaveScreen = useDiscardGuard(form.dirty);
 
-  return { ...form, saveError };
+  return { ...form, saveError, leaveScreen };
 }

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { CheckRow } from './CheckRow';
 import { RowList } from './ListRow';
 import type { Option, OptionValue } from './options';
@@ -10,6 +12,8 @@ interface OptionSheetProps<Value extends OptionValue> {
   selected?: Value | null;
   onSelect: (value: Value) => void;
   onClose: () => void;
+  /** Shown above the options, such as a search field. */
+  children?: ReactNode;
 }
 
 /** Picks one option and closes. */
@@ -17,10 +21,12 @@ export function OptionSheet<Value extends OptionValue>({
   options,
   selected,
   onSelect,
+  children,
   ...sheetProps
 }: OptionSheetProps<Value>) {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <RowList>
         {options.map(({ value, label, description }) => (
           <CheckRow

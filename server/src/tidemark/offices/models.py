@@ -1,7 +1,7 @@
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import String
+from sqlalchemy import String, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tidemark.core.models import Base, OrganizationOwned, Versioned
@@ -14,6 +14,7 @@ class Office(OrganizationOwned, Versioned, Base):
     name: Mapped[str] = mapped_column(String(120))
     timezone: Mapped[str] = mapped_column(String(64))
     address: Mapped[str] = mapped_column(String(255), default="")
+    is_archived: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     @property
     def zone_info(self) -> ZoneInfo:

@@ -31,3 +31,8 @@ def update_office(
     office_id: UUID, request: OfficeUpdateRequest, _actor: Coordinator, db: Database
 ) -> OfficeResponse:
     return OfficeResponse.model_validate(service.update_office(db, office_id, request))
+
+
+@router.delete("/{office_id}", status_code=status.HTTP_204_NO_CONTENT)
+def delete_office(office_id: UUID, _actor: Coordinator, db: Database) -> None:
+    service.delete_office(db, office_id)

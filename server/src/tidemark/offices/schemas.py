@@ -35,6 +35,7 @@ class OfficeUpdateRequest(PatchRequest):
     name: Name = allow_omission()
     timezone: TimezoneName = allow_omission()
     address: ShortText = allow_omission()
+    is_archived: bool = allow_omission()
 
 
 class OfficeResponse(ApiModel):
@@ -43,3 +44,4 @@ class OfficeResponse(ApiModel):
     name: str
     timezone: str
     address: str
+    is_archived: bool

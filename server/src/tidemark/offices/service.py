@@ -2,9 +2,11 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from tidemark.core.queries import apply_changes, insert_once, lock_record
+from tidemark.offices.errors import OfficeInUseError
 from tidemark.offices.models import Office
 from tidemark.offices.schemas import OfficeCreateRequest, OfficeUpdateRequest
 
@@ -21,3 +23,12 @@ def update_office(db: Session, office_id: UUID, request: OfficeUpdateRequest) ->
     office = lock_record(db, Office, office_id)
     apply_changes(office, request.get_changes(), request.version)
     return office
+
+
+def delete_office(db: Session, office_id: UUID) -> None:
+    """Delete an unused office. The foreign keys detect every use, including a concurrent one."""
+    db.delete(lock_record(db, Office, office_id))
+    try:
+        db.flush()
+    except IntegrityError:
+        raise OfficeInUseError(f"Office with id={office_id} is referenced by other records") from None
