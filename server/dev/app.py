@@ -6,9 +6,10 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.fakes.event_bus import InProcessEventBus
+from dev.fakes.identity_keys import FakeIdentityKeys
 from dev.fakes.kit import FakeKit, FakeKitConfig, FakeKitRegistry
 from dev.fakes.mailer import ConsoleMailer
-from dev.routes import fake_kits, practices, sign_in_codes
+from dev.routes import fake_kits, identity_tokens, practices, sign_in_codes
 from tidemark.adapters.file_storage import DirectoryFileStorage
 from tidemark.core.context import Adapters
 from tidemark.core.middleware import SERVER_TIME_HEADER
@@ -16,7 +17,7 @@ from tidemark.core.settings import Settings
 from tidemark.main import create_app
 
 LOCAL_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1)(:\d+)?"
-DEV_ROUTERS = [fake_kits.router, practices.router, sign_in_codes.router]
+DEV_ROUTERS = [fake_kits.router, identity_tokens.router, practices.router, sign_in_codes.router]
 
 
 def create_dev_adapters(file_directory: Path) -> Adapters:
@@ -24,6 +25,7 @@ def create_dev_adapters(file_directory: Path) -> Adapters:
         mailer=ConsoleMailer(),
         file_storage=DirectoryFileStorage(file_directory),
         event_bus=InProcessEventBus(),
+        identity_keys=FakeIdentityKeys(),
     )
 
 
@@ -52,6 +54,6 @@ def create_dev_app(
         allow_origin_regex=LOCAL_ORIGIN_PATTERN,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=[SERVER_TIME_HEADER, "Content-Disposition"],
+        expose_headers=[SERVER_TIME_HEADER, "Content-Disposition", "Retry-After"],
     )
     return app

@@ -5,6 +5,7 @@ from fastapi.testclient import TestClient
 
 from dev.databases import create_database, drop_database, get_database_url
 from dev.fakes.event_bus import InProcessEventBus
+from dev.fakes.identity_keys import FakeIdentityKeys
 from dev.fakes.mailer import FakeMailer
 from dev.settings import create_dev_settings
 from tests.support.chart_client import ChartClient
@@ -38,6 +39,7 @@ def adapters(file_directory):
         mailer=FakeMailer(),
         file_storage=DirectoryFileStorage(file_directory),
         event_bus=InProcessEventBus(),
+        identity_keys=FakeIdentityKeys(),
     )
 
 

@@ -3,11 +3,17 @@
 from fastapi import FastAPI
 
 from tidemark.adapters.file_storage import DirectoryFileStorage
+from tidemark.adapters.identity_keys import HttpIdentityKeys, IdentityProvider
 from tidemark.adapters.mailer import SmtpMailer
 from tidemark.adapters.redis_event_bus import RedisEventBus
 from tidemark.core.context import Adapters
 from tidemark.core.settings import ProductionSettings
 from tidemark.main import create_app
+
+KEY_SET_URLS = {
+    IdentityProvider.APPLE: "https://appleid.apple.com/auth/keys",
+    IdentityProvider.GOOGLE: "https://www.googleapis.com/oauth2/v3/certs",
+}
 
 
 def create_production_adapters(settings: ProductionSettings) -> Adapters:
@@ -22,6 +28,7 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
         ),
         file_storage=DirectoryFileStorage(settings.file_directory),
         event_bus=RedisEventBus(settings.redis_url),
+        identity_keys=HttpIdentityKeys(KEY_SET_URLS),
     )
 
 

@@ -17,11 +17,12 @@ from tidemark.organizations import router as organizations
 from tidemark.patients import router as patients
 from tidemark.payers import router as payers
 from tidemark.schedule import router as schedule
+from tidemark.sign_in import router as sign_in
 from tidemark.staff import router as staff
 from tidemark.submissions import router as submissions
 from tidemark.templates import router as templates
 
-PUBLIC_ROUTERS: list[APIRouter] = [auth.public_router, health.public_router]
+PUBLIC_ROUTERS: list[APIRouter] = [auth.public_router, health.public_router, sign_in.public_router]
 
 PROTECTED_ROUTERS: list[ProtectedRouter] = [
     appointments.router,

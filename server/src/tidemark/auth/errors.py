@@ -21,23 +21,3 @@ class DeviceRevokedError(DomainError):
 class ForbiddenError(DomainError):
     status = HTTPStatus.FORBIDDEN
     code = "forbidden"
-
-
-class UnknownAccountError(DomainError):
-    status = HTTPStatus.NOT_FOUND
-    code = "unknownAccount"
-
-
-class IncorrectCodeError(DomainError):
-    status = HTTPStatus.UNAUTHORIZED
-    code = "incorrectCode"
-
-
-class ExpiredCodeError(DomainError):
-    status = HTTPStatus.UNAUTHORIZED
-    code = "expiredCode"
-
-
-class MailUnavailableError(DomainError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
-    code = "mailUnavailable"

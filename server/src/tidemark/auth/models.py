@@ -9,17 +9,6 @@ from tidemark.core.clock import get_current_time
 from tidemark.core.models import Base
 
 
-class SignInCode(Base):
-    """The one email code that is valid for a user."""
-
-    __tablename__ = "sign_in_codes"
-
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    code_hash: Mapped[str] = mapped_column(String(64))
-    expires_at: Mapped[datetime]
-    attempt_count: Mapped[int]
-
-
 class Device(Base):
     """One sign-in on one device. Its token opens new sessions."""
 

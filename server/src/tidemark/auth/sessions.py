@@ -30,13 +30,32 @@ class Actor:
 
 def sign_in_device(db: Session, settings: Settings, user: User, device_name: str) -> SignInResponse:
     device_token = generate_token()
+    return open_sign_in_session(
+        db, settings, register_device(db, user, device_name, device_token), device_token
+    )
+
+
+def register_device(db: Session, user: User, device_name: str, device_token: str) -> Device:
     device = Device(user=user, name=device_name, token_hash=hash_token(device_token))
+    db.add(device)
+    db.flush()
+    return device
+
+
+def find_device(db: Session, device_token: str) -> Device | None:
+    return db.scalar(select(Device).where(Device.token_hash == hash_token(device_token)))
+
+
+def open_sign_in_session(
+    db: Session, settings: Settings, device: Device, device_token: str
+) -> SignInResponse:
+    _check_device(device)
     session_token = _open_session(db, settings, device)
-    return SignInResponse(session_token=session_token, device_token=device_token, user=user)
+    return SignInResponse(session_token=session_token, device_token=device_token, user=device.user)
 
 
 def unlock_device(db: Session, settings: Settings, device_token: str) -> SessionResponse:
-    device = db.scalar(select(Device).where(Device.token_hash == hash_token(device_token)))
+    device = find_device(db, device_token)
     if device is None or get_current_time() - device.last_used_at > DEVICE_IDLE_TIMEOUT:
         raise DeviceRevokedError("device_token is unknown or expired")
     _check_device(device)

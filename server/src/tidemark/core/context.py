@@ -10,6 +10,7 @@ from starlette.requests import HTTPConnection
 
 from tidemark.adapters.event_bus import EventBus
 from tidemark.adapters.file_storage import EncryptedFileStorage, FileStorage
+from tidemark.adapters.identity_keys import IdentityKeys
 from tidemark.adapters.mailer import Mailer
 from tidemark.core.database import REQUEST_CONNECTION_LIMIT, create_database_engine, create_session_factory
 from tidemark.core.encryption import create_cipher
@@ -24,6 +25,7 @@ class Adapters:
     mailer: Mailer
     file_storage: FileStorage
     event_bus: EventBus
+    identity_keys: IdentityKeys
 
 
 class AppContext:
@@ -49,6 +51,11 @@ class AppContext:
                 return operation(db)
 
         return await run_in_threadpool(run_operation)
+
+    async def run_request_transaction(self, operation: Callable[[Session], ResultT]) -> ResultT:
+        """Run one transaction of a request that waits for another service between its transactions."""
+        async with self.request_semaphore:
+            return await self.run_transaction(operation)
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

@@ -1,4 +1,5 @@
 import hashlib
+import hmac
 import secrets
 
 from cryptography.fernet import Fernet, MultiFernet
@@ -8,6 +9,11 @@ from tidemark.core.settings import Settings
 
 def create_cipher(settings: Settings) -> MultiFernet:
     return MultiFernet([Fernet(key.get_secret_value()) for key in settings.encryption_keys])
+
+
+def compute_keyed_hash(settings: Settings, text: str) -> str:
+    """Hash a value with so few possibilities that an unkeyed hash could be reversed by enumeration."""
+    return hmac.new(settings.secret_key.get_secret_value().encode(), text.encode(), "sha256").hexdigest()
 
 
 def generate_token() -> str:

@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from http import HTTPStatus
 from typing import ClassVar
 
@@ -10,6 +11,7 @@ class DomainError(Exception):
 
     status: ClassVar[HTTPStatus]
     code: ClassVar[str]
+    headers: Mapping[str, str] | None = None
 
 
 class NotFoundError(DomainError):

@@ -46,7 +46,9 @@ def build_problem_response(
 def add_exception_handlers(app: FastAPI) -> None:
     @app.exception_handler(DomainError)
     async def handle_domain_error(_request: Request, error: DomainError) -> JSONResponse:
-        return build_problem_response(error.status, error.code, str(error))
+        response = build_problem_response(error.status, error.code, str(error))
+        response.headers.update(error.headers or {})
+        return response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:

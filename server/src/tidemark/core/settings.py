@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from cryptography.fernet import Fernet
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
+from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -19,6 +19,7 @@ def check_fernet_key(key: SecretStr) -> SecretStr:
 
 
 FernetKey = Annotated[SecretStr, AfterValidator(check_fernet_key)]
+ClientIds = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -37,6 +38,12 @@ class Settings(DatabaseSettings):
     encryption_keys: Annotated[
         list[FernetKey], NoDecode, BeforeValidator(split_comma_separated), Field(min_length=1)
     ]
+    # The accepted audiences of ID tokens. An empty list turns the provider off.
+    apple_client_ids: ClientIds = []
+    google_client_ids: ClientIds = []
+    # In 15 minutes: the codes sent to one email address, and the sign-in requests from one IP address.
+    sign_in_limit_per_address: PositiveInt = 5
+    sign_in_limit_per_client: PositiveInt = 60
 
 
 class ProductionSettings(Settings):

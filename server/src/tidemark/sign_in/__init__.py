@@ -1,0 +1,1 @@
+"""Signing in with an email code, Apple or Google."""
