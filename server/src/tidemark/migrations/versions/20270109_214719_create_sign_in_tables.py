@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "b0ebe8600e20"
-down_revision = "985d7d10ddb7"
+down_revision = "90bf9850a45b"
 
 
 def upgrade() -> None:
