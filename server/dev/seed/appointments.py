@@ -9,6 +9,7 @@ from dev.seed.practice import Practice
 from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.appointments.schemas import AppointmentCreateRequest
 from tidemark.appointments.service import create_appointment
+from tidemark.payers.service import list_payers
 
 DEPOSIT_CENTS_PER_MINUTE = 1500
 
@@ -42,6 +43,7 @@ class Booking:
     provider_index: int = 0
     status: AppointmentStatus = AppointmentStatus.CONFIRMED
     cancel_reason: str | None = None
+    payer_name: str = "Self-pay"
 
 
 def get_appointment_id(practice: Practice, local_date: date, patient_id: UUID) -> UUID:
@@ -62,6 +64,11 @@ def seed_appointment(practice: Practice, booking: Booking) -> Appointment:
     if appointment := find_appointment(practice, local_date, booking.patient):
         return appointment
     patient = seed_patient(practice, booking.patient)
+    payer_ids = {
+        payer.name: payer.id
+        for payer in list_payers(practice.db, patient.org_id)
+        if not (payer.is_default or payer.is_archived)
+    }
     request = AppointmentCreateRequest(
         id=get_appointment_id(practice, local_date, patient.id),
         patient_id=patient.id,
@@ -74,6 +81,7 @@ def seed_appointment(practice: Practice, booking: Booking) -> Appointment:
         dentist=booking.office.dentist,
         status=booking.status,
         cancel_reason=booking.cancel_reason,
+        payer_id=payer_ids.get(booking.payer_name),
         deposit_cents=booking.procedure.expected_minutes * DEPOSIT_CENTS_PER_MINUTE,
         deposit_covers_min=booking.procedure.expected_minutes,
     )

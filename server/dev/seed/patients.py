@@ -23,6 +23,7 @@ SURNAMES = [
     *["Santos", "Sullivan", "Thompson", "Underwood", "Vasquez", "Walker", "Yamamoto", "Zimmerman"],
 ]
 ALLERGENS = ["amoxicillin", "penicillin", "latex", "peanuts", "sulfa drugs", "adhesive tape"]
+INSURANCE_CARRIERS = ["Bayview Health Plan", "Golden Coast Dental", "Redwood Mutual"]
 ALLERGY_PROBABILITY = 0.2
 ADULT_AGE = timedelta(days=18 * 365.25)
 
@@ -81,5 +82,8 @@ def seed_patient(practice: Practice, profile: PatientProfile) -> Patient:
         # 555-0100 to 555-0199 are reserved for fiction.
         phone=f"(415) 555-01{random.randint(0, 99):02d}",
         email=f"{email_local_part}@example.com",
+        insurance_carrier=random.choice(INSURANCE_CARRIERS),
+        insurance_member_id=f"M{random.randint(10_000_000, 99_999_999)}",
+        insurance_group_number=str(random.randint(10_000, 99_999)),
     )
     return create_patient(practice.db, request)

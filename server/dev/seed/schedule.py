@@ -26,6 +26,7 @@ FIRST_CASE_TIME = time(8)
 TURNOVER_MINUTES = 45
 CONFIRMATION_LEAD_TIME = timedelta(days=7)
 CANCELLATION_INTERVAL_DAYS = 6
+PAYER_ROTATION = ["Self-pay", "Insurance", "Self-pay", "Medicaid", "Self-pay"]
 CANCEL_REASONS = ["Cough and fever", "Ate breakfast", "Family rescheduled", "No ride home"]
 
 
@@ -84,6 +85,7 @@ def _generate_bookings(practice: Practice, local_date: date, shift: Shift) -> It
             provider_index=shift.provider_index,
             status=AppointmentStatus.CANCELLED if is_cancelled else status,
             cancel_reason=random.choice(CANCEL_REASONS) if is_cancelled else None,
+            payer_name=PAYER_ROTATION[(local_date.toordinal() + index) % len(PAYER_ROTATION)],
         )
         scheduled_start += timedelta(minutes=procedure.expected_minutes + TURNOVER_MINUTES)
 

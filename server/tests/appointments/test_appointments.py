@@ -1,6 +1,9 @@
 import pytest
 
+from tests.support.practice import generate_id
 from tests.support.responses import get_problem, list_invalid_fields
+from tests.support.rows import update_row
+from tidemark.appointments.models import Appointment
 
 
 def patch_appointment(user, appointment, **fields):
@@ -65,3 +68,54 @@ def test_restoring_a_cancelled_appointment_clears_its_reason(practice, provider)
     appointment = practice.create_appointment(status="cancelled", cancelReason="Fever")
 
     assert patch_appointment(provider, appointment, status="confirmed").json()["cancelReason"] is None
+
+
+def test_edit_of_a_stale_version_is_refused(provider, appointment):
+    patch_appointment(provider, appointment, version=1, procedure="Crowns")
+
+    response = patch_appointment(provider, appointment, version=1, procedure="Extractions")
+
+    assert get_problem(response) == (409, "versionConflict")
+
+
+def test_deleted_appointment_is_not_found(provider, appointment):
+    provider.delete(f"/appointments/{appointment['id']}")
+
+    assert get_problem(provider.get(f"/appointments/{appointment['id']}")) == (404, "notFound")
+
+
+def test_repeated_delete_succeeds(provider, appointment):
+    assert [provider.delete(f"/appointments/{appointment['id']}").status_code for _ in range(2)] == [204, 204]
+
+
+def test_charted_appointment_cannot_be_deleted(provider, chart):
+    assert get_problem(provider.delete(f"/appointments/{chart.id}")) == (409, "appointmentNotDeletable")
+
+
+def test_paid_appointment_cannot_be_deleted(practice, provider, appointment):
+    update_row(practice, Appointment, appointment["id"], has_payment=True)
+
+    assert get_problem(provider.delete(f"/appointments/{appointment['id']}")) == (
+        409,
+        "appointmentNotDeletable",
+    )
+
+
+def test_assistant_cannot_delete(practice, appointment):
+    assert practice.add_user("anesAssistant").delete(f"/appointments/{appointment['id']}").status_code == 403
+
+
+def test_archived_office_refuses_a_new_appointment(provider, appointment):
+    provider.patch(f"/offices/{appointment['officeId']}", {"isArchived": True})
+
+    response = provider.post("/appointments", appointment | {"id": generate_id()})
+
+    assert get_problem(response) == (409, "officeArchived")
+
+
+def test_appointment_at_an_archived_office_stays_editable(provider, appointment):
+    provider.patch(f"/offices/{appointment['officeId']}", {"isArchived": True})
+
+    response = patch_appointment(provider, appointment, officeId=appointment["officeId"], dentist="Dr. Lee")
+
+    assert response.json()["dentist"] == "Dr. Lee"

@@ -1,17 +1,17 @@
-from datetime import date
-from uuid import UUID
-
 import pytest
 
 from tests.support.rows import update_row
 from tests.support.times import CASE_DATE, build_time
 from tidemark.appointments.models import Appointment
 from tidemark.core.clock import get_current_time
-from tidemark.schedule.models import DayDesignation
 
 
 def list_offices(user, local_date=CASE_DATE):
     return user.get(f"/schedule?date={local_date}").raise_for_status().json()["offices"]
+
+
+def set_designations(user, office, tags):
+    return user.put("/schedule/designations", {"officeId": office["id"], "date": CASE_DATE, "tags": tags})
 
 
 def test_day_without_appointments_has_no_offices(practice, provider):
@@ -71,6 +71,14 @@ def test_appointment_is_on_its_office_local_date(practice, provider, scheduled_s
     assert dates == expected_dates
 
 
+@pytest.mark.parametrize("scheduled_start", ["2025-03-09T23:30:00-05:00", "2025-11-02T23:30:00-06:00"])
+def test_late_appointment_stays_on_a_daylight_saving_date(practice, provider, scheduled_start):
+    office = practice.create_office(timezone="America/Chicago")
+    practice.create_appointment(officeId=office["id"], scheduledStart=scheduled_start)
+
+    assert [office["patientCount"] for office in list_offices(provider, scheduled_start[:10])] == [1]
+
+
 def test_each_office_uses_its_own_time_zone(practice, provider):
     for timezone in ["America/New_York", "America/Los_Angeles"]:
         office = practice.create_office(timezone=timezone)
@@ -94,13 +102,18 @@ def test_uncharted_case_has_its_patient_and_no_chart(practice, provider):
 
 
 def test_designated_office_is_listed_without_appointments(practice, provider):
-    designation = DayDesignation(
-        org_id=practice.id,
-        office_id=UUID(practice.office["id"]),
-        local_date=date.fromisoformat(CASE_DATE),
-        tags=["newOffice"],
-    )
-    with practice.context.session_factory.begin() as db:
-        db.add(designation)
+    set_designations(provider, practice.office, ["newOffice"])
 
     assert [office["designations"] for office in list_offices(provider)] == [["newOffice"]]
+
+
+def test_designations_replace_the_previous_ones(practice, provider):
+    set_designations(provider, practice.office, ["newOffice"])
+
+    set_designations(provider, practice.office, ["adultOffice", "dualProvider"])
+
+    assert list_offices(provider)[0]["designations"] == ["dualProvider", "adultOffice"]
+
+
+def test_office_of_another_organization_cannot_be_designated(practice, other_practice):
+    assert set_designations(other_practice.provider, practice.office, ["newOffice"]).status_code == 404

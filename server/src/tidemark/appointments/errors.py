@@ -6,3 +6,18 @@ from tidemark.core.errors import DomainError
 class AppointmentHasChartError(DomainError):
     status = HTTPStatus.CONFLICT
     code = "appointmentHasChart"
+
+
+class AppointmentNotDeletableError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "appointmentNotDeletable"
+
+
+class OfficeArchivedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "officeArchived"
+
+
+class PayerArchivedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "payerArchived"

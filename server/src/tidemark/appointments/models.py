@@ -37,9 +37,11 @@ class Appointment(OrganizationOwned, Versioned, Base):
     dentist: Mapped[str] = mapped_column(String(255))
     status: Mapped[AppointmentStatus]
     cancel_reason: Mapped[str | None] = mapped_column(String(255))
+    payer_id: Mapped[UUID | None] = mapped_column(ForeignKey("payers.id"), doc="Null is self-pay.")
     deposit_cents: Mapped[int]
     deposit_covers_min: Mapped[int]
     has_chart: Mapped[bool] = mapped_column(default=False)
+    has_payment: Mapped[bool] = mapped_column(default=False)
     deleted_at: Mapped[datetime | None]
 
     patient: Mapped[Patient] = relationship()
@@ -49,3 +51,7 @@ class Appointment(OrganizationOwned, Versioned, Base):
     def local_date(self) -> date:
         """The day of service, in the office's time zone."""
         return self.scheduled_start.astimezone(self.office.zone_info).date()
+
+    @property
+    def is_deletable(self) -> bool:
+        return not (self.has_chart or self.has_payment)

@@ -39,3 +39,10 @@ def update_appointment(
     appointment = service.update_appointment(db, actor.user, appointment_id, request)
     record_access(db, actor, AuditAction.UPDATE, "appointment", appointment.patient_id)
     return AppointmentResponse.model_validate(appointment)
+
+
+@router.delete("/{appointment_id}", status_code=status.HTTP_204_NO_CONTENT)
+def delete_appointment(appointment_id: UUID, actor: Coordinator, db: Database) -> None:
+    """An appointment with a chart or a payment can only be cancelled."""
+    appointment = service.delete_appointment(db, appointment_id)
+    record_access(db, actor, AuditAction.DELETE, "appointment", appointment.patient_id)

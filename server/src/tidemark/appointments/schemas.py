@@ -28,6 +28,7 @@ class AppointmentCreateRequest(ApiModel):
     dentist: ShortText = ""
     status: AppointmentStatus = AppointmentStatus.EVALUATION
     cancel_reason: ShortText | None = None
+    payer_id: UUID | None = Field(default=None, description="Absent or null is self-pay.")
     deposit_cents: Cents = 0
     deposit_covers_min: Minutes = 0
 
@@ -43,6 +44,7 @@ class AppointmentUpdateRequest(PatchRequest):
     dentist: ShortText = allow_omission()
     status: AppointmentStatus = allow_omission()
     cancel_reason: ShortText | None = None
+    payer_id: UUID | None = None
     deposit_cents: Cents = allow_omission()
     deposit_covers_min: Minutes = allow_omission()
 
@@ -60,5 +62,7 @@ class AppointmentResponse(ApiModel):
     dentist: str
     status: AppointmentStatus
     cancel_reason: str | None
+    payer_id: UUID | None
     deposit_cents: int
     deposit_covers_min: int
+    is_deletable: bool

@@ -5,14 +5,21 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from tidemark.accounts.models import Role, User
-from tidemark.appointments.errors import AppointmentHasChartError
+from tidemark.appointments.errors import (
+    AppointmentHasChartError,
+    AppointmentNotDeletableError,
+    OfficeArchivedError,
+    PayerArchivedError,
+)
 from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.appointments.schemas import AppointmentCreateRequest, AppointmentUpdateRequest
 from tidemark.auth.errors import ForbiddenError
+from tidemark.core.clock import get_current_time
 from tidemark.core.errors import NotFoundError
 from tidemark.core.queries import apply_changes, get_record, insert_once, lock_record
 from tidemark.offices.models import Office
 from tidemark.patients.models import Patient
+from tidemark.payers.models import Payer
 
 STATUS_FIELDS = {"status", "cancel_reason"}
 
@@ -26,6 +33,8 @@ def lock_appointment(db: Session, appointment_id: UUID) -> Appointment:
 
 
 def create_appointment(db: Session, request: AppointmentCreateRequest) -> Appointment:
+    if existing_appointment := db.get(Appointment, request.id):
+        return existing_appointment
     _check_references(db, dict(request))
     return insert_once(db, Appointment(**dict(request)), request.id)
 
@@ -37,7 +46,10 @@ def update_appointment(
     if user.role is Role.ANES_ASSISTANT and not changes.keys() <= STATUS_FIELDS:
         raise ForbiddenError(f"role={user.role} may change only status and cancelReason")
     appointment = lock_appointment(db, appointment_id)
-    _check_references(db, changes)
+    # An appointment may keep an office or payer that was archived after it was booked.
+    _check_references(
+        db, {name: value for name, value in changes.items() if getattr(appointment, name) != value}
+    )
     if appointment.has_chart and changes.get("patient_id", appointment.patient_id) != appointment.patient_id:
         raise AppointmentHasChartError(
             f"Appointment with id={appointment_id} has a chart; patient_id is fixed"
@@ -45,6 +57,15 @@ def update_appointment(
     if changes.get("status", appointment.status) is not AppointmentStatus.CANCELLED:
         changes["cancel_reason"] = None
     apply_changes(appointment, changes, request.version)
+    return appointment
+
+
+def delete_appointment(db: Session, appointment_id: UUID) -> Appointment:
+    """Soft-delete the appointment. A repeated request succeeds."""
+    appointment = lock_record(db, Appointment, appointment_id)
+    if not appointment.is_deletable:
+        raise AppointmentNotDeletableError(f"Appointment with id={appointment_id} has a chart or a payment")
+    appointment.deleted_at = appointment.deleted_at or get_current_time()
     return appointment
 
 
@@ -62,10 +83,12 @@ def _reject_deleted(appointment: Appointment) -> Appointment:
 
 
 def _check_references(db: Session, values: Mapping[str, Any]) -> None:
-    """Raise `NotFoundError` for an id of another organization, which a foreign key would accept."""
+    """Refuse archived records and those of another organization, which a foreign key would accept."""
     if "patient_id" in values:
         get_record(db, Patient, values["patient_id"])
-    if "office_id" in values:
-        get_record(db, Office, values["office_id"])
+    if (office_id := values.get("office_id")) and get_record(db, Office, office_id).is_archived:
+        raise OfficeArchivedError(f"Office with id={office_id} is archived")
+    if (payer_id := values.get("payer_id")) and get_record(db, Payer, payer_id).is_archived:
+        raise PayerArchivedError(f"Payer with id={payer_id} is archived")
     for user_id in [*values.get("provider_ids", []), *values.get("anes_assistant_ids", [])]:
         get_record(db, User, user_id)

@@ -2,10 +2,12 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import String
+from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tidemark.core.models import Base, OrganizationOwned, Versioned
+from tidemark.core.column_types import create_binary_string
+from tidemark.core.models import TABLE_OPTIONS, Base, OrganizationOwned, Versioned
+from tidemark.patients.search_tokens import MAX_TOKEN_LENGTH
 
 
 class Sex(StrEnum):
@@ -17,6 +19,7 @@ class Sex(StrEnum):
 
 class Patient(OrganizationOwned, Versioned, Base):
     __tablename__ = "patients"
+    __table_args__ = (Index(None, "org_id", "name"), Index(None, "org_id", "dob"), TABLE_OPTIONS)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     name: Mapped[str] = mapped_column(String(120))
@@ -28,3 +31,14 @@ class Patient(OrganizationOwned, Versioned, Base):
     guardian_name: Mapped[str] = mapped_column(String(255))
     phone: Mapped[str] = mapped_column(String(255))
     email: Mapped[str | None] = mapped_column(String(254))
+    insurance_carrier: Mapped[str] = mapped_column(String(255), default="")
+    insurance_member_id: Mapped[str] = mapped_column(String(255), default="")
+    insurance_group_number: Mapped[str] = mapped_column(String(255), default="")
+
+
+class PatientSearchToken(OrganizationOwned, Base):
+    __tablename__ = "patient_search_tokens"
+    __table_args__ = (Index(None, "org_id", "token"), TABLE_OPTIONS)
+
+    patient_id: Mapped[UUID] = mapped_column(ForeignKey("patients.id"), primary_key=True)
+    token: Mapped[str] = mapped_column(create_binary_string(MAX_TOKEN_LENGTH), primary_key=True)

@@ -1,36 +1,30 @@
-from uuid import UUID
-
-from fastapi import status
-
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
-from tidemark.auth.access import Coordinator, Database, Member, ProtectedRouter
-from tidemark.core.queries import get_record
-from tidemark.patients import service
-from tidemark.patients.models import Patient
-from tidemark.patients.schemas import PatientCreateRequest, PatientResponse, PatientUpdateRequest
+from tidemark.auth.access import Coordinator, Database, ProtectedRouter
+from tidemark.core.paging import Page
+from tidemark.patients import search
+from tidemark.patients.schemas import (
+    DuplicateSearchRequest,
+    PatientResponse,
+    PatientSearchRequest,
+)
 
 router = ProtectedRouter(prefix="/patients", tags=["patients"])
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
-def create_patient(request: PatientCreateRequest, actor: Coordinator, db: Database) -> PatientResponse:
-    patient = service.create_patient(db, request)
-    record_access(db, actor, AuditAction.CREATE, "patient", patient.id)
-    return PatientResponse.model_validate(patient)
+@router.post("/search")
+def search_patients(request: PatientSearchRequest, actor: Coordinator, db: Database) -> Page[PatientResponse]:
+    """Empty `text` lists every patient. This is a POST so that no patient detail is in a URL."""
+    page = search.search_patients(db, request.text, request.cursor)
+    record_access(db, actor, AuditAction.READ, "patient", *(patient.id for patient in page.items))
+    return page
 
 
-@router.get("/{patient_id}")
-def get_patient(patient_id: UUID, actor: Member, db: Database) -> PatientResponse:
-    patient = get_record(db, Patient, patient_id)
-    record_access(db, actor, AuditAction.READ, "patient", patient.id)
-    return PatientResponse.model_validate(patient)
-
-
-@router.patch("/{patient_id}")
-def update_patient(
-    patient_id: UUID, request: PatientUpdateRequest, actor: Coordinator, db: Database
-) -> PatientResponse:
-    patient = service.update_patient(db, patient_id, request)
-    record_access(db, actor, AuditAction.UPDATE, "patient", patient.id)
-    return PatientResponse.model_validate(patient)
+@router.post("/duplicates")
+def find_duplicates(
+    request: DuplicateSearchRequest, actor: Coordinator, db: Database
+) -> list[PatientResponse]:
+    """List the patients with this name and date of birth."""
+    patients = search.find_duplicates(db, request.name, request.dob)
+    record_access(db, actor, AuditAction.READ, "patient", *(patient.id for patient in patients))
+    return [PatientResponse.model_validate(patient) for patient in patients]

@@ -8,7 +8,9 @@ from tidemark.accounts.schemas import EmailAddress
 from tidemark.core.clock import get_current_time
 from tidemark.core.schemas import ApiModel, CalendarDate, Name, PatchRequest, ShortText, allow_omission
 from tidemark.patients.models import Sex
+from tidemark.patients.search_tokens import list_search_terms
 
+MAX_SEARCH_TERMS = 10
 SEX_BY_INITIAL = {sex[0]: sex for sex in Sex}
 
 
@@ -25,6 +27,13 @@ def reject_future_date(value: date) -> date:
     return value
 
 
+def check_term_count(text: str) -> str:
+    if len(list_search_terms(text)) > MAX_SEARCH_TERMS:
+        raise ValueError(f"text must have at most {MAX_SEARCH_TERMS} terms")
+    return text
+
+
+SearchText = Annotated[ShortText, AfterValidator(check_term_count)]
 DateOfBirth = Annotated[CalendarDate, AfterValidator(reject_future_date)]
 SexInput = Annotated[Sex, BeforeValidator(normalize_sex)]
 WeightKg = Annotated[float, Field(gt=0, le=500)]
@@ -42,6 +51,9 @@ class PatientCreateRequest(ApiModel):
     guardian_name: ShortText = ""
     phone: ShortText = ""
     email: EmailAddress | None = None
+    insurance_carrier: ShortText = ""
+    insurance_member_id: ShortText = ""
+    insurance_group_number: ShortText = ""
 
 
 class PatientUpdateRequest(PatchRequest):
@@ -54,6 +66,19 @@ class PatientUpdateRequest(PatchRequest):
     guardian_name: ShortText = allow_omission()
     phone: ShortText = allow_omission()
     email: EmailAddress | None = None
+    insurance_carrier: ShortText = allow_omission()
+    insurance_member_id: ShortText = allow_omission()
+    insurance_group_number: ShortText = allow_omission()
+
+
+class PatientSearchRequest(ApiModel):
+    text: SearchText = Field(default_factory=str, description="Names, a date of birth or a phone number.")
+    cursor: UUID | None = None
+
+
+class DuplicateSearchRequest(ApiModel):
+    name: Name
+    dob: CalendarDate
 
 
 class PatientResponse(ApiModel):
@@ -68,3 +93,6 @@ class PatientResponse(ApiModel):
     guardian_name: str
     phone: str
     email: str | None
+    insurance_carrier: str
+    insurance_member_id: str
+    insurance_group_number: str

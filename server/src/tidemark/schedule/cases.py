@@ -1,13 +1,17 @@
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, false, func, or_, select
 from sqlalchemy.orm import Session, contains_eager
 
-from tidemark.appointments.models import Appointment
+from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart
 from tidemark.charts.schemas.chart import ChartSummary
 from tidemark.core.errors import NotFoundError
-from tidemark.schedule.schemas import ScheduledCase
+from tidemark.schedule.schemas import OverlapRequest, ScheduledCase, VisitSummary
+from tidemark.schedule.visits import load_past_visits
+
+MAX_EXPECTED_DURATION = timedelta(days=1)
 
 
 def list_cases(db: Session, *conditions: ColumnElement[bool]) -> list[ScheduledCase]:
@@ -20,8 +24,9 @@ def list_cases(db: Session, *conditions: ColumnElement[bool]) -> list[ScheduledC
         .options(contains_eager(Appointment.patient), contains_eager(Appointment.office))
         .where(Appointment.deleted_at.is_(None), *conditions)
         .order_by(Appointment.scheduled_start, Appointment.id)
-    )
-    return [_build_case(appointment, chart) for appointment, chart in rows]
+    ).all()
+    visits = load_past_visits(db, {appointment.patient_id for appointment, _chart in rows})
+    return [_build_case(appointment, chart, visits[appointment.patient_id]) for appointment, chart in rows]
 
 
 def get_case(db: Session, appointment_id: UUID) -> ScheduledCase:
@@ -31,8 +36,39 @@ def get_case(db: Session, appointment_id: UUID) -> ScheduledCase:
     return cases[0]
 
 
-def _build_case(appointment: Appointment, chart: Chart | None) -> ScheduledCase:
+def build_provider_filter(provider_ids: list[UUID]) -> ColumnElement[bool]:
+    """Match the appointments that have any of `provider_ids`."""
+    conditions = [
+        func.json_contains(Appointment.provider_ids, func.json_quote(str(provider_id)))
+        for provider_id in provider_ids
+    ]
+    return or_(false(), *conditions)
+
+
+def list_overlapping_cases(db: Session, request: OverlapRequest) -> list[ScheduledCase]:
+    start = request.scheduled_start
+    candidates = list_cases(
+        db,
+        build_provider_filter(request.provider_ids),
+        Appointment.id != request.excluded_appointment_id,
+        Appointment.status != AppointmentStatus.CANCELLED,
+        Appointment.scheduled_start > start - MAX_EXPECTED_DURATION,
+        Appointment.scheduled_start < _get_expected_end(request),
+    )
+    return [case for case in candidates if _get_expected_end(case) > start]
+
+
+def _get_expected_end(booking: OverlapRequest | ScheduledCase) -> datetime:
+    return booking.scheduled_start + timedelta(minutes=booking.expected_minutes)
+
+
+def _build_case(appointment: Appointment, chart: Chart | None, visits: list[VisitSummary]) -> ScheduledCase:
     scheduled_case = ScheduledCase.model_validate(appointment)
     if chart is not None:
         scheduled_case.chart = ChartSummary.model_validate(chart)
+    scheduled_case.set_last_visit(
+        [visit for visit in visits if visit.scheduled_start < appointment.scheduled_start]
+    )
+    outcomes = {visit.appointment_id: visit.outcome for visit in visits}
+    scheduled_case.outcome = outcomes.get(appointment.id)
     return scheduled_case

@@ -1,16 +1,26 @@
+from typing import Annotated
 from uuid import UUID
+
+from fastapi import Query, status
 
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
-from tidemark.auth.access import Database, Member, ProtectedRouter
+from tidemark.auth.access import Coordinator, Database, Member, ProtectedRouter
 from tidemark.core.schemas import CalendarDate
-from tidemark.schedule import cases, service
-from tidemark.schedule.schemas import DaySchedule, ScheduledCase
+from tidemark.schedule import cases, months, patient_router, service
+from tidemark.schedule.schemas import (
+    DaySchedule,
+    DesignationsRequest,
+    MonthSchedule,
+    OverlapRequest,
+    ScheduledCase,
+)
 
-router = ProtectedRouter(prefix="/schedule", tags=["schedule"])
+router = ProtectedRouter(tags=["schedule"])
+router.include_router(patient_router.router)
 
 
-@router.get("")
+@router.get("/schedule")
 def get_day_schedule(date: CalendarDate, actor: Member, db: Database) -> DaySchedule:
     schedule = service.get_day_schedule(db, date)
     patient_ids = [case.patient_id for office in schedule.offices for case in office.appointments]
@@ -18,7 +28,31 @@ def get_day_schedule(date: CalendarDate, actor: Member, db: Database) -> DaySche
     return schedule
 
 
-@router.get("/cases/{appointment_id}")
+@router.get("/schedule/month")
+def get_month_schedule(
+    date: CalendarDate,
+    _actor: Member,
+    db: Database,
+    provider_id: Annotated[UUID | None, Query(alias="providerId")] = None,
+) -> MonthSchedule:
+    """`date` is any date in the month. Days without patients are omitted."""
+    return months.get_month_schedule(db, date, provider_id)
+
+
+@router.put("/schedule/designations", status_code=status.HTTP_204_NO_CONTENT)
+def set_designations(request: DesignationsRequest, _actor: Coordinator, db: Database) -> None:
+    service.set_designations(db, request)
+
+
+@router.post("/schedule/overlaps")
+def list_overlaps(request: OverlapRequest, actor: Coordinator, db: Database) -> list[ScheduledCase]:
+    """List the cases that book one of `providerIds` during the given interval."""
+    overlaps = cases.list_overlapping_cases(db, request)
+    record_access(db, actor, AuditAction.READ, "schedule", *(case.patient_id for case in overlaps))
+    return overlaps
+
+
+@router.get("/schedule/cases/{appointment_id}")
 def get_case(appointment_id: UUID, actor: Member, db: Database) -> ScheduledCase:
     scheduled_case = cases.get_case(db, appointment_id)
     record_access(db, actor, AuditAction.READ, "appointment", scheduled_case.patient_id)

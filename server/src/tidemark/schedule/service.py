@@ -1,14 +1,26 @@
 from datetime import date
+from typing import get_args
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tidemark.appointments.date_ranges import build_date_range_filter
 from tidemark.appointments.models import AppointmentStatus
+from tidemark.core.queries import get_record, insert_once
+from tidemark.offices.models import Office
 from tidemark.offices.schemas import OfficeResponse
+from tidemark.patients.models import Patient
 from tidemark.schedule.cases import list_cases
 from tidemark.schedule.models import DayDesignation
-from tidemark.schedule.schemas import DaySchedule, OfficeDay, ScheduledCase
+from tidemark.schedule.schemas import (
+    DaySchedule,
+    Designation,
+    DesignationsRequest,
+    OfficeDay,
+    PatientWithLastVisit,
+    ScheduledCase,
+)
+from tidemark.schedule.visits import load_past_visits
 
 
 def get_day_schedule(db: Session, local_date: date) -> DaySchedule:
@@ -27,6 +39,21 @@ def get_day_schedule(db: Session, local_date: date) -> DaySchedule:
             for office in offices.values()
         ]
     )
+
+
+def set_designations(db: Session, request: DesignationsRequest) -> None:
+    office = get_record(db, Office, request.office_id)
+    primary_key = (office.id, request.date)
+    designation = db.get(DayDesignation, primary_key) or insert_once(
+        db, DayDesignation(office_id=office.id, local_date=request.date, tags=[]), primary_key
+    )
+    designation.tags = [tag for tag in get_args(Designation) if tag in request.tags]
+
+
+def attach_last_visit(db: Session, patient: Patient) -> PatientWithLastVisit:
+    response = PatientWithLastVisit.model_validate(patient)
+    response.set_last_visit(load_past_visits(db, [patient.id])[patient.id])
+    return response
 
 
 def _build_office_day(office: OfficeResponse, cases: list[ScheduledCase], tags: list[str]) -> OfficeDay:

@@ -1,0 +1,11 @@
+from datetime import date
+
+INFANT_MONTHS = 24
+
+
+def format_age(dob: date, on_date: date) -> str | None:
+    """Return "6 y", "18 mo" under two years, or None when `on_date` is before `dob`."""
+    if on_date < dob:
+        return None
+    month_count = (on_date.year - dob.year) * 12 + on_date.month - dob.month - (on_date.day < dob.day)
+    return f"{month_count} mo" if month_count < INFANT_MONTHS else f"{month_count // 12} y"
