@@ -7,6 +7,7 @@ from tidemark.adapters.identity_keys import HttpIdentityKeys, IdentityProvider
 from tidemark.adapters.mailer import SmtpMailer
 from tidemark.adapters.redis_event_bus import RedisEventBus
 from tidemark.core.context import Adapters
+from tidemark.core.log_redaction import install_log_redaction
 from tidemark.core.settings import ProductionSettings
 from tidemark.main import create_app
 
@@ -33,5 +34,6 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
 
 
 def create_production_app() -> FastAPI:
+    install_log_redaction()
     settings = ProductionSettings()
     return create_app(settings, create_production_adapters(settings))

@@ -9,10 +9,13 @@ from sqlalchemy.exc import OperationalError
 from tidemark.accounts import service as accounts
 from tidemark.accounts.models import Role
 from tidemark.accounts.schemas import EmailAddress
+from tidemark.adapters.file_storage import DirectoryFileStorage
 from tidemark.core.database import create_database_engine, create_session_factory
 from tidemark.core.errors import DomainError
+from tidemark.core.key_rotation import KeyRotation
 from tidemark.core.schemas import Name
-from tidemark.core.settings import DatabaseSettings, ProductionSettings
+from tidemark.core.settings import DatabaseSettings, KeyRotationSettings, ProductionSettings
+from tidemark.metadata import load_metadata
 from tidemark.migrations.runner import upgrade_database
 from tidemark.openapi import build_openapi_document
 
@@ -91,6 +94,26 @@ def create_organization(name: str, email: str, display_name: str, role: str) -> 
         accounts.create_organization(db, name=name, email=email, display_name=display_name, role=Role(role))
     engine.dispose()
     click.echo(f"Created {name}. {email} can now sign in.")
+
+
+@main.command("rotate-keys")
+def rotate_keys() -> None:
+    """Re-encrypt files and sensitive columns with the first of ENCRYPTION_KEYS.
+
+    It is safe to interrupt, to repeat, and to run while the server runs.
+    """
+    settings = load_settings(KeyRotationSettings)
+    rotation = KeyRotation(settings)
+    engine = create_database_engine(settings.database_url)
+    rotation.rotate_columns(engine, load_metadata())
+    engine.dispose()
+    rotation.rotate_files(DirectoryFileStorage(settings.file_directory))
+    click.echo(f"Re-encrypted files: {rotation.file_count}. Re-encrypted values: {rotation.value_count}.")
+    if rotation.unreadable_locations:
+        locations = "\n".join(rotation.unreadable_locations)
+        raise click.ClickException(
+            f"No key in ENCRYPTION_KEYS decrypts these, which are unchanged:\n{locations}"
+        )
 
 
 @main.command("openapi")

@@ -1,4 +1,5 @@
 import os
+from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import NamedTemporaryFile
@@ -6,13 +7,21 @@ from typing import Protocol
 
 from cryptography.fernet import MultiFernet
 
+TEMPORARY_SUFFIX = ".tmp"
+
 
 class FileStorage(Protocol):
     """Stores bytes under a relative path that the server generates, never a user."""
 
     def write_file(self, storage_key: str, content: bytes) -> None: ...
 
-    def read_file(self, storage_key: str) -> bytes: ...
+    def read_file(self, storage_key: str) -> bytes:
+        """Return the content, or raise `FileNotFoundError`."""
+
+    def delete_file(self, storage_key: str) -> None:
+        """Delete the file if it exists."""
+
+    def list_keys(self) -> Iterator[str]: ...
 
 
 @dataclass(frozen=True)
@@ -23,7 +32,7 @@ class DirectoryFileStorage:
         """Write atomically and durably, because a database row that names the file commits next."""
         path = self.directory / storage_key
         path.parent.mkdir(parents=True, exist_ok=True)
-        with NamedTemporaryFile(dir=path.parent, suffix=".tmp", delete=False) as temporary_file:
+        with NamedTemporaryFile(dir=path.parent, suffix=TEMPORARY_SUFFIX, delete=False) as temporary_file:
             temporary_file.write(content)
             temporary_file.flush()
             os.fsync(temporary_file.fileno())
@@ -37,6 +46,14 @@ class DirectoryFileStorage:
     def read_file(self, storage_key: str) -> bytes:
         return (self.directory / storage_key).read_bytes()
 
+    def delete_file(self, storage_key: str) -> None:
+        (self.directory / storage_key).unlink(missing_ok=True)
+
+    def list_keys(self) -> Iterator[str]:
+        for path in self.directory.rglob("*"):
+            if path.is_file() and path.suffix != TEMPORARY_SUFFIX:
+                yield path.relative_to(self.directory).as_posix()
+
 
 @dataclass(frozen=True)
 class EncryptedFileStorage:
@@ -48,3 +65,9 @@ class EncryptedFileStorage:
 
     def read_file(self, storage_key: str) -> bytes:
         return self.cipher.decrypt(self.storage.read_file(storage_key))
+
+    def delete_file(self, storage_key: str) -> None:
+        self.storage.delete_file(storage_key)
+
+    def list_keys(self) -> Iterator[str]:
+        return self.storage.list_keys()

@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass, field
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
@@ -32,16 +33,18 @@ class SmtpMailer:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         try:
-            await aiosmtplib.send(
-                message,
-                hostname=self.host,
-                port=self.port,
-                username=self.username,
-                password=self.password,
-                use_tls=self.security == "tls",
-                start_tls=self.security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            # aiosmtplib's own timeout applies to each command separately.
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    message,
+                    hostname=self.host,
+                    port=self.port,
+                    username=self.username,
+                    password=self.password,
+                    use_tls=self.security == "tls",
+                    start_tls=self.security == "starttls",
+                    timeout=SMTP_TIMEOUT_SECONDS,
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             # The original error can name the recipient.
             raise MailDeliveryError(f"SMTP delivery failed with {type(error).__name__}") from None

@@ -13,6 +13,7 @@ from tidemark.adapters.file_storage import EncryptedFileStorage, FileStorage
 from tidemark.adapters.identity_keys import IdentityKeys
 from tidemark.adapters.mailer import Mailer
 from tidemark.core.database import REQUEST_CONNECTION_LIMIT, create_database_engine, create_session_factory
+from tidemark.core.encrypted_columns import attach_cipher
 from tidemark.core.encryption import create_cipher
 from tidemark.core.events import attach_event_bus
 from tidemark.core.settings import Settings
@@ -37,6 +38,7 @@ class AppContext:
         self.cipher = create_cipher(settings)
         self.files = EncryptedFileStorage(adapters.file_storage, self.cipher)
         self.engine = create_database_engine(settings.database_url)
+        attach_cipher(self.engine, self.cipher)
         self.session_factory = create_session_factory(self.engine)
         # Requests wait for a connection here, not in a worker thread. Otherwise the waiting requests
         # could take every thread that the requests holding connections need in order to finish.

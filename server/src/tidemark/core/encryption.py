@@ -4,10 +4,10 @@ import secrets
 
 from cryptography.fernet import Fernet, MultiFernet
 
-from tidemark.core.settings import Settings
+from tidemark.core.settings import EncryptionSettings, Settings
 
 
-def create_cipher(settings: Settings) -> MultiFernet:
+def create_cipher(settings: EncryptionSettings) -> MultiFernet:
     return MultiFernet([Fernet(key.get_secret_value()) for key in settings.encryption_keys])
 
 

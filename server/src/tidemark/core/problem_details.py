@@ -78,4 +78,9 @@ def add_exception_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return build_problem_response(HTTPStatus.INTERNAL_SERVER_ERROR, "serverError", "Unhandled exception")
+        response = build_problem_response(
+            HTTPStatus.INTERNAL_SERVER_ERROR, "serverError", "Unhandled exception"
+        )
+        # This handler runs outside `ResponseHeadersMiddleware`.
+        response.headers["Cache-Control"] = "no-store"
+        return response

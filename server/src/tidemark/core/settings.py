@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from cryptography.fernet import Fernet
-from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr
+from pydantic import AfterValidator, BeforeValidator, DirectoryPath, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -30,14 +30,22 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^(mysql|mariadb)\+pymysql://")
 
 
-class Settings(DatabaseSettings):
-    """What `create_app` needs, whichever adapters it is given."""
-
-    secret_key: SecretStr = Field(min_length=32)
+class EncryptionSettings(DatabaseSettings):
     # The first key encrypts; each of them decrypts.
     encryption_keys: Annotated[
         list[FernetKey], NoDecode, BeforeValidator(split_comma_separated), Field(min_length=1)
     ]
+
+
+class KeyRotationSettings(EncryptionSettings):
+    # It must exist: a mistyped path would report success with every file still on the old key.
+    file_directory: DirectoryPath
+
+
+class Settings(EncryptionSettings):
+    """What `create_app` needs, whichever adapters it is given."""
+
+    secret_key: SecretStr = Field(min_length=32)
     # The accepted audiences of ID tokens. An empty list turns the provider off.
     apple_client_ids: ClientIds = []
     google_client_ids: ClientIds = []

@@ -6,6 +6,7 @@ from sqlalchemy import Enum, TypeDecorator
 
 from tidemark.core.column_types import UtcDateTime
 from tidemark.core.database import create_database_engine
+from tidemark.core.encrypted_columns import ENCRYPTED_TYPES
 from tidemark.core.settings import DatabaseSettings
 from tidemark.metadata import load_metadata
 
@@ -15,6 +16,9 @@ def render_item(item_type: str, item: object, autogen_context: AutogenContext) -
     if isinstance(item, UtcDateTime):
         autogen_context.imports.add("from sqlalchemy.dialects import mysql")
         return "mysql.DATETIME(fsp=6)"
+    if isinstance(item, ENCRYPTED_TYPES):
+        autogen_context.imports.add("from sqlalchemy.dialects import mysql")
+        return "mysql.MEDIUMBLOB()"
     if isinstance(item, TypeDecorator):
         return f"sa.{item.impl_instance!r}"
     if isinstance(item, Enum):
