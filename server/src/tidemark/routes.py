@@ -3,7 +3,7 @@
 from fastapi import APIRouter
 
 from tidemark.appointments import router as appointments
-from tidemark.audit import router as audit
+from tidemark.audit_log import router as audit_log
 from tidemark.auth import router as auth
 from tidemark.auth.access import ProtectedRouter
 from tidemark.charts import router as charts
@@ -26,7 +26,7 @@ PUBLIC_ROUTERS: list[APIRouter] = [auth.public_router, health.public_router, sig
 
 PROTECTED_ROUTERS: list[ProtectedRouter] = [
     appointments.router,
-    audit.router,
+    audit_log.router,
     auth.router,
     charts.router,
     day_lists.router,

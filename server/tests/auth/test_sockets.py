@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.support.responses import receive_close_frame
+from tests.support.rows import update_row
+from tidemark.accounts.models import User
 
 
 @pytest.fixture(params=["chart", "kit"])
@@ -34,11 +36,20 @@ def test_stream_of_another_organization_is_not_found(other_practice, stream_path
         assert receive_close_frame(socket) == (4404, "notFound")
 
 
-def test_sign_out_closes_an_open_stream(chart, provider, monkeypatch):
-    monkeypatch.setattr("tidemark.auth.sockets.SESSION_CHECK_INTERVAL_SECONDS", 0.01)
+def test_sign_out_closes_an_open_stream(chart, provider):
     with provider.open_socket(f"{chart.path}/stream") as socket:
         socket.receive_json()
 
         provider.post("/auth/sign-out")
+
+        assert receive_close_frame(socket) == (4401, "deviceRevoked")
+
+
+def test_periodic_check_closes_the_stream_of_an_inactive_user(practice, chart, provider, monkeypatch):
+    monkeypatch.setattr("tidemark.auth.sockets.SESSION_CHECK_INTERVAL_SECONDS", 0.01)
+    with provider.open_socket(f"{chart.path}/stream") as socket:
+        socket.receive_json()
+
+        update_row(practice, User, provider.id, is_active=False)
 
         assert receive_close_frame(socket) == (4401, "deviceRevoked")

@@ -5,26 +5,8 @@ import pytest
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_problem, list_invalid_fields
 from tests.support.rows import update_row
+from tests.support.sign_in import request_code, verify_code
 from tidemark.accounts.models import User
-
-
-def request_code(client, email):
-    return client.post("/auth/email/start", json={"email": email})
-
-
-def verify_code(client, email, code):
-    return client.post("/auth/email/verify", json={"email": email, "code": code, "deviceName": "Tablet"})
-
-
-@pytest.fixture
-def code(client, mailer, provider):
-    request_code(client, provider.email).raise_for_status()
-    return mailer.find_sign_in_code(provider.email)
-
-
-@pytest.fixture
-def wrong_code(code):
-    return "111111" if code == "000000" else "000000"
 
 
 def test_emailed_code_opens_a_session(client, provider, code):
@@ -131,3 +113,26 @@ def test_mail_failure_keeps_the_previous_code_valid(client, mailer, provider, co
     request_code(client, provider.email)
 
     assert verify_code(client, provider.email, code).status_code == 200
+
+
+def test_new_code_replaces_the_previous_one(client, provider, monkeypatch):
+    random_numbers = iter([111_111, 222_222])
+    monkeypatch.setattr("secrets.randbelow", lambda _limit: next(random_numbers))
+    request_code(client, provider.email)
+
+    request_code(client, provider.email)
+
+    assert get_problem(verify_code(client, provider.email, "111111")) == (401, "incorrectCode")
+
+
+def test_mail_delivery_holds_no_database_connection(client, practice, mailer, provider, monkeypatch):
+    connection_counts = []
+
+    async def count_connections(_message):
+        connection_counts.append(practice.context.engine.pool.checkedout())
+
+    monkeypatch.setattr(mailer, "send_message", count_connections)
+
+    request_code(client, provider.email)
+
+    assert connection_counts == [0]

@@ -27,7 +27,7 @@ class AuditEvent(OrganizationOwned, Base):
         Index(None, "org_id", "occurred_at"),
         Index(None, "patient_id", "occurred_at"),
         Index(None, "user_id", "occurred_at"),
-        TABLE_OPTIONS,
+        {**TABLE_OPTIONS, "info": {"is_append_only": True}},
     )
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)

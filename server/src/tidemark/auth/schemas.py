@@ -1,4 +1,6 @@
+from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -19,6 +21,14 @@ class SessionResponse(ApiModel):
 
 class SignInResponse(SessionResponse):
     device_token: str
+
+
+class DeviceResponse(ApiModel):
+    id: UUID
+    name: str
+    created_at: datetime
+    last_used_at: datetime
+    is_current: bool
 
 
 class SocketCredentials(ApiModel):

@@ -27,6 +27,10 @@ class Actor:
     user: User
     device: Device
 
+    @property
+    def device_id(self) -> UUID:
+        return self.device.id
+
 
 def sign_in_device(db: Session, settings: Settings, user: User, device_name: str) -> SignInResponse:
     device_token = generate_token()
@@ -64,6 +68,16 @@ def unlock_device(db: Session, settings: Settings, device_token: str) -> Session
 
 
 def authenticate_session(db: Session, settings: Settings, session_token: str, *, is_activity: bool) -> Actor:
+    session = load_session(db, settings, session_token)
+    if is_activity:
+        extend_session(session)
+    if db.dirty:
+        # Committed now, so that the row locks do not serialize this session's requests.
+        db.commit()
+    return Actor(user=session.device.user, device=session.device)
+
+
+def load_session(db: Session, settings: Settings, session_token: str) -> UserSession:
     """Resolve `session_token` and scope `db` to its user's organization."""
     try:
         claims = jwt.decode(session_token, _get_signing_key(settings))
@@ -73,17 +87,16 @@ def authenticate_session(db: Session, settings: Settings, session_token: str, *,
     if session is None:
         raise SessionExpiredError("The session does not exist")
     _check_device(session.device)
-
-    idle_time = get_current_time() - session.last_active_at
-    if idle_time > IDLE_TIMEOUT:
+    if get_current_time() - session.last_active_at > IDLE_TIMEOUT:
         raise SessionExpiredError(f"The session was idle for longer than {IDLE_TIMEOUT}")
-    if is_activity and idle_time > ACTIVITY_WRITE_INTERVAL:
-        session.last_active_at = get_current_time()
-        # Committed now, so that the row lock does not serialize this session's requests.
-        db.commit()
-
     scope_to_organization(db, session.device.user.org_id)
-    return Actor(user=session.device.user, device=session.device)
+    return session
+
+
+def extend_session(session: UserSession) -> None:
+    now = get_current_time()
+    if now - session.last_active_at > ACTIVITY_WRITE_INTERVAL:
+        session.last_active_at = session.device.last_used_at = now
 
 
 def _check_device(device: Device) -> None:

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager, suppress
+from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import BaseModel, ValidationError
@@ -10,10 +11,13 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from tidemark.adapters.event_bus import Subscription
+from tidemark.audit.models import AuditAction
+from tidemark.audit.service import record_event
 from tidemark.auth.access import CLINICAL_ROLES, check_role
+from tidemark.auth.devices import get_access_channel
 from tidemark.auth.errors import UnauthenticatedError
 from tidemark.auth.schemas import SocketCredentials
-from tidemark.auth.sessions import authenticate_session
+from tidemark.auth.sessions import Actor, extend_session, load_session
 from tidemark.core.context import AppContext
 from tidemark.core.errors import DomainError
 
@@ -57,30 +61,46 @@ async def relay_channel(
     context: AppContext,
     channel: str,
     load_initial_messages: Callable[[Session], list[BaseModel]],
+    *,
+    find_patient_id: Callable[[Session], UUID | None] = lambda _db: None,
+    is_activity: Callable[[Session], bool] = lambda _db: False,
 ) -> None:
     """Send a clinician the events of `channel` until the socket or their session ends.
 
-    `load_initial_messages` gets a scoped session and must raise `NotFoundError` for a record of
-    another organization. It runs after subscribing, so no event falls between it and the stream.
+    Each callback gets a scoped session. `load_initial_messages` must raise `NotFoundError` for a record
+    of another organization. It runs after subscribing, so no event falls between it and the stream.
+    Opening the channel "chart:1" is audited as a read of "chartStream" for `find_patient_id`'s patient.
+    The open socket resets the session's idle timeout while `is_activity` returns True.
     """
     async with accept_socket(websocket):
         token = await receive_token(websocket)
 
-        def check_access(db: Session) -> None:
-            check_role(authenticate_session(db, context.settings, token, is_activity=False), CLINICAL_ROLES)
+        def check_access(db: Session) -> Actor:
+            session = load_session(db, context.settings, token)
+            actor = Actor(session.device.user, session.device)
+            check_role(actor, CLINICAL_ROLES)
+            if is_activity(db):
+                extend_session(session)
+            return actor
 
-        def open_stream(db: Session) -> list[BaseModel]:
-            check_access(db)
-            return load_initial_messages(db)
+        def open_stream(db: Session) -> tuple[Actor, list[BaseModel]]:
+            actor = check_access(db)
+            messages = load_initial_messages(db)
+            resource = f"{channel.partition(':')[0]}Stream"
+            record_event(db, actor, AuditAction.READ, resource, find_patient_id(db))
+            return actor, messages
 
-        with context.adapters.event_bus.subscriptions.open_subscription(channel) as subscription:
-            for message in await context.run_transaction(open_stream):
-                await websocket.send_text(message.model_dump_json())
-            await _wait_for_first_task(
-                asyncio.create_task(_forward_messages(subscription, websocket)),
-                asyncio.create_task(_wait_for_disconnect(websocket)),
-                asyncio.create_task(_check_access_periodically(context, check_access)),
-            )
+        subscriptions = context.adapters.event_bus.subscriptions
+        with subscriptions.open_subscription(channel) as subscription:
+            actor, initial_messages = await context.run_transaction(open_stream)
+            with subscriptions.open_subscription(get_access_channel(actor.user.id)) as access_changes:
+                for message in initial_messages:
+                    await websocket.send_text(message.model_dump_json())
+                await _wait_for_first_task(
+                    asyncio.create_task(_forward_messages(subscription, websocket)),
+                    asyncio.create_task(_wait_for_disconnect(websocket)),
+                    asyncio.create_task(_monitor_access(context, access_changes, check_access)),
+                )
 
 
 async def _forward_messages(subscription: Subscription, websocket: WebSocket) -> None:
@@ -94,9 +114,14 @@ async def _wait_for_disconnect(websocket: WebSocket) -> None:
         await receive_payload(websocket)
 
 
-async def _check_access_periodically(context: AppContext, check_access: Callable[[Session], None]) -> None:
+async def _monitor_access(
+    context: AppContext, access_changes: Subscription, check_access: Callable[[Session], Actor]
+) -> None:
+    """Check after each access change, and periodically, since sessions expire and events can be lost."""
     while True:
-        await asyncio.sleep(SESSION_CHECK_INTERVAL_SECONDS)
+        with suppress(TimeoutError):
+            async with asyncio.timeout(SESSION_CHECK_INTERVAL_SECONDS):
+                await access_changes.get_message()
         await context.run_transaction(check_access)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Engine, create_engine, event, literal
+from sqlalchemy import Connection, Delete, Engine, Table, Update, create_engine, event, literal
 from sqlalchemy.orm import ORMExecuteState, Session, sessionmaker, with_loader_criteria
 
 from tidemark.core.models import UUID_TYPE, OrganizationOwned
@@ -11,7 +11,7 @@ SOCKET_CONNECTION_LIMIT = 10
 
 
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         database_url,
         # Under REPEATABLE READ, plain reads keep their old snapshot after a FOR UPDATE has waited.
         isolation_level="READ COMMITTED",
@@ -21,6 +21,8 @@ def create_database_engine(database_url: str) -> Engine:
         # Bound parameters hold patient data, and exceptions reach the log.
         hide_parameters=True,
     )
+    event.listen(engine, "before_execute", _protect_append_only_tables)
+    return engine
 
 
 def create_session_factory(engine: Engine) -> sessionmaker[Session]:
@@ -33,6 +35,13 @@ def create_session_factory(engine: Engine) -> sessionmaker[Session]:
 def scope_to_organization(db: Session, org_id: UUID) -> None:
     """Restrict every later ORM statement on `db` to the rows of `org_id`."""
     db.info["org_id"] = org_id
+
+
+def _protect_append_only_tables(_connection: Connection, statement: object, *_arguments: object) -> None:
+    if isinstance(statement, Update | Delete):
+        table = statement.table
+        if isinstance(table, Table) and table.info.get("is_append_only"):
+            raise PermissionError(f"table={table.name} is append-only")
 
 
 def _filter_by_organization(state: ORMExecuteState) -> None:

@@ -11,7 +11,7 @@ from tidemark.core.errors import NotFoundError, VersionConflictError
 from tidemark.core.models import Base, Versioned
 
 ModelT = TypeVar("ModelT", bound=Base)
-PrimaryKey = UUID | str | tuple[object, ...]
+PrimaryKey = UUID | int | str | tuple[object, ...]
 
 MYSQL_DUPLICATE_KEY = 1062
 

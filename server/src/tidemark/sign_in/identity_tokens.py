@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from authlib.oidc.core import CodeIDToken
 from joserfc import jws, jwt
 from joserfc.errors import JoseError
+from pydantic import BaseModel
 
 from tidemark.adapters.identity_keys import IdentityKeys, IdentityProvider, KeyFetchError
 from tidemark.core.context import AppContext
@@ -21,6 +22,10 @@ ISSUERS = {
     IdentityProvider.APPLE: ["https://appleid.apple.com"],
     IdentityProvider.GOOGLE: ["https://accounts.google.com", "accounts.google.com"],
 }
+
+
+class TokenHeader(BaseModel):
+    kid: str
 
 
 @dataclass(frozen=True)
@@ -74,8 +79,8 @@ def _get_client_ids(settings: Settings, provider: IdentityProvider) -> list[str]
 
 
 async def _decode_token(keys: IdentityKeys, provider: IdentityProvider, id_token: str) -> jwt.Token:
-    key_id = jws.extract_compact(id_token.encode()).headers().get("kid")
-    key = await keys.find_key(provider, key_id) if isinstance(key_id, str) else None
+    header = TokenHeader.model_validate(jws.extract_compact(id_token.encode()).headers())
+    key = await keys.find_key(provider, header.kid)
     if key is None:
         raise InvalidIdentityTokenError(f"The kid header of id_token names no key of provider={provider}")
     return jwt.decode(id_token, key, algorithms=["RS256"])

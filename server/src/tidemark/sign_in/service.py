@@ -4,7 +4,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tidemark.accounts.models import User
-from tidemark.audit.service import record_sign_in
+from tidemark.audit.models import AuditAction
+from tidemark.audit.service import record_event
 from tidemark.auth import sessions
 from tidemark.auth.schemas import SignInResponse
 from tidemark.core.settings import Settings
@@ -23,5 +24,5 @@ def complete_sign_in(
     db: Session, settings: Settings, user: User, *, method: str, device_name: str, device_token: str
 ) -> SignInResponse:
     device = sessions.register_device(db, user, device_name, device_token)
-    record_sign_in(db, sessions.Actor(user, device), method)
+    record_event(db, sessions.Actor(user, device), AuditAction.SIGN_IN, method)
     return sessions.open_sign_in_session(db, settings, device, device_token)
