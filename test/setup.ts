@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import '../src/translations';
@@ -11,4 +12,6 @@ jest.mock(
 
 Object.assign(globalThis, { WebSocket: MockSocket });
 configure({ asyncUtilTimeout: 15_000 });
+// Query results arrive from timers, outside the acts of the test.
+notifyManager.setNotifyFunction(notify => act(notify));
 setUpTests();

@@ -1,23 +1,92 @@
+import type { AppDriver } from '../support/AppDriver';
 import { getSeededEmail, test } from '../support/fixtures';
+import { createTemplate } from '../support/templates';
+import { TestKit } from '../support/TestKit';
+import { getTimeFromNow } from '../support/times';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Castellano';
+
+async function captureSheet(
+  app: AppDriver,
+  name: string,
+  ...buttons: (string | RegExp)[]
+): Promise<void> {
+  await app.pressButtons(...buttons);
+  await app.saveScreenshot(name);
+  await app.closeSheet();
+}
+
+async function captureSection(app: AppDriver, name: string, text: string): Promise<void> {
+  await app.getText(text).evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await app.saveScreenshot(name);
+}
 
 test('case in progress', async ({ app }) => {
   await app.signIn(getSeededEmail('provider'));
   await app.openChart('Maya Torres');
   await app.getButton(/Live/).waitFor();
   await app.saveScreenshot('chart-intraop');
-  for (const [name, buttons] of [
-    ['chart-cell-keypad', [/^EtCO₂ at/]],
-    ['chart-cell-pressure', [/^BP at .*: \d/]],
-    ['chart-drug-picker', ['Drug']],
-    ['chart-drug-bolus', [/^Propofol \d/]],
-    ['chart-end-time', ['End time']],
-    ['chart-menu', ['Chart actions']],
-    ['kit-connected', [/Kit 2/]],
-  ] as const) {
-    await app.pressButtons(...buttons);
-    await app.saveScreenshot(name);
-    await app.closeSheet();
+  await captureSheet(app, 'chart-cell-keypad', /^EtCO₂ at/);
+  await captureSheet(app, 'chart-cell-pressure', /^BP at .*: \d/);
+  await captureSheet(app, 'chart-drug-picker', 'Drug');
+  await captureSheet(app, 'chart-drug-bolus', /^Propofol \d/);
+  await captureSheet(app, 'chart-drug-local', 'Drug', 'Lidocaine 2%', 'Increase', 'Increase');
+  await captureSheet(app, 'chart-events', 'Event');
+  await captureSheet(app, 'chart-event-details', 'Event', /^\d+ Airway placed/);
+  await captureSheet(app, 'chart-end-time', 'End time');
+  await app.pressButtons(/^Propofol \d/);
+  for (const option of ['Infusion', '125', 'Ends at']) {
+    await app.selectOption(option);
   }
+  await captureSheet(app, 'chart-drug-infusion');
   await app.openTab('General');
   await app.saveScreenshot('chart-general');
+  await captureSheet(app, 'chart-templates', /^Template/);
+  await app.openTab('Pre-op');
+  await app.saveScreenshot('chart-preop');
+  await captureSection(app, 'chart-preop-vitals', 'Baseline vitals');
+  await captureSection(app, 'chart-preop-checklist', 'Consults');
+});
+
+test('recovery', async ({ app }) => {
+  await app.signIn(getSeededEmail('provider'));
+  await app.openChart('Noah Bennett');
+  await app.saveScreenshot('chart-postop');
+  await captureSheet(app, 'chart-score', /of 10$/);
+  await captureSection(app, 'chart-postop-discharge', 'Hydrated');
+});
+
+test('chart states', async ({ app, practice }) => {
+  const patient = await practice.createPatient({
+    name: LONG_NAME,
+    allergies: ['penicillin', 'latex', 'Zofran'],
+  });
+  const appointment = await practice.createAppointment({ patientId: patient.id });
+  await createTemplate(practice);
+  await app.signIn(practice.members.provider.user.email);
+  await app.openChart(LONG_NAME);
+  await app.saveScreenshot('chart-new');
+  await app.pressButtons(/^Template/);
+  await app.selectOption(/^Pediatric/);
+  await app.saveScreenshot('chart-allergy-question');
+  await app.pressButtons(/anyway$/);
+  await app.openTab('Intra-op');
+  await app.saveScreenshot('chart-intraop-empty');
+  await captureSheet(app, 'chart-drug-pending', /^Ondansetron(?! at)/);
+  await captureSheet(app, 'chart-start-time', 'Start');
+
+  await practice.startChart(appointment);
+  const kit = await TestKit.create(practice);
+  await kit.connectChart(appointment.id, getTimeFromNow(-20));
+  const measuredAt = getTimeFromNow(-8);
+  await kit.sendReadings(
+    { kind: 'hr', value: 58, measuredAt },
+    { kind: 'sbp', value: 104, measuredAt },
+    { kind: 'dbp', value: 62, measuredAt },
+    { kind: 'spo2', value: 100, measuredAt },
+  );
+  await app.getButton(/^HR at .*: 58/).waitFor();
+  await app.setOffline(true);
+  await app.pressButtons('Fill empty cells with defaults');
+  await captureSection(app, 'chart-offline-defaults', 'Temp');
 });

@@ -42,6 +42,8 @@ export function createBaseConfig({ isSeeded }: { isSeeded: boolean }): Playwrigh
       baseURL: PREVIEW_URL,
       viewport: VIEWPORTS.phone,
       timezoneId: MORNING_TIMEZONE,
+      // Chromium treats a page that was loaded during `setOffline` as public, and would block its API calls.
+      permissions: ['local-network-access'],
       actionTimeout: 20_000,
       screenshot: 'only-on-failure',
       contextOptions: { reducedMotion: 'reduce' },

@@ -52,9 +52,11 @@ export function useChartStream({
   const queryClient = useQueryClient();
   const isStreaming = chartState === 'draft' && version > 0;
   const hasPendingEntries = usePendingEntries(chartId).length > 0;
-  const streamVersion = useStoreSelector(state => state.chartStreams[chartId]?.version ?? 0);
-  const streamRevision = useStoreSelector(
-    state => state.chartStreams[chartId]?.monitorRevision ?? 0,
+  const streamVersion = useStoreSelector(state =>
+    Math.max(version, state.chartStreams[chartId]?.version ?? 0),
+  );
+  const streamRevision = useStoreSelector(state =>
+    Math.max(monitorRevision, state.chartStreams[chartId]?.monitorRevision ?? 0),
   );
 
   useEffect(

@@ -2,13 +2,19 @@ import { normalizeText } from '../text';
 import type { Patient } from '../types';
 import type { Chart, Drug } from './types';
 
+export type Allergy = NonNullable<Chart['allergies']>[number];
+
 /** Combines the patient's record with the chart, so an allergy listed in either is never hidden. */
-export function listAllergyNames(patient: Patient, chart: Chart): string[] {
-  const names = [
-    ...patient.allergies,
-    ...(chart.allergies ?? []).map(allergy => allergy.substance),
+export function listAllergies(patient: Patient, chart: Chart): Allergy[] {
+  const recordedAllergies = patient.allergies.map(substance => ({ substance, reaction: '' }));
+  const allergies = [...recordedAllergies, ...(chart.allergies ?? [])];
+  return [
+    ...new Map(allergies.map(allergy => [normalizeText(allergy.substance), allergy])).values(),
   ];
-  return [...new Map(names.map(name => [normalizeText(name), name])).values()];
+}
+
+export function listAllergyNames(patient: Patient, chart: Chart): string[] {
+  return listAllergies(patient, chart).map(allergy => allergy.substance);
 }
 
 function joinWords(text: string): string {

@@ -1,6 +1,6 @@
 import { floorToMinute, HOUR_MS, MINUTE_MS, toMilliseconds } from '../time';
 import type { ScheduledCase } from '../types';
-import type { Chart } from './types';
+import type { Chart, MonitorSummaries } from './types';
 
 const EARLIEST_OFFSET_MS = -6 * HOUR_MS;
 const CURRENT_CASE_MS = 12 * HOUR_MS;
@@ -21,21 +21,21 @@ export function isCaseCurrent(chart: Chart, scheduledCase: ScheduledCase, now: n
   return Math.abs(now - getAnchorTime(chart, scheduledCase)) < CURRENT_CASE_MS;
 }
 
-function listReadingTimes(chart: Chart): number[] {
-  return chart.vitalReadings.map(reading => toMilliseconds(reading.measuredAt));
-}
-
 /** Returns now for a current case, and otherwise the case's last known time. */
 export function getDefaultEntryTime(
   chart: Chart,
   scheduledCase: ScheduledCase,
   now: number,
+  streamedVitals: MonitorSummaries = {},
 ): number {
   if (isCaseCurrent(chart, scheduledCase, now)) {
     return now;
   }
+  const readingTimes = [...chart.vitalReadings, ...Object.values(streamedVitals)].map(reading =>
+    toMilliseconds(reading.measuredAt),
+  );
   return toMilliseconds(
-    chart.anesEnd ?? Math.max(getAnchorTime(chart, scheduledCase), ...listReadingTimes(chart)),
+    chart.anesEnd ?? Math.max(getAnchorTime(chart, scheduledCase), ...readingTimes),
   );
 }
 

@@ -1,7 +1,14 @@
 import { t } from '../../translations';
 import { formatApproximate, formatNumber } from '../numbers';
 import { joinDetails } from '../text';
-import { computeHourlyAmount, convertToMg, type DoseTotal } from './doseTotals';
+import {
+  computeDoseTotals,
+  isGiven,
+  type DoseContext,
+  computeHourlyAmount,
+  convertToMg,
+  type DoseTotal,
+} from './doseTotals';
 import type { DrugEntry } from './types';
 
 type Dose = Pick<DrugEntry, 'type' | 'amount' | 'unit' | 'concentrationMgPerMl'>;
@@ -25,6 +32,15 @@ export function formatTotals(totals: readonly DoseTotal[]): string {
         : `${formatNumber(amount, amount < 10 ? 3 : 1)} ${unit}`,
     )
     .join(' + ');
+}
+
+/** A drug's total. A gas has none, so it gets its unit. */
+export function summarizeDoses(entries: readonly DrugEntry[], context: DoseContext): string {
+  const givenEntry = entries.find(entry => isGiven(entry, context));
+  if (!givenEntry) {
+    return t('drugs.states.pending');
+  }
+  return formatTotals(computeDoseTotals(entries, context)) || givenEntry.unit;
 }
 
 export function formatPerKg(

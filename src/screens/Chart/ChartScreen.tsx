@@ -6,14 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { ChartContext, type ChartContextValue, type ChartSheet } from './chartContext';
 import { ChartHeader } from './ChartHeader';
 import { ChartSheets } from './ChartSheets';
+import { KitNotices } from './kit/KitNotices';
 import { MonitorBar } from './MonitorBar';
-import { getInitialStage, StageContent } from './StageContent';
+import { StageContent } from './StageContent';
 import { SyncNotices } from './sync/SyncNotices';
 import { type CaseChart, CaseChartLoader } from '../../components/case/CaseChartLoader';
 import { Screen } from '../../components/common/Screen';
+import { isCaseCurrent } from '../../domain/chart/caseTimes';
+import { getInitialStage } from '../../domain/chart/stages';
 import type { ChartStage } from '../../domain/chart/types';
 import { useChartStream, useEditChart, useEnsureChart } from '../../hooks/useChart';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useStoreDispatch } from '../../hooks/useStore';
+import { getCurrentTime } from '../../network/serverClock';
 import { recentChartActions } from '../../shared/redux/recentChartSlice';
 
 export type ChartParams = {
@@ -47,6 +52,12 @@ function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedCh
 
   useEnsureChart(scheduledCase);
   useChartStream(chart);
+  useKeepAwake(
+    chart.state === 'draft' &&
+      chart.anesStart !== null &&
+      chart.dischargedAt === null &&
+      isCaseCurrent(chart, scheduledCase, getCurrentTime()),
+  );
   useEffect(() => {
     setStage(currentStage => params.stage ?? currentStage);
     setSheet(params.sheet ?? null);
@@ -73,6 +84,7 @@ function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedCh
       <BottomSheetModalProvider>
         <Screen header={<ChartHeader stage={stage} />}>
           <MonitorBar stage={stage} />
+          <KitNotices />
           <SyncNotices isRefreshFailed={isRefreshFailed} />
           <StageContent stage={stage} />
         </Screen>

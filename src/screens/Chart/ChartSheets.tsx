@@ -2,6 +2,8 @@ import { type ChartSheet, useChartContext } from './chartContext';
 import { ChartMenuSheet } from './ChartMenuSheet';
 import { DrugPickerSheet } from './drugs/DrugPickerSheet';
 import { DrugSheet } from './drugs/DrugSheet';
+import { EventPickerSheet } from './events/EventPickerSheet';
+import { EventSheet } from './events/EventSheet';
 import { EndTimeSheet } from './general/EndTimeSheet';
 import { StartTimeSheet } from './general/StartTimeSheet';
 import { WeightSheet } from './general/WeightSheet';
@@ -27,6 +29,10 @@ export function ChartSheets({ sheet }: { sheet: ChartSheet }) {
       return <DrugPickerSheet />;
     case 'drug':
       return <DrugSheet drugName={sheet.drugName} />;
+    case 'eventPicker':
+      return <EventPickerSheet />;
+    case 'event':
+      return <EventSheet eventId={sheet.eventId} isNew={sheet.isNew} />;
     case 'cell':
       return <CellSheet row={sheet.row} columnTime={sheet.columnTime} />;
     case 'rejectedChanges':

@@ -1,11 +1,17 @@
 import { GeneralStage } from './general/GeneralStage';
 import { IntraopStage } from './intraop/IntraopStage';
-import type { Chart, ChartStage } from '../../domain/chart/types';
+import { PostopStage } from './postop/PostopStage';
+import { PreopStage } from './preop/PreopStage';
+import type { ChartStage } from '../../domain/chart/types';
 
-export function getInitialStage(chart: Chart): ChartStage {
-  return chart.anesStart === null ? 'general' : 'intraop';
-}
+const STAGE_COMPONENTS = {
+  general: GeneralStage,
+  preop: PreopStage,
+  intraop: IntraopStage,
+  postop: PostopStage,
+};
 
 export function StageContent({ stage }: { stage: ChartStage }) {
-  return stage === 'general' ? <GeneralStage /> : <IntraopStage />;
+  const Stage = STAGE_COMPONENTS[stage];
+  return <Stage />;
 }

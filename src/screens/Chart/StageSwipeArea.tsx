@@ -1,8 +1,8 @@
 import type { ViewProps } from 'react-native';
 
 import { useChartContext } from './chartContext';
-import { STAGES } from './stages';
 import { SwipeArea } from '../../components/common/SwipeArea';
+import { STAGES } from '../../domain/chart/stages';
 import type { ChartStage } from '../../domain/chart/types';
 
 /** An area where a sideways swipe changes the stage. The grid is outside it, so the grid only scrolls. */

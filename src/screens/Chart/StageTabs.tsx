@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useChartContext } from './chartContext';
-import { isStageComplete, STAGES } from './stages';
 import { AppText } from '../../components/common/AppText';
 import { Row } from '../../components/common/Layout';
 import { Touchable } from '../../components/common/Touchable';
+import { isStageComplete, STAGES } from '../../domain/chart/stages';
 import type { ChartStage } from '../../domain/chart/types';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/metrics';

@@ -7,8 +7,19 @@ import { useRequiredContext } from '../../hooks/useRequiredContext';
 
 /** The sheets that several parts of the chart open. One is open at a time. */
 export type ChartSheet =
-  | { name: 'menu' | 'start' | 'end' | 'weight' | 'kit' | 'drugPicker' | 'rejectedChanges' }
+  | {
+      name:
+        | 'menu'
+        | 'start'
+        | 'end'
+        | 'weight'
+        | 'kit'
+        | 'drugPicker'
+        | 'eventPicker'
+        | 'rejectedChanges';
+    }
   | { name: 'cell'; row: VitalRow; columnTime: number }
+  | { name: 'event'; eventId: string; isNew?: boolean }
   | { name: 'drug'; drugName: string };
 
 export interface ChartContextValue extends CaseChart {

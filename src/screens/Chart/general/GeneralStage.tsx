@@ -4,7 +4,7 @@ import { Card } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { RowList } from '../../../components/common/ListRow';
 import { buildOptions } from '../../../components/common/options';
-import { formatWeight, getCaseDate } from '../../../domain/cases';
+import { getCaseDate } from '../../../domain/cases';
 import { formatDate } from '../../../domain/dates';
 import { formatTime } from '../../../domain/time';
 import { useChartContext } from '../chartContext';
@@ -13,6 +13,8 @@ import { ChartTextField } from '../fields/ChartTextField';
 import { ChartValueRow } from '../fields/ChartValueRow';
 import { FormStage } from '../FormStage';
 import { TeamCard } from './TeamCard';
+import { TemplateRow } from './TemplateRow';
+import { WeightRow } from './WeightRow';
 
 const ANESTHESIA_TYPES = ['general', 'deepSedation', 'moderateSedation'] as const;
 
@@ -34,11 +36,8 @@ export function GeneralStage() {
       </Card>
       <Card isList>
         <RowList>
-          <ChartValueRow
-            title={t('chart.fields.weightKg')}
-            value={formatWeight(chart.weightKg)}
-            onPress={() => openSheet({ name: 'weight' })}
-          />
+          <WeightRow />
+          <TemplateRow />
           <ChartValueRow
             title={t('chart.fields.anesStart')}
             value={chart.anesStart && formatTime(chart.anesStart, timezone)}

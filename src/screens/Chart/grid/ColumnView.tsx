@@ -10,6 +10,7 @@ import { useLiveCells } from '../../../hooks/useLiveVitals';
 import { colors } from '../../../styles/colors';
 import type { ChartSheet } from '../chartContext';
 import { DrugCellView } from './DrugCellView';
+import { EventCellView } from './EventCellView';
 import { GraphSlice } from './GraphSlice';
 import type { GridLayout } from './gridLayout';
 import { VitalCellView } from './VitalCellView';
@@ -40,12 +41,7 @@ export const ColumnView = memo(
     onOpenSheet,
   }: ColumnViewProps) => {
     const cells = useLiveCells(chartId, monitorRevision, column.time, column.cells);
-    const previousCells = useLiveCells(
-      chartId,
-      monitorRevision,
-      column.time - COLUMN_MS,
-      column.previousCells,
-    );
+
     const timeLabel = formatShortTime(column.time, timezone);
 
     return (
@@ -55,7 +51,9 @@ export const ColumnView = memo(
         />
         <GraphSlice
           cells={cells}
-          previousHeartRate={previousCells.hr?.value ?? null}
+          column={column}
+          chartId={chartId}
+          monitorRevision={monitorRevision}
           layout={layout}
           scale={scale}
         />
@@ -79,6 +77,11 @@ export const ColumnView = memo(
             onPress={() => onOpenSheet({ name: 'drug', drugName: drugCell.name })}
           />
         ))}
+        <EventCellView
+          eventNumbers={column.eventNumbers}
+          timeLabel={timeLabel}
+          onPress={() => onOpenSheet({ name: 'eventPicker' })}
+        />
       </View>
     );
   },

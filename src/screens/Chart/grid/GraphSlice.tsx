@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { getGraphY, type GridLayout } from './gridLayout';
-import type { ColumnCells } from '../../../domain/chart/cells';
+import { COLUMN_MS, type ColumnCells } from '../../../domain/chart/cells';
 import type { GraphScale } from '../../../domain/chart/graphScale';
+import type { GridColumn } from '../../../domain/chart/gridColumns';
+import { useLiveCells } from '../../../hooks/useLiveVitals';
 import { colors, vitalColors } from '../../../styles/colors';
 
 const PULSE_COLOR = vitalColors.hr.onLight;
@@ -17,7 +19,9 @@ const PRESSURE_STROKE = {
 
 interface GraphSliceProps {
   cells: ColumnCells;
-  previousHeartRate: number | null;
+  column: GridColumn;
+  chartId: string;
+  monitorRevision: number;
   layout: GridLayout;
   scale: GraphScale;
 }
@@ -25,10 +29,18 @@ interface GraphSliceProps {
 /** One column of the trend graph: systolic ∨, diastolic ∧, pulse ●, and the line from the previous pulse. */
 export function GraphSlice({
   cells,
-  previousHeartRate,
+  column,
+  chartId,
+  monitorRevision,
   layout: { columnWidth, graphHeight },
   scale,
 }: GraphSliceProps) {
+  const previousCells = useLiveCells(
+    chartId,
+    monitorRevision,
+    column.time - COLUMN_MS,
+    column.previousCells,
+  );
   const getY = (value: number | null = null) =>
     value === null ? null : getGraphY(value, scale, graphHeight);
   const [pulseY, systolicY, diastolicY] = [
@@ -36,7 +48,7 @@ export function GraphSlice({
     getY(cells.sbp?.value),
     getY(cells.dbp?.value),
   ];
-  const previousPulseY = getY(previousHeartRate);
+  const previousPulseY = getY(previousCells.hr?.value);
   // The drawing starts at the center of the previous column, so this column's center is one width along.
   const centerX = columnWidth;
   const overlap = columnWidth / 2;

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { VITAL_ROWS } from '../../../domain/chart/cells';
-import { formatTotals } from '../../../domain/chart/doseText';
-import { computeDoseTotals } from '../../../domain/chart/doseTotals';
+import { summarizeDoses } from '../../../domain/chart/doseText';
 import type { DrugRow } from '../../../domain/chart/drugRows';
 import type { GraphScale } from '../../../domain/chart/graphScale';
 import { drugColors, vitalColors } from '../../../styles/colors';
@@ -72,10 +71,15 @@ export function RowLabels({
             {name}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={1} isDense style={styles.total}>
-            {formatTotals(computeDoseTotals(entries, doseContext)) || entries[0]?.unit}
+            {summarizeDoses(entries, doseContext)}
           </AppText>
         </Touchable>
       ))}
+      <View style={[gridStyles.cell, gridStyles.groupStart, styles.label]}>
+        <AppText variant="label" isDense>
+          {t('events.title')}
+        </AppText>
+      </View>
     </StageSwipeArea>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import {
   Animated,
   type LayoutRectangle,
@@ -24,7 +24,8 @@ import { computeGridLayout, type GridLayout } from './gridLayout';
 import { RowLabels } from './RowLabels';
 import { TimeHeader } from './TimeHeader';
 
-export function VitalsGrid() {
+/** The trend graph, vitals, drugs and events on one time axis. `footer` scrolls below them. */
+export function VitalsGrid({ footer }: { footer: ReactNode }) {
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
   const fontScale = clampNumber(useWindowDimensions().fontScale, 1, fontScaleLimits.dense);
   const layout = useSharedStructure(
@@ -38,12 +39,12 @@ export function VitalsGrid() {
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setFrame(nativeEvent.layout)}
       style={styles.grid}
     >
-      {layout && <MeasuredGrid key={layout.columnWidth} layout={layout} />}
+      {layout && <MeasuredGrid key={layout.columnWidth} layout={layout} footer={footer} />}
     </View>
   );
 }
 
-function MeasuredGrid({ layout }: { layout: GridLayout }) {
+function MeasuredGrid({ layout, footer }: { layout: GridLayout; footer: ReactNode }) {
   const { chart, scheduledCase, timezone } = useChartContext();
   const [scrollX] = useState(() => new Animated.Value(0));
   const currentColumnTime = floorToColumn(useCurrentTime(COLUMN_MS));
@@ -80,6 +81,7 @@ function MeasuredGrid({ layout }: { layout: GridLayout }) {
             scrollX={scrollX}
           />
         </View>
+        {footer}
       </ScrollView>
     </>
   );

@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import * as chartHeaderModule from './ChartHeader';
+import * as vitalCellModule from './grid/VitalCellView';
+import { buildChart, buildDrugEntry, buildPatient, buildTime } from '../../../test/fixtures';
+import { pressButton } from '../../../test/renderApp';
+import { buildFilledChart, renderChart, streamHeartRate } from '../../../test/renderChart';
+import * as keypadModule from '../../components/common/Keypad';
+import * as timeWheelModule from '../../components/common/TimeWheel';
+
+const SIX_HOUR_COLUMN_COUNT = 72;
+
+const keypadSpy = jest.spyOn(keypadModule, 'Keypad');
+const timeWheelSpy = jest.spyOn(timeWheelModule, 'TimeWheel');
+const chartHeaderSpy = jest.spyOn(chartHeaderModule, 'ChartHeader');
+const vitalCellSpy = jest.spyOn(vitalCellModule, 'VitalCellView');
+
+describe('a reading on a six-hour chart', () => {
+  beforeEach(() => renderChart(buildFilledChart(SIX_HOUR_COLUMN_COUNT)));
+
+  test('updates the live strip without re-rendering the screen', () => {
+    chartHeaderSpy.mockClear();
+
+    streamHeartRate(123, buildTime('10:32'));
+
+    expect(screen.getByTestId('live-hr')).toHaveTextContent(/123/);
+    expect(chartHeaderSpy).not.toHaveBeenCalled();
+  });
+
+  test('re-renders the cells of only its own column', () => {
+    const { timeLabel } = vitalCellSpy.mock.calls.at(-7)[0];
+    vitalCellSpy.mockClear();
+
+    streamHeartRate(123, buildTime(`${timeLabel.padStart(5, '0')}:30`));
+
+    expect(vitalCellSpy.mock.calls.map(([props]) => props.timeLabel)).toEqual(
+      Array(6).fill(timeLabel),
+    );
+  });
+
+  test('does not re-render an open keypad', async () => {
+    await pressButton(/^HR at 4:35/);
+    await screen.findByRole('button', { name: 'Backspace' });
+    keypadSpy.mockClear();
+
+    streamHeartRate(123, buildTime('04:36'));
+
+    expect(keypadSpy).not.toHaveBeenCalled();
+  });
+
+  test('does not re-render an open time wheel', async () => {
+    await pressButton('End time');
+    await screen.findByLabelText('Minute');
+    timeWheelSpy.mockClear();
+
+    streamHeartRate(123, buildTime('10:32'));
+
+    expect(timeWheelSpy).not.toHaveBeenCalled();
+  });
+});
+
+test('a drug that matches an allergy is charted only after a question', async () => {
+  await renderChart(
+    buildChart({ anesStart: buildTime('10:20') }),
+    buildPatient({ allergies: ['propofol'] }),
+  );
+  await pressButton('Drug');
+  await pressButton(/^Propofol/);
+  fireEvent.press(await screen.findByRole('radio', { name: '20' }));
+
+  await pressButton('Give 20 mg');
+
+  expect(await screen.findByRole('button', { name: 'Chart Propofol anyway' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Propofol at/, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a dose is repeated in two taps', async () => {
+  await renderChart(
+    buildChart({
+      anesStart: buildTime('10:20'),
+      drugEntries: [buildDrugEntry({ start: buildTime('10:21') })],
+    }),
+  );
+
+  await pressButton('Drug');
+  await pressButton('Give Propofol 20 mg again');
+
+  expect(
+    await screen.findByLabelText('Propofol at 10:30: 20', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+test('an end before the start is refused', async () => {
+  await renderChart(buildChart());
+  await pressButton('End time');
+
+  fireEvent(await screen.findByLabelText('Hour'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+
+  expect(await screen.findByText("The end can't be before the start.")).toBeOnTheScreen();
+});

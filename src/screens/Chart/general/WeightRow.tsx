@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatWeight } from '../../../domain/cases';
+import { useChartContext } from '../chartContext';
+import { ChartValueRow } from '../fields/ChartValueRow';
+
+export function WeightRow() {
+  const { t } = useTranslation();
+  const { chart, openSheet } = useChartContext();
+  return (
+    <ChartValueRow
+      title={t('chart.fields.weightKg')}
+      value={formatWeight(chart.weightKg)}
+      onPress={() => openSheet({ name: 'weight' })}
+    />
+  );
+}

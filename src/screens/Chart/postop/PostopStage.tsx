@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/common/Card';
+import { buildOptions } from '../../../components/common/options';
+import { ChartChoiceField } from '../fields/ChartChoiceField';
+import { ChartTextField } from '../fields/ChartTextField';
+import { CopyMonitorButton, VitalTiles } from '../fields/VitalTiles';
+import { FormStage } from '../FormStage';
+import { DischargeCard } from './DischargeCard';
+import { RecoveryScoresCard } from './RecoveryScoresCard';
+
+const PAIN_OPTIONS = buildOptions(Array.from({ length: 11 }, (_, score) => score));
+
+export function PostopStage() {
+  const { t } = useTranslation();
+  return (
+    <FormStage stage="postop">
+      <RecoveryScoresCard />
+      <Card title={t('postop.recovery')}>
+        <VitalTiles name="recoveryVitals" />
+        <CopyMonitorButton name="recoveryVitals" />
+        <ChartChoiceField name="painScore" options={PAIN_OPTIONS} />
+        <ChartChoiceField
+          name="ponv"
+          options={buildOptions([false, true], hasPonv => t(hasPonv ? 'common.yes' : 'common.no'))}
+          isJustified
+        />
+        <ChartTextField name="complications" multiline />
+      </Card>
+      <DischargeCard />
+    </FormStage>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { AllergiesCard } from './AllergiesCard';
+import { ChecklistCard } from './ChecklistCard';
+import { ExamCard, PhysicalStatusCard } from './ExamCards';
+import { FastingCard } from './FastingCard';
+import { HeightRow } from './HeightRow';
+import { Card } from '../../../components/common/Card';
+import { RowList } from '../../../components/common/ListRow';
+import { useOrganization } from '../../../hooks/useOrganization';
+import { ChartCheckRow } from '../fields/ChartCheckRow';
+import { ChartTextField } from '../fields/ChartTextField';
+import { CopyMonitorButton, VitalTiles } from '../fields/VitalTiles';
+import { FormStage } from '../FormStage';
+import { WeightRow } from '../general/WeightRow';
+
+export function PreopStage() {
+  const { t } = useTranslation();
+  const isChecklistEnabled = useOrganization().data?.preopChecklistEnabled;
+
+  return (
+    <FormStage stage="preop">
+      <Card isList>
+        <RowList>
+          <ChartCheckRow name="historyReviewed" />
+          <WeightRow />
+          <HeightRow />
+        </RowList>
+      </Card>
+      <AllergiesCard />
+      <FastingCard />
+      <PhysicalStatusCard />
+      <Card title={t('chart.fields.baseline')}>
+        <VitalTiles name="baseline" />
+        <CopyMonitorButton name="baseline" />
+        <ChartTextField name="baselineOmissionReason" />
+      </Card>
+      <ExamCard />
+      <Card title={t('preop.plan')}>
+        <ChartTextField name="medications" multiline />
+        <ChartTextField name="plan" multiline />
+        <ChartCheckRow name="consentConfirmed" />
+      </Card>
+      {isChecklistEnabled && <ChecklistCard />}
+    </FormStage>
+  );
+}
