@@ -13,3 +13,7 @@ class TokenRejectedError(KitError):
 class MalformedRecordingError(KitError):
     def __init__(self, line_number: int, reason: str) -> None:
         super().__init__(f"Line {line_number}: {reason}")
+
+
+class MalformedMessageError(KitError):
+    """An HL7 message, or one observation in it, is unusable. The text holds no message content."""

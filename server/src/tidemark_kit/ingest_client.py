@@ -11,7 +11,7 @@ from websockets.exceptions import ConnectionClosed, WebSocketException
 
 from tidemark_kit.errors import ConnectionFailedError, TokenRejectedError
 from tidemark_kit.ingest_url import is_loopback_url
-from tidemark_kit.readings import Reading, pack_frames
+from tidemark_kit.readings import Reading, format_time, pack_frames, serialize_reading
 
 ACKNOWLEDGMENT_TIMEOUT_SECONDS = 30
 UNAUTHENTICATED_CLOSE_CODE = 4401
@@ -26,17 +26,26 @@ class IngestClient:
 
     async def send_readings(self, readings: Iterable[Reading]) -> None:
         """Return after the server has committed every reading."""
-        for frame in pack_frames(readings):
-            await self.send_frame(frame)
+        frames = list(pack_frames(readings))
+        oldest_times = [min(reading.measured_at for reading in frame) for frame in frames]
+        for sent_count, frame in enumerate(frames, start=1):
+            await self.send_frame(frame, min(oldest_times[sent_count:], default=None))
 
-    async def send_frame(self, readings: Sequence[Reading]) -> datetime:
-        """Return the server's time from the acknowledgment. An empty frame is a heartbeat."""
+    async def send_frame(
+        self, readings: Sequence[Reading], oldest_buffered_at: datetime | None = None
+    ) -> datetime:
+        """Return the server's time from the acknowledgment. An empty frame is a heartbeat.
+
+        `oldest_buffered_at` is the time of the oldest reading that remains unsent after this frame.
+        """
         self._sequence_number += 1
-        items = [
-            {"measuredAt": measured_at.isoformat(), "kind": kind, "value": value, "held": held}
-            for measured_at, kind, value, held in readings
-        ]
-        message = json.dumps({"sequenceNumber": self._sequence_number, "readings": items})
+        message = json.dumps(
+            {
+                "sequenceNumber": self._sequence_number,
+                "readings": [serialize_reading(reading) for reading in readings],
+                "oldestBufferedAt": format_time(oldest_buffered_at) if oldest_buffered_at else None,
+            }
+        )
         with _translate_errors("The connection to the server was lost"):
             async with asyncio.timeout(ACKNOWLEDGMENT_TIMEOUT_SECONDS):
                 await self._connection.send(message)

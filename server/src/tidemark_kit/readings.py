@@ -1,5 +1,5 @@
 from collections.abc import Iterable, Iterator
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import NamedTuple
 
 MAX_FRAME_READINGS = 1000
@@ -11,6 +11,16 @@ class Reading(NamedTuple):
     kind: str
     value: float
     held: bool = False
+
+
+def format_time(time: datetime) -> str:
+    return time.astimezone(UTC).isoformat().replace("+00:00", "Z")
+
+
+def serialize_reading(reading: Reading) -> dict[str, object]:
+    measured_at, kind, value, held = reading
+    number = int(value) if value % 1 == 0 else value
+    return {"measuredAt": format_time(measured_at), "kind": kind, "value": number, "held": held}
 
 
 def pack_frames(readings: Iterable[Reading]) -> Iterator[list[Reading]]:

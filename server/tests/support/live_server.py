@@ -1,9 +1,13 @@
+import json
 import time
 from contextlib import contextmanager
 from threading import Thread
 
 import httpx
 import uvicorn
+from starlette.websockets import WebSocketDisconnect
+from websockets.exceptions import ConnectionClosed
+from websockets.sync.client import connect
 
 from dev.app import create_dev_adapters, create_dev_app
 from dev.listener import bind_listener, get_listener_url
@@ -12,13 +16,35 @@ from dev.settings import create_dev_settings
 TIMEOUT_SECONDS = 30
 
 
+class LiveSocket:
+    """A TCP WebSocket with the interface of a `TestClient` socket."""
+
+    def __init__(self, connection):
+        self.connection = connection
+
+    def send_json(self, message):
+        self.connection.send(json.dumps(message))
+
+    def receive_json(self):
+        try:
+            return json.loads(self.connection.recv(TIMEOUT_SECONDS))
+        except ConnectionClosed as error:
+            raise WebSocketDisconnect(self.connection.close_code, self.connection.close_reason) from error
+
+
 class LiveClient(httpx.Client):
-    """Has the `app` attribute of a `TestClient`, so `Practice` accepts it."""
+    """Has the `app` and `websocket_connect` of a `TestClient`, so `Practice` and `KitClient` accept it."""
 
     def __init__(self, app, server_url):
         super().__init__(base_url=server_url, timeout=TIMEOUT_SECONDS, trust_env=False)
         self.app = app
         self.server_url = server_url
+
+    @contextmanager
+    def websocket_connect(self, path):
+        url = f"ws{self.server_url.removeprefix('http')}{path}"
+        with connect(url, proxy=None, compression=None, close_timeout=0) as connection:
+            yield LiveSocket(connection)
 
 
 @contextmanager
