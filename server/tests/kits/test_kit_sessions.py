@@ -1,34 +1,18 @@
-import pytest
-
-from tests.support.chart_client import ChartClient
 from tests.support.concurrency import run_concurrently
-from tests.support.kit_client import build_reading
+from tests.support.kit_client import (
+    KitClient,
+    build_reading,
+    end_and_send_chart,
+    get_open_session,
+    list_values,
+)
 from tests.support.responses import get_problem
 
 FUTURE_TIME = "2199-01-01T00:00:00Z"
 
 
-@pytest.fixture
-def next_chart(practice):
-    return ChartClient.open_new(practice)
-
-
-def list_values(chart):
-    return [cell["value"] for cell in chart.get_chart()["vitalReadings"]]
-
-
-def get_open_session(user):
-    [kit] = user.get("/kits").json()
-    return kit["openSession"]
-
-
 def send_heart_rates(kit, values_by_time):
     kit.send_frame([build_reading("hr", value, time) for time, value in values_by_time.items()])
-
-
-def end_and_send_chart(chart):
-    chart.set_times("10:00", "10:30")
-    chart.send_chart().raise_for_status()
 
 
 def test_open_session_names_its_chart_owner_and_device(provider, connected_kit, chart):
@@ -166,7 +150,7 @@ def test_late_reading_of_a_sent_chart_changes_neither_chart(connected_kit, chart
 
 
 def test_next_chart_cannot_take_the_recovery_readings_of_a_sent_chart(connected_kit, chart, next_chart):
-    send_heart_rates(connected_kit, {"10:40": 72})
+    connected_kit.send_signal(72, "10:30", "10:40")
     end_and_send_chart(chart)
 
     assert get_problem(connected_kit.connect_chart(next_chart, started_at="10:40")) == (409, "inUse")
@@ -176,3 +160,15 @@ def test_sent_chart_cannot_connect(kit, chart):
     end_and_send_chart(chart)
 
     assert get_problem(kit.connect_chart(chart, started_at="10:00")) == (409, "chartSent")
+
+
+def test_chart_cannot_have_two_kits_at_a_time(practice, kit, chart):
+    kit.connect_chart(chart, "09:58")
+
+    assert get_problem(KitClient(practice).connect_chart(chart, "10:10")) == (409, "chartHasKit")
+
+
+def test_chart_can_change_kits(practice, connected_kit, chart):
+    connected_kit.release_chart(chart, ended_at="10:10")
+
+    assert KitClient(practice).connect_chart(chart, "10:10").status_code == 200

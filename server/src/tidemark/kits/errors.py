@@ -6,3 +6,13 @@ from tidemark.core.errors import DomainError
 class KitInUseError(DomainError):
     status = HTTPStatus.CONFLICT
     code = "inUse"
+
+
+class ChartHasKitError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "chartHasKit"
+
+
+class ReadingsSentError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "readingsSent"

@@ -29,6 +29,8 @@ class Frame(ApiModel):
     sequence_number: int
     # Validated one by one, so that a malformed reading does not fail its frame.
     readings: list[Any] = Field(max_length=MAX_FRAME_READINGS)
+    # The oldest reading that is still in the kit's buffer after this frame.
+    oldest_buffered_at: Instant | None = None
 
 
 class FrameAcknowledgment(ApiModel):

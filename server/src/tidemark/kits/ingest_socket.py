@@ -23,7 +23,9 @@ async def serve_ingest_socket(websocket: WebSocket, context: AppContext, kit_id:
         while True:
             frame = _parse_frame(await receive_payload(websocket))
             measurements = select_measurements(frame, get_current_time())
-            await frame_writer.write_frame(ReceivedFrame(kit_id, token_hash, measurements))
+            await frame_writer.write_frame(
+                ReceivedFrame(kit_id, token_hash, measurements, frame.oldest_buffered_at)
+            )
             acknowledgment = FrameAcknowledgment(
                 ack_sequence_number=frame.sequence_number, server_time=get_current_time()
             )

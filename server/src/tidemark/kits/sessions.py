@@ -1,78 +1,121 @@
 """Assigns a kit's readings to charts by time interval.
 
-A transaction that needs both locks takes the kit's before the chart's.
+A transaction locks kits before charts, each in id order. Changing a session's `started_at` or `released_at`
+takes both locks. Deriving its `ended_at` takes only the chart's.
 """
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, event, or_, select
+from sqlalchemy.orm import Session, object_session
 
 from tidemark.auth.sessions import Actor
 from tidemark.charts.models import Chart, ChartState
 from tidemark.charts.monitor_cells import replace_measurements
 from tidemark.charts.service import check_draft
 from tidemark.core.clock import floor_to_second, get_current_time
-from tidemark.core.queries import lock_record
-from tidemark.kits.errors import KitInUseError
-from tidemark.kits.models import Kit, KitSession
+from tidemark.core.queries import get_record, lock_record
+from tidemark.kits.errors import ChartHasKitError, KitInUseError
+from tidemark.kits.models import READING_RESOLUTION, Interval, Kit, KitSession
 from tidemark.kits.readings import load_measurements
+from tidemark.kits.recovery import update_session_end
 from tidemark.kits.schemas import KitConnectRequest, KitReleaseRequest
 
 
-def build_ends_after_filter(instant: datetime) -> ColumnElement[bool]:
-    return or_(KitSession.ended_at.is_(None), KitSession.ended_at > instant)
+def clamp_to_now(instant: datetime) -> datetime:
+    """An interval that ended in the future would take the next patient's readings."""
+    return floor_to_second(min(instant, get_current_time()))
 
 
-def list_chart_sessions(db: Session, chart_id: UUID) -> Sequence[KitSession]:
-    query = select(KitSession).where(KitSession.chart_id == chart_id).order_by(KitSession.started_at)
+def build_interval(started_at: datetime, ended_at: datetime | None) -> Interval:
+    start = clamp_to_now(started_at)
+    return Interval(start, max(start, clamp_to_now(ended_at)) if ended_at else None)
+
+
+def build_released_after_filter(instant: datetime) -> ColumnElement[bool]:
+    return or_(KitSession.released_at.is_(None), KitSession.released_at > instant)
+
+
+def list_sessions(db: Session, *filters: ColumnElement[bool]) -> Sequence[KitSession]:
+    query = select(KitSession).where(*filters).order_by(KitSession.started_at)
     return db.scalars(query.execution_options(populate_existing=True)).all()
 
 
-def connect_kit(db: Session, actor: Actor, kit_id: str, request: KitConnectRequest) -> KitSession:
-    lock_record(db, Kit, kit_id)
-    chart = lock_record(db, Chart, request.chart_id)
+def list_chart_sessions(db: Session, chart_id: UUID) -> Sequence[KitSession]:
+    return list_sessions(db, KitSession.chart_id == chart_id)
+
+
+def lock_competing_sessions(
+    db: Session, kit_id: str, chart_id: UUID, start: datetime
+) -> tuple[Chart, Sequence[KitSession]]:
+    """Return the locked draft chart, and the sessions of the kit or the chart that may pass `start`."""
+    for locked_kit_id in sorted({kit_id, *list_chart_kit_ids(db, chart_id)}):
+        lock_record(db, Kit, locked_kit_id)
+    filters = [
+        or_(KitSession.kit_id == kit_id, KitSession.chart_id == chart_id),
+        build_released_after_filter(start),
+    ]
+    for locked_chart_id in sorted({chart_id, *db.scalars(select(KitSession.chart_id).where(*filters))}):
+        lock_record(db, Chart, locked_chart_id)
+    chart = get_record(db, Chart, chart_id)
     check_draft(chart)
-    started_at = _clamp_to_now(request.started_at)
+    return chart, list_sessions(db, *filters)
 
-    overlapping_sessions = db.scalars(
-        select(KitSession)
-        .where(KitSession.kit_id == kit_id, build_ends_after_filter(started_at))
-        # An empty interval holds no readings, so it overlaps nothing.
-        .where(KitSession.ended_at.is_distinct_from(KitSession.started_at))
-        .order_by(KitSession.started_at)
-    ).all()
-    if overlapping_sessions and overlapping_sessions[0].chart_id == chart.id:
-        return overlapping_sessions[0]
-    if overlapping_sessions:
-        raise KitInUseError(
-            f"Kit with id={kit_id} is assigned to chart_id={overlapping_sessions[0].chart_id}"
-        )
 
+def reserve_interval(kit_id: str, interval: Interval, competing_sessions: Sequence[KitSession]) -> None:
+    """Refuse an overlap, and prevent sessions that ended with their signal from extending into `interval`."""
+    for session in competing_sessions:
+        if session.interval.overlaps(interval):
+            if session.kit_id != kit_id:
+                raise ChartHasKitError(f"chart_id={session.chart_id} already has kit_id={session.kit_id}")
+            raise KitInUseError(f"Kit with id={kit_id} is assigned to chart_id={session.chart_id}")
+        if Interval(session.started_at, session.released_at).overlaps(interval):
+            session.release_at(interval.start)
+
+
+def add_session(db: Session, actor: Actor, kit_id: str, chart: Chart, interval: Interval) -> KitSession:
     session = KitSession(
         kit_id=kit_id,
         chart_id=chart.id,
-        started_at=started_at,
+        started_at=interval.start,
+        ended_at=interval.end,
+        released_at=interval.end,
         owner_user_id=actor.user.id,
         device_name=actor.device.name,
     )
     db.add(session)
+    return session
+
+
+def connect_kit(db: Session, actor: Actor, kit_id: str, request: KitConnectRequest) -> KitSession:
+    interval = build_interval(request.started_at, request.ended_at)
+    chart, competing_sessions = lock_competing_sessions(db, kit_id, request.chart_id, interval.start)
+    first_overlap = next((item for item in competing_sessions if item.interval.overlaps(interval)), None)
+    if first_overlap and (first_overlap.kit_id, first_overlap.chart_id) == (kit_id, chart.id):
+        return first_overlap
+
+    reserve_interval(kit_id, interval, competing_sessions)
+    session = add_session(db, actor, kit_id, chart, interval)
     rebuild_monitor_cells(db, chart)
     return session
 
 
 def release_kit(db: Session, kit_id: str, request: KitReleaseRequest) -> None:
+    """End the session that contains `ended_at`, even if another case has taken the kit since."""
     lock_record(db, Kit, kit_id)
     chart = lock_record(db, Chart, request.chart_id)
-    ended_at = _clamp_to_now(request.ended_at)
-    sessions = [session for session in list_chart_sessions(db, chart.id) if session.kit_id == kit_id]
+    if chart.state is ChartState.SENT:
+        return
+    ended_at = clamp_to_now(request.ended_at)
+    sessions = list_sessions(db, KitSession.chart_id == chart.id, KitSession.kit_id == kit_id)
     for session in sessions:
         # A delayed or repeated release of an earlier session must not end the session that followed it.
-        is_stale = session is not sessions[0] and ended_at < session.started_at
-        if session.ended_at is None and not is_stale:
-            session.ended_at = max(session.started_at, ended_at)
+        is_first_and_open = session is sessions[0] and session.released_at is None
+        contains_end = Interval(session.started_at, session.released_at).contains_time(ended_at)
+        if is_first_and_open or (contains_end and not session.is_end_fixed):
+            session.release_at(ended_at)
             rebuild_monitor_cells(db, chart)
 
 
@@ -89,19 +132,19 @@ def lock_chart_kits(db: Session, chart_id: UUID) -> list[str]:
 
 
 def release_chart_kits(db: Session, chart: Chart) -> None:
-    """End the chart's open sessions after the case's end and the last reading, whichever is later."""
+    """Make each session's end final. An open one ends after the case's end and the last reading."""
     for session in list_chart_sessions(db, chart.id):
-        if session.ended_at is None:
-            kit = lock_record(db, Kit, session.kit_id)
-            readings_end = kit.last_reading_at + timedelta(seconds=1) if kit.last_reading_at else None
-            ended_at = _clamp_to_now(max(filter(None, [session.started_at, chart.anes_end, readings_end])))
-            session.ended_at = max(session.started_at, ended_at)
+        kit = lock_record(db, Kit, session.kit_id)
+        readings_end = kit.last_reading_at + READING_RESOLUTION if kit.last_reading_at else None
+        open_end = clamp_to_now(max(filter(None, [session.started_at, chart.anes_end, readings_end])))
+        session.release_at(session.ended_at or open_end)
 
 
 def rebuild_monitor_cells(db: Session, chart: Chart) -> None:
-    """Derive a draft chart's monitor cells from its sessions and the stored readings."""
+    """Derive a draft chart's session ends and monitor cells from the stored readings."""
     if chart.state is ChartState.SENT:
         return
+    _derive_session_ends(db, chart)
     measurements = [
         measurement
         for session in list_chart_sessions(db, chart.id)
@@ -110,6 +153,24 @@ def rebuild_monitor_cells(db: Session, chart: Chart) -> None:
     replace_measurements(db, chart, measurements)
 
 
-def _clamp_to_now(instant: datetime) -> datetime:
-    """An interval that ended in the future would take the next patient's readings."""
-    return floor_to_second(min(instant, get_current_time()))
+def _derive_session_ends(db: Session, chart: Chart) -> bool:
+    """Return whether any session's `ended_at` changed."""
+    has_changed = False
+    for session in list_chart_sessions(db, chart.id):
+        session.recovery_signal_at = None
+        last_seen_at = db.scalar(select(Kit.last_seen_at).where(Kit.id == session.kit_id))
+        has_changed |= update_session_end(db, session, chart, last_seen_at)
+    return has_changed
+
+
+@event.listens_for(Chart.anes_end, "set")
+def _handle_anes_end_change(chart: Chart, value: object, previous_value: object, _initiator: object) -> None:
+    """Update sessions in the edit's transaction. It is a listener because `charts` cannot import `kits`."""
+
+    def update_sessions(db: Session) -> None:
+        if chart.state is ChartState.DRAFT and _derive_session_ends(db, chart):
+            rebuild_monitor_cells(db, chart)
+
+    db = object_session(chart)
+    if db is not None and value != previous_value:
+        event.listen(db, "before_commit", update_sessions, once=True)
