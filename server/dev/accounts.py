@@ -8,6 +8,7 @@ from pydantic import TypeAdapter
 from dev.settings import REPOSITORY_DIRECTORY
 from tidemark.accounts.models import Role, User
 from tidemark.core.schemas import ApiModel
+from tidemark.staff.npi import compute_npi_check_digit
 
 
 class Account(ApiModel):
@@ -30,5 +31,9 @@ def build_user(account: Account, org_id: UUID) -> User:
     user = User(org_id=org_id, email=account.email, display_name=account.display_name, role=account.role)
     if account.role is Role.PROVIDER:
         user.credentials = "DDS, Dentist Anesthesiologist"
-        user.license_number = f"DA-{Random(account.email).randint(10_000, 99_999)}"
+        random = Random(account.email)
+        user.license_number = f"DA-{random.randint(10_000, 99_999)}"
+        # Issued NPIs begin with 1 or 2, so these belong to nobody.
+        npi_base = f"9{random.randrange(10**8):08d}"
+        user.npi = npi_base + compute_npi_check_digit(npi_base)
     return user

@@ -13,7 +13,22 @@ from tidemark.accounts.models import Organization, Role, User
 from tidemark.adapters.file_storage import FileStorage
 from tidemark.core.clock import get_current_time
 from tidemark.core.database import scope_to_organization
+from tidemark.core.models import JsonObject
 from tidemark.core.queries import insert_once
+
+MAIN_DETAILS: JsonObject = {
+    "address": "2200 Bayside Parkway, Suite 140",
+    "phone": "(415) 555-0142",
+    "email": "bayside@example.com",
+    "tax_id": "00-4815162",
+    "preop_checklist_enabled": True,
+}
+SECOND_DETAILS: JsonObject = {
+    "address": "75 Summit Ridge Road",
+    "phone": "(303) 555-0177",
+    "email": "summit@example.com",
+    "tax_id": "00-2718281",
+}
 
 
 @dataclass(frozen=True)
@@ -47,14 +62,17 @@ class Practice:
         return datetime.combine(local_date, local_time, self.zone).astimezone(UTC)
 
 
-def seed_practice(db: Session, files: FileStorage, name: str, accounts: list[Account]) -> Practice:
+def seed_practice(
+    db: Session, files: FileStorage, name: str, accounts: list[Account], details: JsonObject
+) -> Practice:
     org_id = uuid5(NAMESPACE_OID, name)
-    insert_once(db, Organization(id=org_id, name=name), org_id)
+    insert_once(db, Organization(id=org_id, name=name, **details), org_id)
     scope_to_organization(db, org_id)
     users_by_role: dict[Role, list[User]] = {role: [] for role in Role}
     for account in accounts:
         user = build_user(account, org_id)
         user.id = uuid5(org_id, account.email)
+        user.invited_at = get_current_time()
         users_by_role[account.role].append(insert_once(db, user, user.id))
     return Practice(
         db=db,

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -20,6 +21,10 @@ class Organization(Versioned, Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     name: Mapped[str] = mapped_column(String(120))
+    address: Mapped[str] = mapped_column(String(255), default="")
+    phone: Mapped[str] = mapped_column(String(255), default="")
+    email: Mapped[str] = mapped_column(String(254), default="")
+    tax_id: Mapped[str] = mapped_column(String(10), default="")
     preop_checklist_enabled: Mapped[bool] = mapped_column(default=False)
     insurance_minimum: Mapped[int] = mapped_column(default=0, doc="In cents.")
 
@@ -34,3 +39,5 @@ class User(OrganizationOwned, Versioned, Base):
     is_active: Mapped[bool] = mapped_column(default=True)
     credentials: Mapped[str] = mapped_column(String(255), default="")
     license_number: Mapped[str] = mapped_column(String(255), default="")
+    npi: Mapped[str] = mapped_column(String(10), default="")
+    invited_at: Mapped[datetime | None] = mapped_column(doc="When the mail server accepted the invitation.")

@@ -27,3 +27,4 @@ class UserResponse(ApiModel):
     is_active: bool
     credentials: str
     license_number: str
+    npi: str

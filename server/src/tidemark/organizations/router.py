@@ -1,7 +1,8 @@
 from tidemark.accounts.models import Organization
-from tidemark.auth.access import Database, Member, ProtectedRouter
+from tidemark.auth.access import Coordinator, Database, Member, ProtectedRouter
 from tidemark.core.queries import get_record
-from tidemark.organizations.schemas import OrganizationResponse
+from tidemark.organizations import service
+from tidemark.organizations.schemas import OrganizationResponse, OrganizationUpdateRequest
 
 router = ProtectedRouter(prefix="/organization", tags=["organization"])
 
@@ -9,3 +10,10 @@ router = ProtectedRouter(prefix="/organization", tags=["organization"])
 @router.get("")
 def get_organization(actor: Member, db: Database) -> OrganizationResponse:
     return OrganizationResponse.model_validate(get_record(db, Organization, actor.user.org_id))
+
+
+@router.patch("")
+def update_organization(
+    request: OrganizationUpdateRequest, actor: Coordinator, db: Database
+) -> OrganizationResponse:
+    return OrganizationResponse.model_validate(service.update_organization(db, actor.user.org_id, request))

@@ -1,10 +1,51 @@
+from uuid import UUID
+
+from fastapi import status
+
 from tidemark.accounts.schemas import UserResponse
-from tidemark.accounts.service import list_users
-from tidemark.auth.access import Database, Member, ProtectedRouter
+from tidemark.auth.access import Database, Manager, Member, ProtectedRouter
+from tidemark.core.context import Context
+from tidemark.staff import invitations, service
+from tidemark.staff.schemas import (
+    AccountUpdateRequest,
+    StaffCreateRequest,
+    StaffMemberResponse,
+    StaffUpdateRequest,
+)
 
-router = ProtectedRouter(prefix="/staff", tags=["staff"])
+router = ProtectedRouter(tags=["staff"])
 
 
-@router.get("")
-def list_staff(_actor: Member, db: Database) -> list[UserResponse]:
-    return [UserResponse.model_validate(user) for user in list_users(db)]
+@router.get("/staff")
+def list_staff(_actor: Member, db: Database) -> list[StaffMemberResponse]:
+    return service.list_staff(db)
+
+
+@router.post("/staff", status_code=status.HTTP_201_CREATED)
+def create_staff_member(
+    request: StaffCreateRequest, actor: Manager, db: Database, context: Context
+) -> StaffMemberResponse:
+    user = service.create_member(db, request)
+    invitations.send_first_invitation(db, context.adapters.mailer, actor.user, user.id)
+    return service.describe_member(db, user)
+
+
+@router.patch("/staff/{user_id}")
+def update_staff_member(
+    user_id: UUID, request: StaffUpdateRequest, actor: Manager, db: Database, context: Context
+) -> StaffMemberResponse:
+    user = service.update_member(db, actor.user, user_id, request)
+    if "email" in request.model_fields_set:
+        invitations.send_first_invitation(db, context.adapters.mailer, actor.user, user_id)
+    return service.describe_member(db, user)
+
+
+@router.post("/staff/{user_id}/invitation")
+def resend_invitation(user_id: UUID, actor: Manager, db: Database, context: Context) -> StaffMemberResponse:
+    user = invitations.send_invitation(db, context.adapters.mailer, actor.user, user_id)
+    return service.describe_member(db, user)
+
+
+@router.patch("/me")
+def update_current_user(request: AccountUpdateRequest, actor: Member, db: Database) -> UserResponse:
+    return UserResponse.model_validate(service.update_account(db, actor.user.id, request))

@@ -5,7 +5,7 @@ from pydantic import Field, model_validator
 
 from tidemark.charts.schemas.drugs import Amount, DoseUnit, DrugRoute, OffsetMinutes, RateUnit, is_rate_unit
 from tidemark.charts.schemas.fields import TargetRange, VitalValues
-from tidemark.charts.vitals import VitalKind
+from tidemark.charts.vitals import VitalKind, is_plausible
 from tidemark.core.schemas import ApiModel, Name
 
 MAX_DOSE_COUNT = 30
@@ -38,6 +38,8 @@ class TemplateContent(ApiModel):
     @model_validator(mode="after")
     def check_targets(self) -> Self:
         for kind, target in self.targets.items():
+            if not all(is_plausible(kind, bound) for bound in (target.low, target.high) if bound is not None):
+                raise ValueError(f"The target of kind={kind} is outside the plausible range")
             if target.low is not None and target.high is not None and target.low > target.high:
                 raise ValueError(f"The target of kind={kind} has low={target.low} above high={target.high}")
         return self
