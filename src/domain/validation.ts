@@ -18,6 +18,17 @@ export function createEmailSchema(): Joi.StringSchema {
   return setMessage(Joi.string().trim().email({ tlds: false }), t('common.invalidEmail'));
 }
 
+/** Checks a field with a plain function, which also gets the form's other values. */
+export function createRuleSchema<Value, Values = unknown>(
+  findError: (value: Value, values: Values) => string | null,
+): Joi.AnySchema {
+  return Joi.any().custom((value: Value, helpers) => {
+    const message = findError(value, helpers.state.ancestors[0]);
+    // Passed as a variable, because Joi would evaluate braces in a message that quotes a name.
+    return message === null ? value : helpers.message({ custom: '{#message}' }, { message });
+  });
+}
+
 /** Returns the first error of each field, in the shape that Formik's `validate` expects. */
 export function findFormErrors<Values>(
   schema: Joi.ObjectSchema<Values>,

@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getOrganizationQuery } from '../services/api/organization';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
+import { getOrganizationQuery, updateOrganization } from '../services/api/organization';
 
 export function useOrganization() {
   return useQuery(getOrganizationQuery());
+}
+
+export function useUpdateOrganization() {
+  return useInvalidatingMutation(updateOrganization, getOrganizationQuery().queryKey);
 }

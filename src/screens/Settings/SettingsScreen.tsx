@@ -1,48 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SETTINGS_LINKS } from './settingsLinks';
+import { ChecklistSwitch } from './practice/ChecklistSwitch';
+import { RowGroup } from './RowGroup';
+import { CHARTING_LINKS, PRACTICE_LINKS, SECURITY_LINKS, type SettingsLink } from './settingsLinks';
 import { SignOutButton } from './SignOutButton';
-import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { InitialsAvatar } from '../../components/common/InitialsAvatar';
-import { ListRow, RowList } from '../../components/common/ListRow';
+import { ListRow } from '../../components/common/ListRow';
 import { Screen, ScreenContent } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
 import { TabBar } from '../../components/navigation/TabBar';
 import { hasPermission } from '../../domain/permissions';
 import { joinDetails } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useOrganization } from '../../hooks/useOrganization';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useCurrentUser();
+  const { displayName, role } = useCurrentUser();
+  const { data: organization, refetch } = useOrganization();
+
+  function renderLinks(links: SettingsLink[]) {
+    return links
+      .filter(({ permission }) => !permission || hasPermission(role, permission))
+      .map(({ route, icon }) => (
+        <ListRow
+          key={route}
+          leading={<IconTile icon={icon} />}
+          title={t(`settings.links.${route}`)}
+          onPress={() => navigation.navigate(route)}
+        />
+      ));
+  }
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.Settings')} />} footer={<TabBar />}>
-      <ScreenContent>
-        <Card isList>
+      <ScreenContent onRefresh={refetch}>
+        <RowGroup>
           <ListRow
-            leading={<InitialsAvatar name={user.displayName} />}
-            title={user.displayName}
-            subtitle={joinDetails(t(`common.roles.${user.role}`), user.email)}
+            leading={<InitialsAvatar name={displayName} size={56} />}
+            title={displayName}
+            subtitle={joinDetails(t(`common.roles.${role}`), organization?.name)}
+            onPress={() => navigation.navigate('Account')}
           />
-        </Card>
-        <Card isList>
-          <RowList>
-            {SETTINGS_LINKS.filter(
-              ({ permission }) => !permission || hasPermission(user.role, permission),
-            ).map(({ route, icon }) => (
-              <ListRow
-                key={route}
-                leading={<IconTile icon={icon} />}
-                title={t(`settings.links.${route}`)}
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
-          </RowList>
-        </Card>
+        </RowGroup>
+        <RowGroup title={t('settings.groups.practice')}>{renderLinks(PRACTICE_LINKS)}</RowGroup>
+        <RowGroup title={t('settings.groups.charting')}>
+          {renderLinks(CHARTING_LINKS)}
+          {organization && hasPermission(role, 'managePractice') && (
+            <ChecklistSwitch isEnabled={organization.preopChecklistEnabled} />
+          )}
+        </RowGroup>
+        <RowGroup title={t('settings.groups.security')}>{renderLinks(SECURITY_LINKS)}</RowGroup>
         <SignOutButton />
       </ScreenContent>
     </Screen>

@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './callApi';
+import type { Schemas } from '../../domain/types';
 
 export function getDrugsQuery() {
   return queryOptions({
@@ -8,4 +9,8 @@ export function getDrugsQuery() {
     queryFn: () => callApi('get', '/drugs', {}),
     meta: { isPersisted: true },
   });
+}
+
+export function saveDrug({ id, ...body }: Schemas['DrugSaveRequest'] & { id: string }) {
+  return callApi('put', '/drugs/{drug_id}', { path: { drug_id: id }, body });
 }

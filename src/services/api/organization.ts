@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './callApi';
+import type { Schemas } from '../../domain/types';
 
 export function getOrganizationQuery() {
   return queryOptions({
@@ -8,4 +9,8 @@ export function getOrganizationQuery() {
     queryFn: () => callApi('get', '/organization', {}),
     meta: { isPersisted: true },
   });
+}
+
+export function updateOrganization(body: Schemas['OrganizationUpdateRequest']) {
+  return callApi('patch', '/organization', { body });
 }

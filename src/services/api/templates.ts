@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './callApi';
+import type { Schemas } from '../../domain/types';
 
 export function getTemplatesQuery() {
   return queryOptions({
@@ -8,4 +9,12 @@ export function getTemplatesQuery() {
     queryFn: () => callApi('get', '/templates', {}),
     meta: { isPersisted: true },
   });
+}
+
+export function saveTemplate({ id, ...body }: Schemas['TemplateSaveRequest'] & { id: string }) {
+  return callApi('put', '/templates/{template_id}', { path: { template_id: id }, body });
+}
+
+export function deleteTemplate(id: string) {
+  return callApi('delete', '/templates/{template_id}', { path: { template_id: id } });
 }

@@ -1,4 +1,3 @@
-import { type RouteProp, useRoute } from '@react-navigation/native';
 import Joi from 'joi';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
@@ -9,26 +8,22 @@ import { OfficeActions } from './OfficeActions';
 import { TimezoneSheet } from './TimezoneSheet';
 import { Card } from '../../../components/common/Card';
 import { FormScreen } from '../../../components/common/FormScreen';
-import { FormTextField } from '../../../components/common/FormTextField';
 import { SelectField } from '../../../components/common/SelectField';
 import { getChangedFields } from '../../../domain/changes';
 import { getDeviceTimezone } from '../../../domain/dates';
 import { describeTimezone } from '../../../domain/timezones';
 import type { Office } from '../../../domain/types';
-import {
-  createRequiredTextSchema,
-  MAX_NAME_LENGTH,
-  MAX_SHORT_TEXT_LENGTH,
-} from '../../../domain/validation';
+import { createRequiredTextSchema } from '../../../domain/validation';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useCreateOffice, useOffices, useUpdateOffice } from '../../../hooks/useOffices';
 import { useScreenForm } from '../../../hooks/useScreenForm';
+import { AddressField, NameField } from '../contactFields';
 import { EditorLoader } from '../EditorLoader';
+import { useRouteParams } from '../useRouteParams';
 
 export function OfficeEditorScreen() {
   const { t } = useTranslation();
-  const { params } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, 'OfficeEditor'>>>();
-  const officeId = params?.officeId;
+  const officeId = useRouteParams<'OfficeEditor'>()?.officeId;
   const title = t(officeId ? 'settings.offices.edit' : 'settings.offices.new');
   return (
     <EditorLoader title={title} query={useOffices()}>
@@ -79,20 +74,8 @@ function OfficeForm({ title, office }: { title: string; office?: Office }) {
   return (
     <FormScreen title={title} form={form}>
       <Card>
-        <FormTextField
-          name="name"
-          label={t('settings.offices.name')}
-          autoCapitalize="words"
-          maxLength={MAX_NAME_LENGTH}
-        />
-        <FormTextField
-          name="address"
-          label={t('settings.address')}
-          autoCapitalize="words"
-          autoComplete="street-address"
-          maxLength={MAX_SHORT_TEXT_LENGTH}
-          multiline
-        />
+        <NameField name="name" label={t('settings.offices.name')} />
+        <AddressField />
         <SelectField
           label={t('settings.offices.timezone')}
           hint={t('settings.offices.timezoneHint')}
