@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "a09b6924bb1e"
-down_revision = "b0ebe8600e20"
+down_revision = "0c21e6fe0f8a"
 
 
 def upgrade() -> None:
