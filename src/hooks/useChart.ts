@@ -25,10 +25,11 @@ export function useChart(scheduledCase: ScheduledCase) {
     refetchInterval: query => (query.state.data?.state === 'sent' ? false : MINUTE_MS),
   });
   // Edits are patches, so charting can go on even if the server's chart cannot be reached.
-  const isUnreachable = error !== null && !isRefusal(error);
+  const canChartWithoutServer =
+    error !== null && !isRefusal(error) && scheduledCase.chart?.state !== 'sent';
 
   const chart = useMemo(() => {
-    if (data === undefined && !isUnreachable && scheduledCase.chart?.version) {
+    if (data === undefined && !canChartWithoutServer && scheduledCase.chart?.version) {
       return undefined;
     }
     return applyOperations(
@@ -36,7 +37,7 @@ export function useChart(scheduledCase: ScheduledCase) {
       listOperations(pendingEntries),
       userId,
     );
-  }, [data, isUnreachable, pendingEntries, scheduledCase, userId]);
+  }, [data, canChartWithoutServer, pendingEntries, scheduledCase, userId]);
 
   return { data: chart, error, refetch };
 }

@@ -8,9 +8,9 @@ export interface ToastOptions {
   onUndo?: () => void;
 }
 
-export const ToastContext = createContext<((options: ToastOptions) => void) | null>(null);
+export const ToastContext = createContext<((options: ToastOptions | null) => void) | null>(null);
 
-/** Returns a function that shows a brief confirmation or failure, with haptic feedback. */
+/** Returns a function that shows a brief confirmation or failure, with haptic feedback. Null hides it. */
 export function useToast() {
   return useRequiredContext(ToastContext, 'ToastContext');
 }

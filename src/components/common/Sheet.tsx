@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { layoutStyles, Stack } from './Layout';
 import { useBackButton } from '../../hooks/useBackButton';
+import { ToastContext } from '../../hooks/useToast';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
 
@@ -37,11 +38,14 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   const modalRef = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const showToast = useContext(ToastContext);
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - sizes.sheetMaxWidth) / 2);
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
 
   useBackButton(onClose);
+  // An Undo button left above the sheet's controls could remove an entry by accident.
+  useEffect(() => showToast?.(null), [showToast]);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();

@@ -23,9 +23,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
 
   const showToast = useCallback(
-    (options: ToastOptions) => {
-      triggerHaptic(options.isError ? 'error' : 'success');
-      AccessibilityInfo.announceForAccessibility(options.message);
+    (options: ToastOptions | null) => {
+      if (options) {
+        triggerHaptic(options.isError ? 'error' : 'success');
+        AccessibilityInfo.announceForAccessibility(options.message);
+      }
       setToast(options);
     },
     [triggerHaptic],

@@ -19,6 +19,8 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../styles/metrics';
 
+const MAX_FULL_SIZE_LENGTH = 22;
+
 export function ChartHeader({ stage }: { stage: ChartStage }) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
@@ -31,7 +33,14 @@ export function ChartHeader({ stage }: { stage: ChartStage }) {
         <Row fill gap="none" style={styles.identity}>
           <BackButton />
           <Stack fill>
-            <AppText role="heading" variant="heading" numberOfLines={2} isDense>
+            <AppText
+              role="heading"
+              variant={
+                patient.name.length > MAX_FULL_SIZE_LENGTH && !isTablet ? 'label' : 'heading'
+              }
+              numberOfLines={3}
+              isDense
+            >
               {patient.name}
             </AppText>
             <Row wrap style={styles.details}>
