@@ -12,6 +12,8 @@ from tidemark_kit.errors import MalformedMessageError
 from tidemark_kit.hl7_message import get_field, list_components, parse_message, parse_time
 from tidemark_kit.readings import CUFF_KINDS, Reading
 
+# Parsing dominates the cost of decoding, and most OBX segments have none of these codes.
+RELEVANT_SEGMENT_PATTERN = re.compile("|".join(["^(MSH|PID|OBR)", *SOURCES_BY_CODE]).encode())
 OBSERVATION_MESSAGE_TYPES = (["ORU", "R01"], ["ORU"])
 NON_VITAL_REQUEST_PATTERN = re.compile("ALARM|WAVE")
 SCALAR_VALUE_TYPES = {"NM", "ST", ""}
@@ -39,7 +41,7 @@ class Observation(NamedTuple):
 
 def decode_message(payload: bytes) -> DecodedMessage:
     """Raise `MalformedMessageError` for an unusable message. One unusable observation is only a warning."""
-    message = parse_message(payload)
+    message = parse_message(payload, lambda segment: RELEVANT_SEGMENT_PATTERN.search(segment.upper()))
     sent_at = parse_time(message[0], 7)
     if sent_at is None:
         raise MalformedMessageError("MSH-7 is empty, so the age of the readings is unknown")

@@ -1,6 +1,7 @@
 """Parses HL7 v2 messages and their fields, and builds acknowledgments."""
 
 import re
+from collections.abc import Callable
 from datetime import datetime
 
 import hl7
@@ -18,14 +19,15 @@ TIME_PATTERN = re.compile(r"[12]\d{11}([0-5]\d(\.\d{1,6})?)?([+-](0\d|1[0-4])[0-
 UNSEPARATED_FRACTION_PATTERN = re.compile(r"^(\d{14})(?=\d)")
 
 
-def parse_message(payload: bytes) -> hl7.Message:
+def parse_message(payload: bytes, segment_filter: Callable[[bytes], object] = bool) -> hl7.Message:
+    """Parse the header and the segments that pass `segment_filter`."""
     if len(payload) > MAX_MESSAGE_BYTES:
         raise MalformedMessageError(f"the message exceeds the limit of {MAX_MESSAGE_BYTES} bytes")
-    segments = b"\r".join(line.strip() for line in payload.strip().splitlines())
-    header = HEADER_PATTERN.match(segments)
-    if header is None or len(set(header[1])) != DELIMITER_COUNT:
+    match = HEADER_PATTERN.match(payload.lstrip())
+    if match is None or len(set(match[1])) != DELIMITER_COUNT:
         raise MalformedMessageError("the message does not begin with a valid MSH segment")
-    return hl7.parse(segments, encoding=ENCODING)
+    header, *segments = (line.strip() for line in payload.lstrip().splitlines())
+    return hl7.parse(b"\r".join([header, *filter(segment_filter, segments)]), encoding=ENCODING)
 
 
 def build_acknowledgment(payload: bytes, code: str) -> bytes:
