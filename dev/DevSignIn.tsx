@@ -8,12 +8,14 @@ import { FieldError } from '../src/components/common/Field';
 import { Row } from '../src/components/common/Layout';
 import { Section } from '../src/components/common/Section';
 import { useRequestCode, useVerifyCode } from '../src/hooks/useEmailSignIn';
+import { useRuntime } from '../src/hooks/useRuntime';
 import { getErrorMessage } from '../src/network/apiError';
 import { sendRequest } from '../src/network/httpClient';
 
 /** One-tap sign-in for each test account, through the real email flow and the fake mailer. */
 export function DevSignIn() {
   const { t } = useTranslation();
+  const { session } = useRuntime();
   const request = useRequestCode();
   const verification = useVerifyCode();
   const roleLabels: Record<string, string> = t('common.roles', { returnObjects: true });
@@ -25,7 +27,7 @@ export function DevSignIn() {
         url: '/dev/sign-in-code',
         params: { email },
       });
-      await verification.mutateAsync({ email, code });
+      await session.completeSignIn(await verification.mutateAsync({ email, code }));
     },
   });
 

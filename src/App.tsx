@@ -1,7 +1,7 @@
 import './translations';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useReducer, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { RuntimeContext } from './hooks/useRuntime';
 import { SessionGate } from './routes/SessionGate';
 import type { DevicePlatform } from './services/platform';
 import { createRuntime } from './services/runtime';
+import type { SignOutReason } from './services/session/SessionManager';
 
 export interface AppProps {
   platform: DevicePlatform;
@@ -22,24 +23,42 @@ export interface AppProps {
 
 export function App(appProps: AppProps) {
   // A new key discards every service and screen of the user who signed out.
-  const [runtimeKey, replaceRuntime] = useReducer((key: number) => key + 1, 0);
+  const [runtimeKey, setRuntimeKey] = useState(0);
+  const [signOutReason, setSignOutReason] = useState<SignOutReason>();
+
+  function replaceRuntime(reason: SignOutReason) {
+    setSignOutReason(reason);
+    setRuntimeKey(key => key + 1);
+  }
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
-        <RuntimeRoot key={runtimeKey} {...appProps} onSessionEnded={replaceRuntime} />
+        <RuntimeRoot
+          key={runtimeKey}
+          {...appProps}
+          signOutReason={signOutReason}
+          onSessionEnded={replaceRuntime}
+        />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+interface RuntimeRootProps extends AppProps {
+  /** Why the previous runtime's session ended. */
+  signOutReason?: SignOutReason;
+  onSessionEnded: (reason: SignOutReason) => void;
 }
 
 function RuntimeRoot({
   platform,
   apiBaseUrl,
   signInFooter,
+  signOutReason,
   onSessionEnded,
-}: AppProps & { onSessionEnded: () => void }) {
+}: RuntimeRootProps) {
   const [runtime] = useState(() => createRuntime(platform, apiBaseUrl, onSessionEnded));
   useEffect(() => runtime.start(), [runtime]);
 
@@ -48,7 +67,7 @@ function RuntimeRoot({
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={runtime.queryClient}>
           <ErrorBoundary>
-            <SessionGate signInFooter={signInFooter} />
+            <SessionGate signInFooter={signInFooter} signOutReason={signOutReason} />
           </ErrorBoundary>
         </QueryClientProvider>
       </StoreProvider>

@@ -8,9 +8,10 @@ export interface RecordedRequest {
   route: string;
   body: unknown;
   params: Record<string, string> | undefined;
+  authorization: unknown;
 }
 
-type Handler = (request: RecordedRequest) => { status: number; data: unknown } | 'drop';
+type Handler = (request: RecordedRequest) => { status: number; data: unknown } | 'drop' | 'stall';
 
 /** Answers the app's requests with fixtures. A route with no handler gets a 404. */
 export class MockApi {
@@ -40,14 +41,29 @@ export class MockApi {
     return this;
   }
 
+  /** Leaves each request unanswered until its timeout. Use it with fake timers. */
+  stallRequests(route: string): this {
+    this.handlers.set(route, () => 'stall');
+    return this;
+  }
+
+  listRequests(route: string): RecordedRequest[] {
+    return this.requests.filter(request => request.route === route);
+  }
+
   listBodies(route: string): unknown[] {
-    return this.requests.filter(request => request.route === route).map(request => request.body);
+    return this.listRequests(route).map(request => request.body);
   }
 
   private async answerRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const route = `${config.method?.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = { route, body, params: config.params };
+    const request = {
+      route,
+      body,
+      params: config.params,
+      authorization: config.headers.Authorization,
+    };
     this.requests.push(request);
 
     const result = this.handlers.get(route)?.(request) ?? {
@@ -56,6 +72,10 @@ export class MockApi {
     };
     if (result === 'drop') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    if (result === 'stall') {
+      await new Promise(resolve => setTimeout(resolve, config.timeout));
+      throw new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED, config);
     }
     const serverTime = new Date(
       Date.parse(SERVER_TIME) + Date.now() - this.createdAt,

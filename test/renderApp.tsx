@@ -21,6 +21,7 @@ export function createPracticeApi({
       user,
     })
     .setResponse('POST /auth/unlock', { sessionToken: 'session-2', user })
+    .setResponse('GET /me', user)
     .setResponse('GET /offices', [buildOffice()])
     .setResponse('GET /staff', [user])
     .setResponse('GET /drugs', [buildDrug()])
@@ -45,11 +46,16 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(button);
 }
 
-export async function renderSignedInApp(platform = createFakePlatform()) {
-  renderApp(platform);
+export async function submitEmailCode(): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Work email'), 'ana@example.com');
   await pressButton('Email me a code');
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '123456');
+}
+
+export async function renderSignedInApp(platform = createFakePlatform()) {
+  renderApp(platform);
+  await submitEmailCode();
+  await pressButton('Use Face ID');
   await screen.findByRole('tab', { name: 'Calendar' });
   return platform;
 }

@@ -1,14 +1,17 @@
 import { createFakeBiometrics } from './biometrics';
 import { createFakeFileTransfer } from './fileTransfer';
+import { createFakeIdentityProvider } from './identity';
+import { createFakeNotifier } from './notifier';
 import { createMemoryStorage } from './storage';
 import type { DevicePlatform } from '../../src/services/platform';
 import type { CacheStorage } from '../../src/services/platform/storage';
 
-/** Returns a device for the browser preview and for tests. `setOnline` controls its network status. */
+/** Returns a device for the browser preview and for tests. `setOnline` and `setInBackground` control it. */
 export function createFakePlatform(
   createStorage: (name: string) => CacheStorage = createMemoryStorage,
 ) {
   const networkListeners = new Set<(isOnline: boolean) => void>();
+  const visibilityListeners = new Set<(isInBackground: boolean) => void>();
   let isOnline = true;
 
   const platform = {
@@ -16,11 +19,20 @@ export function createFakePlatform(
     secureStorage: createStorage('secure'),
     cacheStorage: createStorage('cache'),
     biometrics: createFakeBiometrics(createStorage('biometrics')),
+    identityProviders: {
+      apple: createFakeIdentityProvider('apple'),
+      google: createFakeIdentityProvider('google'),
+    },
+    notifier: createFakeNotifier(),
     files: createFakeFileTransfer(),
     subscribeToNetwork(listener) {
       listener(isOnline);
       networkListeners.add(listener);
       return () => networkListeners.delete(listener);
+    },
+    subscribeToVisibility(listener) {
+      visibilityListeners.add(listener);
+      return () => visibilityListeners.delete(listener);
     },
     triggerHaptic() {},
     getDeviceName: async () => 'Preview device',
@@ -32,5 +44,9 @@ export function createFakePlatform(
     networkListeners.forEach(listener => listener(value));
   }
 
-  return { ...platform, setOnline };
+  function setInBackground(isInBackground: boolean): void {
+    visibilityListeners.forEach(listener => listener(isInBackground));
+  }
+
+  return { ...platform, setOnline, setInBackground };
 }

@@ -19,5 +19,6 @@ export function createBrowserPlatform() {
   platform.setOnline(navigator.onLine);
   window.addEventListener('online', () => platform.setOnline(true));
   window.addEventListener('offline', () => platform.setOnline(false));
+  document.addEventListener('visibilitychange', () => platform.setInBackground(document.hidden));
   return platform;
 }

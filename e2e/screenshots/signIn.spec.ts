@@ -1,3 +1,4 @@
+import { runOnDevice, waitForIdleLock } from '../support/fakeDevice';
 import { getSeededEmail, test } from '../support/fixtures';
 
 test('sign-in', async ({ app, practice }) => {
@@ -9,6 +10,38 @@ test('sign-in', async ({ app, practice }) => {
   await app.requestCode(practice.members.provider.user.email);
   await app.getField('Sign-in code').fill('481');
   await app.saveScreenshot('sign-in-code');
+});
+
+test('sign-in without a network', async ({ app }) => {
+  await app.page.route('**/auth/apple', route => route.abort());
+  await app.page.goto('/');
+  await app.pressButtons('Sign in with Apple');
+  await app.getButton('Retry').waitFor();
+  await app.saveScreenshot('sign-in-retry');
+});
+
+test('lock', async ({ app, practice }) => {
+  await practice.createAppointment();
+  await app.page.clock.install();
+  await app.page.goto('/');
+  await runOnDevice(
+    app,
+    `identityProviders.google.email = '${practice.members.provider.user.email}'`,
+  );
+  await runOnDevice(app, 'biometrics.unlockMethod = null');
+  await app.pressButtons('Sign in with Google');
+  await app.getText('This device needs a passcode').waitFor();
+  await app.saveScreenshot('lock-no-passcode');
+  await runOnDevice(app, "biometrics.unlockMethod = 'faceId'");
+  await app.pressButtons("I've set a passcode");
+  await app.saveScreenshot('lock-setup');
+  await app.pressButtons('Use Face ID');
+  await app.openDrawer('Maya Torres');
+  await waitForIdleLock(app);
+  await app.saveScreenshot('lock');
+  await runOnDevice(app, 'biometrics.removeSecret()');
+  await app.pressButtons('Unlock');
+  await app.saveScreenshot('lock-changed');
 });
 
 test('account', async ({ app }) => {

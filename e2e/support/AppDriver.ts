@@ -51,7 +51,7 @@ export class AppDriver {
     await this.pressButtons('Email me a code');
   }
 
-  async signIn(email: string): Promise<void> {
+  async submitEmailCode(email: string): Promise<void> {
     await this.requestCode(email);
     await this.getField('Sign-in code').waitFor();
     const { code } = await requestJson<{ code: string }>(
@@ -59,6 +59,11 @@ export class AppDriver {
       `/dev/sign-in-code?email=${encodeURIComponent(email)}`,
     );
     await this.getField('Sign-in code').fill(code);
+  }
+
+  async signIn(email: string): Promise<void> {
+    await this.submitEmailCode(email);
+    await this.pressButtons('Use Face ID');
     await expect(this.page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
   }
 

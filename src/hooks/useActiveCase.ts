@@ -13,6 +13,11 @@ const MAX_ACTIVE_DURATION_MS = 12 * HOUR_MS;
 const getStartTime = (scheduledCase: ScheduledCase) =>
   toMilliseconds(scheduledCase.chart?.anesStart ?? 0);
 
+/** Returns the time at which a case that nobody ended stops counting as active. */
+export function getCaseExpiry(scheduledCase: ScheduledCase): number {
+  return getStartTime(scheduledCase) + MAX_ACTIVE_DURATION_MS;
+}
+
 /** Returns the running case that this user is charting: the one opened last, else their latest. */
 export function useActiveCase(): ScheduledCase | undefined {
   const { id: userId } = useCurrentUser();
@@ -24,9 +29,7 @@ export function useActiveCase(): ScheduledCase | undefined {
 
   const runningCases = schedules
     .flatMap(schedule => (schedule && canChart ? listCases(schedule) : []))
-    .filter(
-      item => isCaseRunning(item) && getCurrentTime() - getStartTime(item) < MAX_ACTIVE_DURATION_MS,
-    )
+    .filter(item => isCaseRunning(item) && getCurrentTime() < getCaseExpiry(item))
     .sort((first, second) => getStartTime(second) - getStartTime(first));
   return (
     runningCases.find(item => item.id === lastChartId) ??

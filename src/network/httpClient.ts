@@ -13,6 +13,7 @@ const GATEWAY_STATUSES = [502, 503, 504];
 export interface Authenticator {
   getSessionToken(): string | null;
   renewSession(): Promise<void>;
+  recordServerContact(): void;
   handleRevocation(): void;
 }
 
@@ -37,11 +38,6 @@ axiosRetry(httpClient, {
   shouldResetTimeout: true,
 });
 
-httpClient.interceptors.request.use(config => {
-  config.headers.set(getAuthorizationHeaders());
-  return config;
-});
-
 export function configureHttpClient(baseUrl: string, newAuthenticator: Authenticator): void {
   httpClient.defaults.baseURL = baseUrl;
   authenticator = newAuthenticator;
@@ -58,10 +54,25 @@ export function getAuthorizationHeaders(): Record<string, string> {
 
 /** Repeats `send` after renewing an expired session. The server did not act on the first attempt. */
 export async function sendWithSession<Result>(send: () => Promise<Result>): Promise<Result> {
-  // A request that outlives its user's sign-out must not act on the next user's session.
   const requestAuthenticator = authenticator;
+
+  // Work that outlives its user's sign-out must not continue in the next user's session.
+  function assertSameUser(): void {
+    if (authenticator !== requestAuthenticator) {
+      throw new ApiError('signedOut', 401);
+    }
+  }
+
+  async function sendAsSameUser(): Promise<Result> {
+    assertSameUser();
+    const result = await send();
+    assertSameUser();
+    requestAuthenticator?.recordServerContact();
+    return result;
+  }
+
   try {
-    return await send();
+    return await sendAsSameUser();
   } catch (error) {
     if (hasErrorCode(error, 'deviceRevoked')) {
       requestAuthenticator?.handleRevocation();
@@ -70,15 +81,17 @@ export async function sendWithSession<Result>(send: () => Promise<Result>): Prom
       throw error;
     }
     await requestAuthenticator.renewSession();
-    return send();
+    return sendAsSameUser();
   }
 }
 
 export function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
   return sendWithSession(async () => {
     const requestedAt = Date.now();
+    // An interceptor would run again on each retry, and could add the next user's token.
+    const headers = { ...config.headers, ...getAuthorizationHeaders() };
     const response = await httpClient
-      .request<Result>(config)
+      .request<Result>({ ...config, headers })
       .catch(error => Promise.reject(toApiError(error)));
     const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
     // A Wi-Fi sign-in page can answer 200, which must never count as saved.

@@ -1,8 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ActiveCaseTasks } from './ActiveCaseTasks';
 import { useOfflinePreload } from '../hooks/useOfflinePreload';
+import { useRuntime } from '../hooks/useRuntime';
 import { chartScreens } from './areas/chart';
 import { kitScreens } from './areas/kits';
 import { schedulingScreens } from './areas/scheduling';
@@ -23,9 +25,14 @@ function BackgroundTasks() {
 }
 
 export function RootStack() {
+  const { autoLock } = useRuntime();
+  const navigation = useNavigationContainerRef();
+
   return (
-    <NavigationContainer>
+    // A screen reader navigates without touch events.
+    <NavigationContainer ref={navigation} onStateChange={() => autoLock.recordActivity()}>
       <BackgroundTasks />
+      <ActiveCaseTasks navigation={navigation} />
       <AppStack.Navigator
         initialRouteName="Calendar"
         screenOptions={{ headerShown: false, title: 'Tidemark' }}

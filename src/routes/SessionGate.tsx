@@ -4,32 +4,64 @@ import { StyleSheet, View } from 'react-native';
 import { RootStack } from './RootStack';
 import { ConfirmationProvider } from '../components/common/ConfirmationProvider';
 import { Stack } from '../components/common/Layout';
+import { Logo } from '../components/common/Logo';
 import { ToastProvider } from '../components/common/ToastProvider';
+import { useRuntime } from '../hooks/useRuntime';
 import { useStoreSelector } from '../hooks/useStore';
 import { LockScreen } from '../screens/Lock/LockScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import type { SignOutReason } from '../services/session/SessionManager';
 import { colors } from '../styles/colors';
 
+interface SessionGateProps {
+  signInFooter: ReactNode;
+  signOutReason?: SignOutReason;
+}
+
 /** Shows sign-in or the app. The lock is drawn over the app, so unlocking returns to the same screen. */
-export function SessionGate({ signInFooter }: { signInFooter: ReactNode }) {
+export function SessionGate({ signInFooter, signOutReason }: SessionGateProps) {
+  const { autoLock } = useRuntime();
   const status = useStoreSelector(state => state.session.status);
   const hasUser = useStoreSelector(state => state.session.user !== null);
+  const isInBackground = useStoreSelector(state => state.session.isInBackground);
+
+  /** Returns false, which leaves the touch to the view that it started on. */
+  function recordTouch(): boolean {
+    autoLock.recordActivity();
+    return false;
+  }
 
   return (
     <View style={styles.root}>
-      {status === 'signedOut' && <SignInScreen footer={signInFooter} />}
+      {status === 'signedOut' && (
+        <SignInScreen footer={signInFooter} signOutReason={signOutReason} />
+      )}
       {hasUser && (
-        <Stack fill aria-hidden={status !== 'unlocked'}>
-          <ConfirmationProvider>
+        <Stack
+          fill
+          // A flattened view would let a descendant's zIndex rise above the lock.
+          collapsable={false}
+          aria-hidden={status !== 'unlocked'}
+          onStartShouldSetResponderCapture={recordTouch}
+        >
+          <ConfirmationProvider isHidden={status !== 'unlocked' || isInBackground}>
             <ToastProvider>
               <RootStack />
             </ToastProvider>
           </ConfirmationProvider>
         </Stack>
       )}
+      {/* On resuming, the system draws the last frame before the lock can render. */}
+      {status === 'unlocked' && isInBackground && (
+        <Stack align="center" justify="center" style={[StyleSheet.absoluteFill, styles.root]}>
+          <Logo />
+        </Stack>
+      )}
       {status === 'locked' && (
         <View style={StyleSheet.absoluteFill}>
-          <LockScreen />
+          <ConfirmationProvider>
+            <LockScreen />
+          </ConfirmationProvider>
         </View>
       )}
     </View>

@@ -1,10 +1,10 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 
 import type { DevicePlatform } from './platform';
 import { configureHttpClient } from '../network/httpClient';
 import { createQueryClient, createQueryPersister } from '../network/queryClient';
-import { SessionManager } from './session/SessionManager';
+import { AutoLock } from './session/AutoLock';
+import { SessionManager, type SignOutReason } from './session/SessionManager';
 import { UserData } from './session/UserData';
 import { EncryptedCache } from './storage/EncryptedCache';
 import { Outbox } from './sync/Outbox';
@@ -17,6 +17,7 @@ export interface Runtime {
   queryClient: QueryClient;
   outbox: Outbox;
   session: SessionManager;
+  autoLock: AutoLock;
   /** Connects the services to the device and the server, and returns a function that stops them. */
   start(): () => void;
 }
@@ -24,7 +25,7 @@ export interface Runtime {
 export function createRuntime(
   platform: DevicePlatform,
   apiBaseUrl: string,
-  onSessionEnded: () => void,
+  onSessionEnded: (reason: SignOutReason) => void,
 ): Runtime {
   const cache = new EncryptedCache(platform.cacheStorage);
   const store = createAppStore(cache);
@@ -33,6 +34,7 @@ export function createRuntime(
   const outbox = new Outbox(store, queryClient, persister);
   const userData = new UserData({ platform, store, cache, queryClient, persister, outbox });
   const session = new SessionManager(platform, store, userData, onSessionEnded);
+  const autoLock = new AutoLock(platform, store, session);
 
   return {
     platform,
@@ -40,18 +42,24 @@ export function createRuntime(
     queryClient,
     outbox,
     session,
+    autoLock,
     start() {
       configureHttpClient(apiBaseUrl, session);
       const unsubscribeFromNetwork = platform.subscribeToNetwork(isOnline =>
         onlineManager.setOnline(isOnline),
       );
-      const appStateListener = AppState.addEventListener('change', state =>
-        focusManager.setFocused(state === 'active'),
-      );
+      // Queries stop polling while nobody can see them, and refresh when the app is visible again.
+      const unsubscribeFromStore = store.subscribe(() => {
+        const { status, isInBackground } = store.getState().session;
+        focusManager.setFocused(status !== 'locked' && !isInBackground);
+      });
+      const stopAutoLock = autoLock.start();
       void session.restoreSession();
       return () => {
         unsubscribeFromNetwork();
-        appStateListener.remove();
+        unsubscribeFromStore();
+        stopAutoLock();
+        platform.notifier.showCaseCard(null).catch(() => {});
         userData.close();
       };
     },

@@ -9,7 +9,6 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Stack } from './Layout';
 import { ConfirmationContext, type ConfirmationOptions } from '../../hooks/useConfirmation';
-import { useStoreSelector } from '../../hooks/useStore';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 
@@ -17,10 +16,14 @@ interface ConfirmationRequest extends ConfirmationOptions {
   resolve: (isConfirmed: boolean) => void;
 }
 
-export function ConfirmationProvider({ children }: { children: ReactNode }) {
+interface ConfirmationProviderProps {
+  /** Hides an open dialog without answering it. A native modal would be drawn above the lock screen. */
+  isHidden?: boolean;
+  children: ReactNode;
+}
+
+export function ConfirmationProvider({ isHidden, children }: ConfirmationProviderProps) {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
-  // A native modal would be drawn above the lock screen.
-  const isLocked = useStoreSelector(state => state.session.status === 'locked');
 
   const requestConfirmation = useCallback(
     (options: ConfirmationOptions) =>
@@ -36,7 +39,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   return (
     <ConfirmationContext value={requestConfirmation}>
       {children}
-      {request && !isLocked && <ConfirmationDialog options={request} onAnswer={answerRequest} />}
+      {request && !isHidden && <ConfirmationDialog options={request} onAnswer={answerRequest} />}
     </ConfirmationContext>
   );
 }

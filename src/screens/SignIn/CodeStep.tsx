@@ -6,18 +6,31 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Row, Stack } from '../../components/common/Layout';
 import { TextField } from '../../components/common/TextField';
+import type { Schemas } from '../../domain/types';
 import { useRequestCode, useVerifyCode } from '../../hooks/useEmailSignIn';
-import { getErrorMessage } from '../../network/apiError';
+import { getErrorMessage, isRefusal } from '../../network/apiError';
 import { textStyles } from '../../styles/typography';
 
 const CODE_LENGTH = 6;
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
+interface CodeStepProps {
+  email: string;
+  onVerified: (signIn: Schemas['SignInResponse']) => void;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, onVerified, onBack }: CodeStepProps) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const verification = useVerifyCode();
   const resend = useRequestCode();
   const error = verification.error ?? resend.error;
+  const canRetry = verification.isError && !isRefusal(verification.error);
+
+  function verifyCode(digits: string) {
+    resend.reset();
+    verification.mutate({ email, code: digits }, { onSuccess: onVerified });
+  }
 
   function changeCode(text: string) {
     const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
@@ -27,7 +40,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     setCode(digits);
     verification.reset();
     if (digits.length === CODE_LENGTH) {
-      verification.mutate({ email, code: digits });
+      verifyCode(digits);
     }
   }
 
@@ -58,10 +71,10 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         style={styles.code}
       />
       <Button
-        label={t('signIn.submit')}
+        label={t(canRetry ? 'common.retry' : 'signIn.submit')}
         isDisabled={code.length < CODE_LENGTH}
         isLoading={verification.isPending}
-        onPress={() => verification.mutate({ email, code })}
+        onPress={() => verifyCode(code)}
       />
       <Row justify="space-between" wrap>
         <Button label={t('signIn.changeEmail')} variant="link" isCompact onPress={onBack} />

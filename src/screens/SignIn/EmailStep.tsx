@@ -13,10 +13,11 @@ const schema = Joi.object({ email: createEmailSchema() });
 
 interface EmailStepProps {
   initialEmail: string;
+  isLabelHidden: boolean;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
+export function EmailStep({ initialEmail, isLabelHidden, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation();
   const request = useRequestCode();
   const form = useFormik({
@@ -34,6 +35,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     <>
       <TextField
         label={t('signIn.email')}
+        isLabelHidden={isLabelHidden}
         icon={Mail}
         placeholder={t('signIn.emailPlaceholder')}
         value={form.values.email}

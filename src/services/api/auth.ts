@@ -1,12 +1,24 @@
 import { callApi } from './callApi';
 import type { Schemas } from '../../domain/types';
+import type { IdentityCredential, IdentityProviderName } from '../platform/identity';
 
-export function requestEmailCode(email: string) {
-  return callApi('post', '/auth/email/start', { body: { email } });
+export function requestEmailCode(email: string, requestId?: string) {
+  return callApi('post', '/auth/email/start', { body: { email, requestId } });
 }
 
 export function verifyEmailCode(body: Schemas['EmailVerifyRequest']) {
   return callApi('post', '/auth/email/verify', { body });
+}
+
+export function verifyIdentity(
+  provider: IdentityProviderName,
+  body: IdentityCredential & { deviceName: string },
+) {
+  return callApi('post', `/auth/${provider}`, { body });
+}
+
+export function fetchCurrentUser() {
+  return callApi('get', '/me', {});
 }
 
 export function unlockDevice(deviceToken: string) {

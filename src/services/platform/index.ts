@@ -1,5 +1,7 @@
 import type { Biometrics } from './biometrics';
 import type { FileTransfer } from './fileTransfer';
+import type { IdentityProvider, IdentityProviderName } from './identity';
+import type { Notifier } from './notifier';
 import type { CacheStorage, KeyValueStorage } from './storage';
 
 export type HapticKind = 'selection' | 'success' | 'error';
@@ -13,9 +15,13 @@ export interface DevicePlatform {
   /** Holds cached records, as ciphertext. */
   cacheStorage: CacheStorage;
   biometrics: Biometrics;
+  identityProviders: Record<IdentityProviderName, IdentityProvider>;
+  notifier: Notifier;
   files: FileTransfer;
   /** Calls `listener` now and on each change, and returns a function that unsubscribes. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
+  /** Calls `listener` when the app enters or leaves the background. Returns a function that unsubscribes. */
+  subscribeToVisibility(listener: (isInBackground: boolean) => void): () => void;
   triggerHaptic(kind: HapticKind): void;
   getDeviceName(): Promise<string>;
   setKeepAwake(isEnabled: boolean): void;

@@ -1,138 +1,225 @@
+import { type DeviceSecret, SessionVault, type StoredSession } from './SessionVault';
 import type { UserData } from './UserData';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Schemas } from '../../domain/types';
-import { ApiError } from '../../network/apiError';
+import { ApiError, isRefusal } from '../../network/apiError';
 import type { Authenticator } from '../../network/httpClient';
-import { getClockOffset, setClockOffset } from '../../network/serverClock';
+import { getClockOffset, getCurrentTime, setClockOffset } from '../../network/serverClock';
 import { sessionActions } from '../../shared/redux/sessionSlice';
 import type { AppStore } from '../../shared/redux/store';
-import { t } from '../../translations';
-import { signOutDevice, unlockDevice } from '../api/auth';
+import { fetchCurrentUser, signOutDevice, unlockDevice } from '../api/auth';
 import type { DevicePlatform } from '../platform';
-import { generateKey } from '../storage/cipher';
-import { EncryptedStore } from '../storage/EncryptedStore';
 
-const SESSION_RECORD = 'session';
+const MAX_OFFLINE_DURATION_MS = 72 * HOUR_MS;
+const CLOCK_TOLERANCE_MS = HOUR_MS;
+const CONTACT_WRITE_INTERVAL_MS = MINUTE_MS;
+const SIGN_OUT_TIMEOUT_MS = 2 * SECOND_MS;
 
-/** What one biometric prompt releases. */
-interface DeviceSecret {
-  deviceToken: string;
-  cacheKey: string;
-}
-
-type StoredSession = Schemas['SessionResponse'] & { clockOffsetMs: number };
+export type SignOutReason = 'requested' | 'revoked' | 'secretInvalidated';
 
 export class SessionManager implements Authenticator {
-  private sessionToken: string | null = null;
+  private session: StoredSession | null = null;
   private deviceToken: string | null = null;
-  private renewal: Promise<void> | null = null;
+  private pendingRenewal: Promise<void> | null = null;
+  private pendingUnlock: Promise<void> | null = null;
+  private isSigningOut = false;
   private isEnded = false;
-  private readonly records: EncryptedStore;
+  private readonly vault: SessionVault;
 
   constructor(
     private readonly platform: DevicePlatform,
     private readonly store: AppStore,
     private readonly userData: UserData,
-    private readonly onEnded: () => void,
+    private readonly onEnded: (reason: SignOutReason) => void,
   ) {
-    this.records = new EncryptedStore(platform.secureStorage);
+    this.vault = new SessionVault(platform);
   }
 
   getSessionToken(): string | null {
-    return this.sessionToken;
+    return this.session?.sessionToken ?? null;
+  }
+
+  hasActiveCase(): boolean {
+    return getCurrentTime() < (this.session?.caseExpiresAt ?? 0);
+  }
+
+  isUnlocked(): boolean {
+    return this.store.getState().session.status === 'unlocked';
+  }
+
+  isUnlocking(): boolean {
+    return this.pendingUnlock !== null;
   }
 
   async restoreSession(): Promise<void> {
-    const hasSecret = await this.platform.biometrics.hasSecret();
-    this.store.dispatch(hasSecret ? sessionActions.locked() : sessionActions.signedOut());
+    // If the keychain is unreadable, the lock screen offers both another attempt and sign-in.
+    const vaultStatus = await this.vault.getStatus().catch(() => 'stored' as const);
+    if (vaultStatus === 'invalidated') {
+      return this.endSession('secretInvalidated');
+    }
+    if (vaultStatus === 'stored') {
+      this.store.dispatch(sessionActions.locked());
+      this.store.dispatch(sessionActions.promptRequested());
+    } else {
+      this.store.dispatch(sessionActions.signedOut());
+    }
     await this.platform.files.removeTemporaryFiles();
   }
 
-  async completeSignIn({ deviceToken, ...session }: Schemas['SignInResponse']): Promise<void> {
-    const secret: DeviceSecret = { deviceToken, cacheKey: generateKey() };
+  /** Puts a verified sign-in behind biometrics, with one prompt, and opens the app. */
+  async completeSignIn({ deviceToken, ...response }: Schemas['SignInResponse']): Promise<void> {
     await this.userData.wipeCache();
-    this.records.open(secret.cacheKey);
-    await this.saveSession(session);
-    await this.platform.biometrics.storeSecret(
-      JSON.stringify(secret),
-      t('signIn.lock.setUpPrompt'),
-    );
-    await this.openSession(secret, session);
+    const secret = await this.vault.createSecret(deviceToken);
+    this.session = {
+      ...response,
+      clockOffsetMs: getClockOffset(),
+      lastContactAt: getCurrentTime(),
+      caseExpiresAt: null,
+    };
+    await this.vault.saveSession(this.session);
+    await this.openSession(secret);
   }
 
-  /** Shows one biometric prompt and opens the stored data. It needs no network. */
-  async unlockSession(): Promise<void> {
-    const secretJson = await this.platform.biometrics.readSecret(t('signIn.lock.prompt'));
-    if (secretJson === null) {
-      return this.endSession();
+  /** Locks now, with no automatic prompt. The screens stay mounted beneath the lock. */
+  lockSession(): void {
+    if (this.isUnlocked()) {
+      this.store.dispatch(sessionActions.locked());
+      this.discardUnneededDeviceToken();
     }
-    const secret: DeviceSecret = JSON.parse(secretJson);
-    this.records.open(secret.cacheKey);
-    const session = await this.records.readJson<StoredSession>(SESSION_RECORD);
-    if (session === null) {
-      return this.endSession();
-    }
-    setClockOffset(session.clockOffsetMs);
-    await this.openSession(secret, session);
-    // Offline, the first request that reaches the server renews the session instead.
-    this.renewSession().catch(() => {});
   }
 
-  renewSession(): Promise<void> {
-    this.renewal ??= this.requestNewSession().finally(() => {
-      this.renewal = null;
+  /** Shows one biometric prompt. It needs no network within 72 hours of the last server contact. */
+  unlockSession(): Promise<void> {
+    this.store.dispatch(sessionActions.promptShown());
+    this.pendingUnlock ??= this.openVault().finally(() => {
+      this.pendingUnlock = null;
     });
-    return this.renewal;
+    return this.pendingUnlock;
   }
 
-  handleRevocation(): void {
-    void this.endSession();
-  }
-
-  async signOut(): Promise<void> {
-    // Offline, deleting the only copy of the device token is enough to make it unusable.
-    await signOutDevice().catch(() => {});
-    await this.endSession();
-  }
-
-  private async openSession(
-    secret: DeviceSecret,
-    session: Schemas['SessionResponse'],
-  ): Promise<void> {
-    this.deviceToken = secret.deviceToken;
-    this.sessionToken = session.sessionToken;
-    await this.userData.open(session.user.id, secret.cacheKey);
-    this.store.dispatch(sessionActions.unlocked(session.user));
-  }
-
-  private async requestNewSession(): Promise<void> {
+  async renewSession(): Promise<void> {
+    this.discardUnneededDeviceToken();
     if (this.deviceToken === null) {
       throw new ApiError('sessionExpired', 401);
     }
-    const session = await unlockDevice(this.deviceToken);
-    await this.saveSession(session);
-    this.sessionToken = session.sessionToken;
-    this.store.dispatch(sessionActions.userUpdated(session.user));
+    this.pendingRenewal ??= this.requestNewSession(this.deviceToken).finally(() => {
+      this.pendingRenewal = null;
+    });
+    return this.pendingRenewal;
   }
 
-  private saveSession(session: Schemas['SessionResponse']): Promise<void> {
-    const storedSession: StoredSession = { ...session, clockOffsetMs: getClockOffset() };
-    return this.records.writeJson(SESSION_RECORD, storedSession);
+  /** Until `caseExpiresAt`, the session is never idle, renews while locked, and unlocks offline. */
+  setCaseExpiry(caseExpiresAt: number | null): void {
+    if (this.session && this.session.caseExpiresAt !== caseExpiresAt) {
+      // A failed write matters only after a restart, and the next server contact repeats it.
+      this.updateSession({ caseExpiresAt }).catch(() => {});
+      this.discardUnneededDeviceToken();
+    }
   }
 
-  private async endSession(): Promise<void> {
+  /** Resets the server's idle timeout, which polling does not, and picks up a changed role. */
+  async reportActivity(): Promise<void> {
+    await this.updateSession({ user: await fetchCurrentUser() });
+  }
+
+  recordServerContact(): void {
+    const now = getCurrentTime();
+    if (this.session && Math.abs(now - this.session.lastContactAt) >= CONTACT_WRITE_INTERVAL_MS) {
+      // A failed write only shortens the time for which the app unlocks offline.
+      this.updateSession({ lastContactAt: now }).catch(() => {});
+    }
+  }
+
+  handleRevocation(): void {
+    // Signing out revokes the device too, and a concurrent request can report that first.
+    void this.endSession(this.isSigningOut ? 'requested' : 'revoked');
+  }
+
+  async signOut(): Promise<void> {
+    this.isSigningOut = true;
+    // With no response, deleting the only copy of the device token is enough to make it unusable.
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    await new Promise<void>(resolve => {
+      timer = setTimeout(resolve, SIGN_OUT_TIMEOUT_MS);
+      signOutDevice().then(resolve, () => resolve());
+    });
+    clearTimeout(timer);
+    await this.endSession('requested');
+  }
+
+  private async openVault(): Promise<void> {
+    const contents = await this.vault.readContents();
+    if (contents === null) {
+      return this.endSession('secretInvalidated');
+    }
+    if (this.session === null) {
+      this.session = contents.session;
+      setClockOffset(contents.session.clockOffsetMs);
+    }
+    if (this.canUnlockOffline()) {
+      await this.openSession(contents.secret);
+      // Offline, the first request that reaches the server renews the session instead.
+      this.renewSession().catch(() => {});
+      return;
+    }
+    await this.requestNewSession(contents.secret.deviceToken).catch(error => {
+      throw isRefusal(error) ? error : new ApiError('offlineLimitExceeded', null);
+    });
+    await this.openSession(contents.secret);
+  }
+
+  private canUnlockOffline(): boolean {
+    const offlineDurationMs = getCurrentTime() - this.getSession().lastContactAt;
+    // A negative duration means that the device's clock was set back.
+    const isWithinLimit =
+      offlineDurationMs > -CLOCK_TOLERANCE_MS && offlineDurationMs <= MAX_OFFLINE_DURATION_MS;
+    return isWithinLimit || this.hasActiveCase();
+  }
+
+  private async openSession({ deviceToken, cacheKey }: DeviceSecret): Promise<void> {
+    const { user } = this.getSession();
+    await this.userData.open(user.id, cacheKey);
+    this.deviceToken = deviceToken;
+    this.store.dispatch(sessionActions.unlocked(user));
+  }
+
+  private discardUnneededDeviceToken(): void {
+    if (!this.isUnlocked() && !this.hasActiveCase()) {
+      this.deviceToken = null;
+    }
+  }
+
+  private async requestNewSession(deviceToken: string): Promise<void> {
+    await this.updateSession(await unlockDevice(deviceToken));
+  }
+
+  private async updateSession(changes: Partial<StoredSession>): Promise<void> {
+    this.session = { ...this.getSession(), ...changes, clockOffsetMs: getClockOffset() };
+    if (changes.user && this.isUnlocked()) {
+      this.store.dispatch(sessionActions.userUpdated(changes.user));
+    }
+    await this.vault.saveSession(this.session);
+  }
+
+  private getSession(): StoredSession {
+    if (this.session === null) {
+      throw new ApiError('unauthenticated', 401);
+    }
+    return this.session;
+  }
+
+  private async endSession(reason: SignOutReason): Promise<void> {
     if (this.isEnded) {
       return;
     }
     this.isEnded = true;
-    this.sessionToken = this.deviceToken = null;
-    this.records.close();
+    this.session = this.deviceToken = null;
     this.userData.close();
     try {
-      await this.platform.biometrics.removeSecret();
-      await this.records.removeItem(SESSION_RECORD);
+      await this.vault.removeContents();
       await this.userData.wipeCache();
     } finally {
-      this.onEnded();
+      this.onEnded(reason);
     }
   }
 }

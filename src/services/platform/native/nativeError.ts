@@ -1,0 +1,3 @@
+export function hasNativeErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Object && 'code' in error && codes.includes(String(error.code));
+}
