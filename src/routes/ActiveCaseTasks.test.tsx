@@ -1,15 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildCase, buildChart, buildSchedule, buildTime } from '../../test/fixtures';
+import { buildCase, buildChart, buildTime } from '../../test/fixtures';
 import { MockSocket } from '../../test/MockSocket';
 import { createPracticeApi, pressButton, renderSignedInApp } from '../../test/renderApp';
 import { MINUTE_MS } from '../domain/time';
 
-let api;
 let platform;
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getCard = () => platform.notifier.cardStates.at(-1);
+
+function serveChart(chart) {
+  const cases = [buildCase({ status: 'inProgress', chart })];
+  createPracticeApi({ cases }).setResponse('GET /charts/case-1', chart);
+}
 
 async function lockInBackground() {
   act(() => platform.setInBackground(true));
@@ -20,8 +24,7 @@ async function lockInBackground() {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  api = createPracticeApi({ cases: [buildCase({ status: 'inProgress', chart: buildChart() })] });
-  api.setResponse('GET /charts/case-1', buildChart());
+  serveChart(buildChart());
   platform = await renderSignedInApp();
   await waitFor(() => expect(getCard()).toMatchObject({ chartId: 'case-1' }));
 });
@@ -47,8 +50,7 @@ test('the card refreshes every 10 seconds while the app is locked in the backgro
 test('the card goes when another device ends the case', async () => {
   await lockInBackground();
   const chart = buildChart({ version: 2, anesEnd: buildTime('10:35') });
-  api.setResponse('GET /charts/case-1', chart);
-  api.setResponse('GET /schedule', buildSchedule(buildCase({ chart })));
+  serveChart(chart);
 
   act(() =>
     MockSocket.pushMessage('/charts/case-1/stream', {

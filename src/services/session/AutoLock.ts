@@ -61,7 +61,7 @@ export class AutoLock {
 
   private handleBackground(): void {
     // Android's passcode prompt is another activity, so it sends the app to the background.
-    if (!this.session.isUnlocking()) {
+    if (!this.session.isPromptVisible()) {
       this.backgroundEntry ??= { enteredAt: Date.now(), wasUnlocked: this.session.isUnlocked() };
     }
   }

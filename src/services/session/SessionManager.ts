@@ -22,6 +22,7 @@ export class SessionManager implements Authenticator {
   private deviceToken: string | null = null;
   private pendingRenewal: Promise<void> | null = null;
   private pendingUnlock: Promise<void> | null = null;
+  private isReadingVault = false;
   private isSigningOut = false;
   private isEnded = false;
   private readonly vault: SessionVault;
@@ -47,8 +48,8 @@ export class SessionManager implements Authenticator {
     return this.store.getState().session.status === 'unlocked';
   }
 
-  isUnlocking(): boolean {
-    return this.pendingUnlock !== null;
+  isPromptVisible(): boolean {
+    return this.isReadingVault;
   }
 
   async restoreSession(): Promise<void> {
@@ -148,7 +149,10 @@ export class SessionManager implements Authenticator {
   }
 
   private async openVault(): Promise<void> {
-    const contents = await this.vault.readContents();
+    this.isReadingVault = true;
+    const contents = await this.vault.readContents().finally(() => {
+      this.isReadingVault = false;
+    });
     if (contents === null) {
       return this.endSession('secretInvalidated');
     }

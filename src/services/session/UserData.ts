@@ -48,6 +48,8 @@ export class UserData {
   close(): void {
     clearTimeout(this.cleanupTimer);
     this.persistor?.pause();
+    // A queued write would otherwise run after the cache has closed.
+    void this.persistor?.flush();
     this.parts.outbox.close();
     this.parts.cache.close();
     this.parts.queryClient.clear();
