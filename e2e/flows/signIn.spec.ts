@@ -36,6 +36,20 @@ test('the idle lock covers an open sheet, and unlocking returns to it', async ({
   await expect(app.getButton('Start chart')).toBeVisible();
 });
 
+test('a touch restarts the idle timeout', async ({ app, practice }) => {
+  await practice.createAppointment();
+  await app.page.clock.install();
+  await app.signIn(practice.members.provider.user.email);
+  await app.getText('Maya Torres').waitFor();
+
+  await app.page.clock.fastForward('10:00');
+  await app.openDrawer('Maya Torres');
+  await app.page.clock.fastForward('10:00');
+  await app.pressButtons('Start chart');
+
+  await expect(app.page.getByRole('tab', { name: 'General' })).toBeVisible();
+});
+
 test('signing out empties the cache', async ({ app, practice }) => {
   await app.signIn(practice.members.provider.user.email);
 

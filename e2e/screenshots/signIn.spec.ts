@@ -1,5 +1,5 @@
 import { runOnDevice, waitForIdleLock } from '../support/fakeDevice';
-import { getSeededEmail, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 
 test('sign-in', async ({ app, practice }) => {
   await app.page.goto('/');
@@ -45,7 +45,8 @@ test('lock', async ({ app, practice }) => {
 });
 
 test('account', async ({ app }) => {
-  await app.signIn(getSeededEmail('admin'));
+  await app.page.goto('/');
+  await app.pressButtons(/· Admin$/);
   await app.openTab('Settings');
   await app.saveScreenshot('settings');
   await app.pressButtons('Sign out');
