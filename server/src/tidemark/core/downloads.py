@@ -1,11 +1,17 @@
 import re
 import unicodedata
+from typing import NamedTuple
 from urllib.parse import quote
 
 from fastapi import Response
 
 MAX_STEM_LENGTH = 80
 UNSAFE_CHARACTERS = re.compile(r"[^\w .,'’&()+-]")
+
+
+class ExportedFile(NamedTuple):
+    file_name: str
+    content: bytes
 
 
 def build_file_name(stem: str, extension: str) -> str:

@@ -18,3 +18,18 @@ class ConcurrentKitConnectError(DomainError):
 class WarningsNotAcknowledgedError(DomainError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "warningsNotAcknowledged"
+
+
+class ChartNotSentError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "chartNotSent"
+
+
+class AddendumAlreadySignedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "addendumAlreadySigned"
+
+
+class LateEntriesChangedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "lateEntriesChanged"

@@ -7,7 +7,6 @@ from tidemark.accounts.models import User
 from tidemark.adapters.file_storage import FileStorage
 from tidemark.appointments.models import AppointmentStatus
 from tidemark.appointments.service import advance_status
-from tidemark.charts.chart_view import build_chart_view
 from tidemark.charts.models import Chart, ChartState
 from tidemark.charts.service import check_draft
 from tidemark.charts.stream import publish_version
@@ -22,6 +21,7 @@ from tidemark.submissions.errors import (
     ConcurrentKitConnectError,
     WarningsNotAcknowledgedError,
 )
+from tidemark.submissions.late_entries import find_last_reading_time
 from tidemark.submissions.models import Submission
 from tidemark.submissions.review import review_chart
 from tidemark.submissions.schemas import ChartReview, ChartSendRequest
@@ -40,7 +40,7 @@ def send_chart(
     if list_chart_kit_ids(db, chart_id) != locked_kit_ids:
         # Locking the new kit after the chart could deadlock with that kit's ingest.
         raise ConcurrentKitConnectError(f"A kit connected to chart_id={chart_id} during the send")
-    review = review_chart(build_chart_view(db, chart))
+    review = review_chart(db, chart)
     _check_review(review, request)
 
     chart.state = ChartState.SENT
@@ -56,6 +56,7 @@ def send_chart(
         chart_id=chart_id,
         reviewed_version=request.version,
         acknowledged_warnings=[warning.code for warning in review.warnings],
+        last_reading_at=find_last_reading_time(db, chart_id),
         pdf_storage_key=f"charts/{chart_id}",
         pdf_sha256=hashlib.sha256(pdf).hexdigest(),
     )

@@ -1,3 +1,7 @@
+from datetime import datetime
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
 from reportlab.platypus import Flowable
 
 from tidemark.pdf.formatting import format_timestamp, join_parts
@@ -10,6 +14,13 @@ from tidemark.records.chart_record import ChartRecord
 SIGNATURE_HEIGHT = 34
 
 
+class Signature(NamedTuple):
+    name: str
+    credentials: str
+    license_number: str
+    signed_at: datetime
+
+
 def build_signature_section(record: ChartRecord) -> list[Flowable]:
     return build_section("Signature", *build_value_grid(_build_row(record)), min_height=SIGNATURE_HEIGHT)
 
@@ -19,9 +30,14 @@ def _build_row(record: ChartRecord) -> list[LabeledValue]:
     if chart.sent_at is None or chart.sent_by_id is None:
         return [LabeledValue("Provider", "Not signed. This draft can still change.", style=ALERT_STYLE)]
     signer = record.users_by_id[chart.sent_by_id]
-    name = join_parts(signer.display_name, signer.credentials, separator=", ")
+    signature = Signature(signer.display_name, signer.credentials, signer.license_number, chart.sent_at)
+    return build_signature_row(signature, record.zone)
+
+
+def build_signature_row(signature: Signature, zone: ZoneInfo) -> list[LabeledValue]:
+    name = join_parts(signature.name, signature.credentials, separator=", ")
     return [
         LabeledValue("Electronically signed by", name, 2, STRONG_STYLE),
-        LabeledValue("License", signer.license_number),
-        LabeledValue("Signed", format_timestamp(chart.sent_at, record.zone), 2),
+        LabeledValue("License", signature.license_number),
+        LabeledValue("Signed", format_timestamp(signature.signed_at, zone), 2),
     ]

@@ -1,0 +1,102 @@
+"""Finds the edits and monitor readings that reached the server after a chart was sent."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy.orm import Session
+
+from tidemark.charts.cell_resolution import CellKey
+from tidemark.charts.chart_view import build_chart_view
+from tidemark.charts.errors import ChartSentError
+from tidemark.charts.models import Chart, ChartOperation, ChartState
+from tidemark.charts.monitor_cells import merge_summaries
+from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
+from tidemark.charts.time_shifts import get_time_shifts, shift_time
+from tidemark.charts.vitals import floor_to_column
+from tidemark.kits.models import KitReading, KitSession
+from tidemark.kits.readings import load_measurements
+from tidemark.kits.sessions import list_chart_sessions
+from tidemark.submissions.history import list_history
+from tidemark.submissions.models import Submission
+from tidemark.submissions.schemas import AddendumResponse, HistoryItem, LateEntries
+
+# Sending ends every session, so `ended_at` is never null here.
+READING_IS_IN_SESSION = and_(
+    KitReading.kit_id == KitSession.kit_id,
+    KitReading.measured_at >= KitSession.started_at,
+    KitReading.measured_at < KitSession.ended_at,
+)
+
+
+def find_last_reading_time(db: Session, chart_id: UUID) -> datetime | None:
+    query = select(func.max(KitReading.measured_at)).join(KitSession, READING_IS_IN_SESSION)
+    return db.scalar(query.where(KitSession.chart_id == chart_id))
+
+
+def build_late_arrival_filter() -> ColumnElement[bool]:
+    """Match the charts that received anything after sending. A kit delivers its readings in time order."""
+    has_late_operation = exists().where(
+        ChartOperation.chart_id == Chart.id, ChartOperation.rejection_code == ChartSentError.code
+    )
+    has_late_reading = exists().where(
+        Submission.chart_id == Chart.id,
+        KitSession.chart_id == Submission.chart_id,
+        READING_IS_IN_SESSION,
+        or_(Submission.last_reading_at.is_(None), KitReading.measured_at > Submission.last_reading_at),
+    )
+    return or_(has_late_operation, has_late_reading)
+
+
+def find_late_entries(db: Session, chart: Chart, addenda: Sequence[AddendumResponse]) -> LateEntries:
+    """Return the late entries that are in none of `addenda`."""
+    if chart.state is ChartState.DRAFT:
+        return LateEntries(edits=[], readings=[])
+    return LateEntries(
+        edits=_find_late_edits(db, chart, addenda), readings=_find_late_readings(db, chart, addenda)
+    )
+
+
+def _find_late_edits(db: Session, chart: Chart, addenda: Sequence[AddendumResponse]) -> list[HistoryItem]:
+    signed_ids = {edit.operation_id for addendum in addenda for edit in addendum.late_edits}
+    return [
+        item
+        for item in list_history(db, chart.id)
+        if item.rejection_code == ChartSentError.code and item.id not in signed_ids
+    ]
+
+
+def _find_late_readings(db: Session, chart: Chart, addenda: Sequence[AddendumResponse]) -> list[MonitorCell]:
+    signed = {(cell.column, cell.kind): cell.monitor for cell in build_chart_view(db, chart).vital_readings}
+    for addendum in addenda:
+        signed |= {(cell.column, cell.kind): cell.monitor for cell in addendum.late_readings}
+    return [
+        MonitorCell(column=column, kind=kind, monitor=summary)
+        for (column, kind), summary in sorted(_summarize_kit_readings(db, chart).items())
+        if _has_new_values(summary, signed.get((column, kind)))
+    ]
+
+
+def _summarize_kit_readings(db: Session, chart: Chart) -> dict[CellKey, MonitorSummary]:
+    shifts = get_time_shifts(chart)
+    summaries: dict[CellKey, MonitorSummary] = {}
+    for session in list_chart_sessions(db, chart.id):
+        for measured_at, kind, value in load_measurements(
+            db, session.kit_id, session.started_at, session.ended_at
+        ):
+            column = floor_to_column(measured_at)
+            offset = shift_time(column, shifts) - column
+            key = (column + offset, kind)
+            reading = MonitorSummary(
+                value=value, measured_at=measured_at + offset, lowest=value, highest=value
+            )
+            summaries[key] = merge_summaries(summaries.get(key), reading)
+    return summaries
+
+
+def _has_new_values(stored: MonitorSummary, signed: MonitorSummary | None) -> bool:
+    if signed is None:
+        return True
+    has_newer_value = stored.measured_at > signed.measured_at and stored.value != signed.value
+    return has_newer_value or stored.lowest < signed.lowest or stored.highest > signed.highest
