@@ -1,67 +1,103 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { type QueryClient, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
+import { usePlatform } from './useRuntime';
 import { useStoreDispatch, useStoreSelector } from './useStore';
+import type { Chart } from '../domain/chart/types';
+import type { ChartReview } from '../domain/sendPlan';
 import { SECOND_MS } from '../domain/time';
-import type { Schemas } from '../domain/types';
-import { isRefusal } from '../network/apiError';
+import { ApiError, isRefusal } from '../network/apiError';
 import { REQUEST_TIMEOUT_MS } from '../network/httpClient';
-import { getChartQuery } from '../services/api/charts';
+import { fetchChart, getChartQuery } from '../services/api/charts';
 import { SCHEDULE_KEY } from '../services/api/schedule';
-import { sendChart } from '../services/api/submissions';
-import { sendsActions } from '../shared/redux/sendsSlice';
+import { getChartReviewQuery, sendChart } from '../services/api/submissions';
+import { sendsActions, type UnconfirmedSend } from '../shared/redux/sendsSlice';
 
 const RECONCILE_INTERVAL_MS = 3 * SECOND_MS;
 // A chart that is still a draft this long after the request was not sent.
 const SEND_DEADLINE_MS = 2 * REQUEST_TIMEOUT_MS;
 
-/** Sends a chart once. An unknown outcome is settled by reading the chart, never by sending again. */
-export function useSendChart(chartId: string) {
+type SendOutcome = 'sent' | 'notSent' | 'unknown';
+
+async function cacheChart(queryClient: QueryClient, chart: Chart): Promise<void> {
+  const { queryKey } = getChartQuery(chart.id);
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, chart);
+  void queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });
+}
+
+/** Reads from the server, because a chart restored from the cache may predate the send. */
+async function fetchSendOutcome(queryClient: QueryClient, chartId: string, attempt: UnconfirmedSend): Promise<SendOutcome> {
+  const isPastDeadline = Date.now() > attempt.startedAt + SEND_DEADLINE_MS;
+  const chart = await fetchChart(chartId);
+  if (chart && chart.version > attempt.version) {
+    await cacheChart(queryClient, chart);
+    return chart.state === 'sent' ? 'sent' : 'notSent';
+  }
+  return isPastDeadline ? 'notSent' : 'unknown';
+}
+
+/** Sends the reviewed version once, with its warnings acknowledged. The attempt survives a restart. */
+export function useSendMutation() {
+  const dispatch = useStoreDispatch();
+  const queryClient = useQueryClient();
+  const { triggerHaptic } = usePlatform();
+
+  return useMutation({
+    async mutationFn({ chartId, review: { version, warnings } }: { chartId: string; review: ChartReview }) {
+      dispatch(sendsActions.sendStarted({ chartId, version, startedAt: Date.now() }));
+      const chart = await sendChart(chartId, { version, acknowledgeWarnings: warnings.length > 0 });
+      await cacheChart(queryClient, chart);
+      dispatch(sendsActions.sendSettled(chartId));
+    },
+    onSuccess: () => triggerHaptic('success'),
+    onError(error, { chartId, review }) {
+      if (isRefusal(error)) {
+        dispatch(sendsActions.sendSettled(chartId));
+        void queryClient.invalidateQueries({ queryKey: getChartQuery(chartId).queryKey });
+        void queryClient.invalidateQueries({ queryKey: getChartReviewQuery(chartId, review.version).queryKey });
+      }
+    },
+  });
+}
+
+/** Settles a send of unknown outcome by reading the chart, never by sending again. */
+export function useSendReconciliation(chartId: string, isSending: boolean) {
   const dispatch = useStoreDispatch();
   const queryClient = useQueryClient();
   const attempt = useStoreSelector(state => state.unconfirmedSends[chartId]);
-  const chartQuery = getChartQuery(chartId);
+  const [lastOutcome, setLastOutcome] = useState<SendOutcome>('unknown');
 
-  const mutation = useMutation({
-    mutationFn: (request: Schemas['ChartSendRequest']) => sendChart(chartId, request),
-    onMutate({ version }) {
-      // Compared with the query's `dataUpdatedAt`, which is also by the device's clock.
-      dispatch(sendsActions.sendStarted({ chartId, version, startedAt: Date.now() }));
-    },
-    async onSuccess(sentChart) {
-      await queryClient.cancelQueries({ queryKey: chartQuery.queryKey });
-      queryClient.setQueryData(chartQuery.queryKey, sentChart);
-    },
-    onSettled(_sentChart, error) {
-      if (isRefusal(error)) {
-        dispatch(sendsActions.sendSettled(chartId));
-      }
-      void queryClient.invalidateQueries({ queryKey: chartQuery.queryKey });
-    },
+  const { data: outcome = 'unknown' } = useQuery({
+    queryKey: ['sendOutcome', chartId, attempt],
+    queryFn: attempt && !isSending ? () => fetchSendOutcome(queryClient, chartId, attempt) : skipToken,
+    refetchInterval: RECONCILE_INTERVAL_MS,
   });
-
-  const { data: chart, dataUpdatedAt } = useQuery({
-    ...chartQuery,
-    refetchInterval: attempt && RECONCILE_INTERVAL_MS,
-  });
-  const isOutcomeKnown =
-    !!attempt &&
-    !!chart &&
-    (chart.version > attempt.version || dataUpdatedAt > attempt.startedAt + SEND_DEADLINE_MS);
 
   useEffect(() => {
-    if (isOutcomeKnown) {
-      dispatch(sendsActions.sendSettled(chartId));
-      void queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });
+    if (attempt) {
+      setLastOutcome(outcome);
     }
-  }, [chartId, dispatch, isOutcomeKnown, queryClient]);
+    if (outcome !== 'unknown') {
+      dispatch(sendsActions.sendSettled(chartId));
+    }
+  }, [attempt, chartId, dispatch, outcome]);
 
-  const isUnconfirmed = !!attempt && !isOutcomeKnown && !mutation.isPending;
   return {
-    sendChart: mutation.mutate,
+    isUnconfirmed: !!attempt && !isSending,
+    wasSent: lastOutcome === 'sent',
+    error: lastOutcome === 'notSent' ? new ApiError('sendLost', null) : null,
+  };
+}
+
+export function useSendChart(chartId: string) {
+  const mutation = useSendMutation();
+  const { isUnconfirmed, error } = useSendReconciliation(chartId, mutation.isPending);
+  return {
+    sendChart: (review: ChartReview) => mutation.mutate({ chartId, review }),
     isSending: mutation.isPending,
     isUnconfirmed,
     /** Set once it is certain that the chart was not sent. */
-    error: isUnconfirmed ? null : mutation.error,
+    error: isRefusal(mutation.error) ? mutation.error : error,
   };
 }

@@ -4,42 +4,15 @@ import { formatTime } from '../time';
 import { enterCell, formatCell } from './cells';
 import { formatDose } from './doseText';
 import { describeEventDetails, getScoreTotal } from './eventText';
-import type { ChartEdit, ChartFields } from './types';
+import { describeFields, type DescriptionContext } from './fieldText';
+import type { ChartEdit } from './types';
 
-const TIME_FIELDS = new Set([
-  'anesStart',
-  'anesEnd',
-  'proposedAnesEnd',
-  'lastSolidsAt',
-  'lastLiquidsAt',
-  'dischargedAt',
-]);
-
-function formatFieldValue(name: keyof ChartFields, value: unknown, timezone: string): string {
-  if (value === null || value === '') {
-    return t('chart.history.cleared');
-  }
-  if (typeof value === 'boolean') {
-    return t(value ? 'common.yes' : 'common.no');
-  }
-  if (typeof value === 'object') {
-    return t('chart.history.changed');
-  }
-  return TIME_FIELDS.has(name) ? formatTime(String(value), timezone) : String(value);
-}
-
-function describeFields(fields: ChartFields, timezone: string): string {
-  const names = (Object.keys(fields) as (keyof ChartFields)[]).filter(name => name !== 'stage');
-  return names
-    .map(name => `${t(`chart.fields.${name}`)}: ${formatFieldValue(name, fields[name], timezone)}`)
-    .join('; ');
-}
-
-/** Says in one line what an operation does. */
-export function describeOperation(operation: ChartEdit, timezone: string): string {
+/** Says what an operation does. */
+export function describeOperation(operation: ChartEdit, context: DescriptionContext): string {
+  const { timezone } = context;
   switch (operation.type) {
     case 'updateFields':
-      return describeFields(operation.fields, timezone);
+      return describeFields(operation.fields, context);
     case 'shiftTimes':
       return t('chart.history.shiftTimes', { time: formatTime(operation.anesStart, timezone) });
     case 'setVitalReading':
@@ -56,10 +29,13 @@ export function describeOperation(operation: ChartEdit, timezone: string): strin
     }
     case 'upsertDrugEntry': {
       const { drug, amount = null, amountPerKg = null, unit, start, end } = operation.entry;
+      const { route = 'iv', isConfirmed = true } = operation.entry;
       return joinDetails(
         `${drug} ${formatDose({ amount, amountPerKg, unit })}`,
+        t(`drugs.routes.${route}`),
         start && formatTime(start, timezone),
         end && t('drugs.untilTime', { time: formatTime(end, timezone) }),
+        !isConfirmed && t('send.history.unconfirmedDose'),
       );
     }
     case 'upsertEvent': {

@@ -1,4 +1,9 @@
+import type { LocalDate } from '../../domain/dates';
+import { AddendaScreen } from '../../screens/Addenda/AddendaScreen';
+import { AddendumFormScreen } from '../../screens/Addenda/AddendumFormScreen';
+import { ChartHistoryScreen } from '../../screens/ChartHistory/ChartHistoryScreen';
 import { ChartsScreen } from '../../screens/Charts/ChartsScreen';
+import { SendAllScreen } from '../../screens/SendAll/SendAllScreen';
 import { SendChartScreen } from '../../screens/SendChart/SendChartScreen';
 import { AppStack, TAB_SCREEN_OPTIONS } from '../stack';
 
@@ -7,6 +12,10 @@ declare global {
     interface RootParamList {
       Charts: undefined;
       SendChart: { chartId: string };
+      SendAll: { date: LocalDate };
+      ChartHistory: { chartId: string };
+      Addenda: { chartId: string };
+      AddendumForm: { chartId: string };
     }
   }
 }
@@ -15,5 +24,9 @@ export const sendScreens = (
   <AppStack.Group>
     <AppStack.Screen name="Charts" component={ChartsScreen} options={TAB_SCREEN_OPTIONS} />
     <AppStack.Screen name="SendChart" component={SendChartScreen} />
+    <AppStack.Screen name="SendAll" component={SendAllScreen} />
+    <AppStack.Screen name="ChartHistory" component={ChartHistoryScreen} />
+    <AppStack.Screen name="Addenda" component={AddendaScreen} />
+    <AppStack.Screen name="AddendumForm" component={AddendumFormScreen} />
   </AppStack.Group>
 );

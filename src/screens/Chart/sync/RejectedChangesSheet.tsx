@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
@@ -9,11 +10,16 @@ import { describeOperation } from '../../../domain/chart/operationText';
 import type { OutboxEntry } from '../../../domain/outbox';
 import { useRejectedEntries } from '../../../hooks/useOutbox';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useStaffNames } from '../../../hooks/useStaff';
+import { usePermission } from '../../../hooks/useCurrentUser';
 import { getMessageForCode } from '../../../translations/errorMessages';
 import { useChartContext } from '../chartContext';
 
 export function RejectedChangesSheet() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getStaffNames = useStaffNames();
+  const canSign = usePermission('signCharts');
   const { outbox } = useRuntime();
   const { chart, timezone, isReadOnly, closeSheet } = useChartContext();
   const entries = useRejectedEntries(chart.id);
@@ -25,10 +31,20 @@ export function RejectedChangesSheet() {
     }
   }
 
+  const lateEntries = entries.filter(({ request, rejectionCode }) => request.kind === 'operation' && rejectionCode === 'chartSent');
+
+  /** The server keeps late operations for the addendum, so this device no longer needs them. */
+  function openAddenda() {
+    void outbox.removeEntries(lateEntries);
+    closeSheet();
+    navigation.navigate('Addenda', { chartId: chart.id });
+  }
+
   return (
     <Sheet
       title={t('chart.rejected.title', { count: entries.length })}
       subtitle={t('chart.rejected.subtitle')}
+      footer={canSign && lateEntries.length > 0 && <Button label={t('send.addenda.reviewLate')} onPress={openAddenda} />}
       onClose={closeSheet}
     >
       {entries.map(entry => (
@@ -36,7 +52,7 @@ export function RejectedChangesSheet() {
           <Stack>
             <AppText variant="strong" selectable>
               {entry.request.kind === 'operation'
-                ? describeOperation(entry.request.operation, timezone)
+                ? describeOperation(entry.request.operation, { timezone, getStaffNames })
                 : t(`chart.requests.${entry.request.kind}`)}
             </AppText>
             <AppText variant="detail" color="danger">

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { ChartCard } from './ChartCard';
+import { OutstandingChartNotices } from './OutstandingChartNotices';
+import { ExportDayButton } from '../../components/case/ExportDayButton';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { layoutStyles, Row, Stack } from '../../components/common/Layout';
+import { QueryView } from '../../components/common/QueryView';
+import { PullToRefresh } from '../../components/common/Screen';
+import { listCases } from '../../domain/cases';
+import type { LocalDate } from '../../domain/dates';
+import { usePermission } from '../../hooks/useCurrentUser';
+import { useDaySchedule } from '../../hooks/useSchedule';
+import { useOutstandingCharts } from '../../hooks/useSubmissions';
+import { spacing } from '../../styles/metrics';
+
+export function DayChartList({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const scheduleQuery = useDaySchedule(date);
+  const outstandingQuery = useOutstandingCharts();
+
+  return (
+    <QueryView query={scheduleQuery}>
+      {schedule => (
+        <SectionList
+          sections={schedule.offices
+            .filter(office => office.appointments.length > 0)
+            .map(office => ({ key: office.id, name: office.name, data: office.appointments }))}
+          ListHeaderComponent={
+            <Stack gap="sm">
+              {outstandingQuery.data && <OutstandingChartNotices {...outstandingQuery.data} />}
+              {listCases(schedule).length > 0 && <DayActions date={date} />}
+            </Stack>
+          }
+          renderSectionHeader={({ section }) => (
+            <AppText role="heading" variant="label" color="muted" style={styles.officeName}>
+              {section.name}
+            </AppText>
+          )}
+          renderItem={({ item }) => <ChartCard scheduledCase={item} />}
+          ListEmptyComponent={<EmptyState icon={Activity} title={t('chartList.empty.title')} message={t('chartList.empty.message')} />}
+          refreshControl={<PullToRefresh onRefresh={() => Promise.all([scheduleQuery.refetch(), outstandingQuery.refetch()])} />}
+          stickySectionHeadersEnabled={false}
+          contentContainerStyle={[layoutStyles.scrollContent, styles.content]}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function DayActions({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canSign = usePermission('signCharts');
+  return (
+    <Row align="stretch">
+      <ExportDayButton date={date} variant="outline" isCompact fill />
+      {canSign && (
+        <Button label={t('send.all.title')} icon={Send} isCompact fill onPress={() => navigation.navigate('SendAll', { date })} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  officeName: { marginTop: spacing.xs },
+});

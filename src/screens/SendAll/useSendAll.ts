@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import type { LocalDate } from '../../domain/dates';
+import { isPending } from '../../domain/outbox';
+import { type CaseChoices, type CasePlan, type CaseResult, planCase } from '../../domain/sendPlan';
+import { useSendMutation } from '../../hooks/useSendChart';
+import { useStoreSelector } from '../../hooks/useStore';
+import { isRefusal } from '../../network/apiError';
+import { cancelCase, getDayReviewQuery } from '../../services/api/submissions';
+
+/** Holds the provider's choices for a day, and saves them case by case on `sendAll`. */
+export function useSendAll(date: LocalDate) {
+  const isFocused = useIsFocused();
+  const outboxEntries = useStoreSelector(state => state.outbox.entries);
+  const unconfirmedSends = useStoreSelector(state => state.unconfirmedSends);
+  const sendMutation = useSendMutation();
+  const [choicesById, setChoicesById] = useState<Record<string, CaseChoices>>({});
+  const [resultsById, setResultsById] = useState<Record<string, CaseResult>>({});
+  const query = useQuery({
+    ...getDayReviewQuery(date),
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: ({ state }) => state.error !== null,
+  });
+  const { refetch } = query;
+  const isSyncing = outboxEntries.some(isPending);
+
+  useEffect(() => {
+    // Picks up this provider's own corrections on their return from a chart.
+    if (isFocused && !isSyncing) {
+      void refetch();
+    }
+  }, [isFocused, isSyncing, refetch]);
+
+  const plans = (query.data ?? []).map(item => {
+    const { id } = item.scheduledCase;
+    const hasUnsyncedEdits = outboxEntries.some(entry => entry.chartId === id);
+    return planCase(item, choicesById[id] ?? {}, hasUnsyncedEdits);
+  });
+
+  function canSendChart({ readiness, scheduledCase: { id } }: CasePlan): boolean {
+    return readiness === 'ready' && !unconfirmedSends[id] && !resultsById[id]?.isSent;
+  }
+
+  async function submitCase(plan: CasePlan): Promise<CaseResult> {
+    const { scheduledCase, review, unsavedCancelReason } = plan;
+    if (unsavedCancelReason) {
+      try {
+        await cancelCase(scheduledCase, unsavedCancelReason);
+      } catch (cancelError) {
+        return { cancelError };
+      }
+    }
+    if (!review || !canSendChart(plan)) {
+      return {};
+    }
+    try {
+      await sendMutation.mutateAsync({ chartId: scheduledCase.id, review });
+      return { isSent: true };
+    } catch (error) {
+      // Any other failure leaves an unconfirmed send, which the case's row reconciles.
+      return isRefusal(error) ? { sendError: error } : {};
+    }
+  }
+
+  const run = useMutation({
+    async mutationFn() {
+      for (const plan of plans.filter(item => item.unsavedCancelReason || canSendChart(item))) {
+        const result = await submitCase(plan);
+        setResultsById(current => ({ ...current, [plan.scheduledCase.id]: result }));
+      }
+      await refetch();
+    },
+  });
+
+  return {
+    query,
+    plans,
+    resultsById,
+    chartCount: plans.filter(canSendChart).length,
+    cancellationCount: plans.filter(plan => plan.unsavedCancelReason).length,
+    updateChoices: (caseId: string, changes: CaseChoices) =>
+      setChoicesById(current => ({ ...current, [caseId]: { ...current[caseId], ...changes } })),
+    sendAll: () => run.mutate(),
+    isSending: run.isPending,
+    hasFinished: run.isSuccess,
+  };
+}
