@@ -14,7 +14,8 @@ export interface CaseChoices {
   acknowledgmentKey?: string;
 }
 
-export type CaseReadiness = 'sent' | 'cancelled' | 'notCharted' | 'unsynced' | 'blocked' | 'unacknowledged' | 'ready';
+export type CaseReadiness =
+  'sent' | 'cancelled' | 'notCharted' | 'unsynced' | 'blocked' | 'unacknowledged' | 'ready';
 
 export interface CasePlan {
   scheduledCase: ScheduledCase;

@@ -26,7 +26,9 @@ function useSyncedExport(source: DownloadSource, includesChart: (chartId: string
       showToast({ message: t('send.export.offline'), isError: true });
       return;
     }
-    const count = store.getState().outbox.entries.filter(entry => includesChart(entry.chartId)).length;
+    const count = store
+      .getState()
+      .outbox.entries.filter(entry => includesChart(entry.chartId)).length;
     const canExport =
       count === 0 ||
       (await requestConfirmation({

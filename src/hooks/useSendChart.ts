@@ -1,4 +1,10 @@
-import { type QueryClient, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { usePlatform } from './useRuntime';
@@ -27,7 +33,11 @@ async function cacheChart(queryClient: QueryClient, chart: Chart): Promise<void>
 }
 
 /** Reads from the server, because a chart restored from the cache may predate the send. */
-async function fetchSendOutcome(queryClient: QueryClient, chartId: string, attempt: UnconfirmedSend): Promise<SendOutcome> {
+async function fetchSendOutcome(
+  queryClient: QueryClient,
+  chartId: string,
+  attempt: UnconfirmedSend,
+): Promise<SendOutcome> {
   const isPastDeadline = Date.now() > attempt.startedAt + SEND_DEADLINE_MS;
   const chart = await fetchChart(chartId);
   if (chart && chart.version > attempt.version) {
@@ -44,7 +54,13 @@ export function useSendMutation() {
   const { triggerHaptic } = usePlatform();
 
   return useMutation({
-    async mutationFn({ chartId, review: { version, warnings } }: { chartId: string; review: ChartReview }) {
+    async mutationFn({
+      chartId,
+      review: { version, warnings },
+    }: {
+      chartId: string;
+      review: ChartReview;
+    }) {
       dispatch(sendsActions.sendStarted({ chartId, version, startedAt: Date.now() }));
       const chart = await sendChart(chartId, { version, acknowledgeWarnings: warnings.length > 0 });
       await cacheChart(queryClient, chart);
@@ -55,7 +71,9 @@ export function useSendMutation() {
       if (isRefusal(error)) {
         dispatch(sendsActions.sendSettled(chartId));
         void queryClient.invalidateQueries({ queryKey: getChartQuery(chartId).queryKey });
-        void queryClient.invalidateQueries({ queryKey: getChartReviewQuery(chartId, review.version).queryKey });
+        void queryClient.invalidateQueries({
+          queryKey: getChartReviewQuery(chartId, review.version).queryKey,
+        });
       }
     },
   });
@@ -70,7 +88,8 @@ export function useSendReconciliation(chartId: string, isSending: boolean) {
 
   const { data: outcome = 'unknown' } = useQuery({
     queryKey: ['sendOutcome', chartId, attempt],
-    queryFn: attempt && !isSending ? () => fetchSendOutcome(queryClient, chartId, attempt) : skipToken,
+    queryFn:
+      attempt && !isSending ? () => fetchSendOutcome(queryClient, chartId, attempt) : skipToken,
     refetchInterval: RECONCILE_INTERVAL_MS,
   });
 

@@ -1,17 +1,31 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useToday } from './useToday';
 import type { Chart } from '../domain/chart/types';
 import type { Schemas } from '../domain/types';
 import { SCHEDULE_KEY } from '../services/api/schedule';
-import { getAddendaQuery, getChartHistoryQuery, getOutstandingChartsQuery, signAddendum } from '../services/api/submissions';
+import {
+  getAddendaQuery,
+  getChartHistoryQuery,
+  getOutstandingChartsQuery,
+  signAddendum,
+} from '../services/api/submissions';
 
 export function useOutstandingCharts() {
   return useQuery(getOutstandingChartsQuery(useToday()));
 }
 
 export function useChartHistory({ id, version }: Chart) {
-  return useInfiniteQuery({ ...getChartHistoryQuery(id, version), placeholderData: keepPreviousData });
+  return useInfiniteQuery({
+    ...getChartHistoryQuery(id, version),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useAddenda(chartId: string) {

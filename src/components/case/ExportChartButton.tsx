@@ -7,5 +7,12 @@ import { Button } from '../common/Button';
 export function ExportChartButton({ chartId }: { chartId: string }) {
   const { t } = useTranslation();
   const { startExport, isExporting, progressText } = useChartExport(chartId);
-  return <Button label={progressText ?? t('send.exportPdf')} icon={Share} isLoading={isExporting} onPress={startExport} />;
+  return (
+    <Button
+      label={progressText ?? t('send.exportPdf')}
+      icon={Share}
+      isLoading={isExporting}
+      onPress={startExport}
+    />
+  );
 }

@@ -13,6 +13,8 @@ export function formatColumnRanges(columns: readonly string[], timezone: string)
     }
   }
   return ranges
-    .map(({ start, end }) => (start === end ? formatTime(start, timezone) : formatTimeRange(start, end, timezone)))
+    .map(({ start, end }) =>
+      start === end ? formatTime(start, timezone) : formatTimeRange(start, end, timezone),
+    )
     .join(', ');
 }

@@ -27,7 +27,9 @@ export function buildConfirmationEdits(
   notGivenIds: readonly string[],
   context: DoseContext,
 ): ChartEdit[] | null {
-  if (doses.some(dose => !notGivenIds.includes(dose.id) && findConfirmationObstacle(dose, context))) {
+  if (
+    doses.some(dose => !notGivenIds.includes(dose.id) && findConfirmationObstacle(dose, context))
+  ) {
     return null;
   }
   return doses.map(dose =>

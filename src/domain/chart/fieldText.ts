@@ -13,14 +13,19 @@ export interface DescriptionContext {
 
 type FieldValues = { [Name in keyof ChartFields]-?: NonNullable<ChartFields[Name]> };
 type Formatters = {
-  [Name in keyof FieldValues]?: (value: FieldValues[Name], context: DescriptionContext) => string | null;
+  [Name in keyof FieldValues]?: (
+    value: FieldValues[Name],
+    context: DescriptionContext,
+  ) => string | null;
 };
 
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V'];
 
 const formatClass = (value: number) => ROMAN_NUMERALS[value - 1] ?? String(value);
-const formatTeam = (userIds: string[], { getStaffNames }: DescriptionContext) => getStaffNames(...userIds);
-const formatInstant = (instant: string, { timezone }: DescriptionContext) => formatDayAndTime(instant, timezone);
+const formatTeam = (userIds: string[], { getStaffNames }: DescriptionContext) =>
+  getStaffNames(...userIds);
+const formatInstant = (instant: string, { timezone }: DescriptionContext) =>
+  formatDayAndTime(instant, timezone);
 const formatAnswer = (isYes: boolean | null | undefined) => t(isYes ? 'common.yes' : 'common.no');
 
 function formatItems<Key extends string, Value>(
@@ -32,7 +37,8 @@ function formatItems<Key extends string, Value>(
 
 function formatVitals(values: Partial<Record<VitalKind, number | null>>): string {
   return formatItems(values, (kind, value) => {
-    const text = typeof value === 'number' ? formatVitalValue(kind, value) : t('chart.history.cleared');
+    const text =
+      typeof value === 'number' ? formatVitalValue(kind, value) : t('chart.history.cleared');
     return `${t(`vitals.names.${kind}`)} ${text}`;
   });
 }
@@ -72,10 +78,15 @@ const FORMATTERS: Formatters = {
   ecgRhythm: rhythm => t(`chart.ecgRhythms.${rhythm}`),
   template: template => template.name,
   allergies: allergies =>
-    allergies.map(({ substance, reaction }) => (reaction ? `${substance} (${reaction})` : substance)).join(', ') ||
-    t('preop.allergies.noneKnown'),
+    allergies
+      .map(({ substance, reaction }) => (reaction ? `${substance} (${reaction})` : substance))
+      .join(', ') || t('preop.allergies.noneKnown'),
   dischargeCriteria: criteria =>
-    formatItems(criteria, (name, isMet) => `${t(`postop.criteria.${name as DischargeCriterion}`)} (${formatAnswer(isMet)})`),
+    formatItems(
+      criteria,
+      (name, isMet) =>
+        `${t(`postop.criteria.${name as DischargeCriterion}`)} (${formatAnswer(isMet)})`,
+    ),
 };
 
 function formatFieldValue<Name extends keyof FieldValues>(

@@ -1,14 +1,17 @@
 import { t } from '../../translations';
+import { groupBy } from '../collections';
 import { joinDetails } from '../text';
 import { formatTime, toMilliseconds } from '../time';
-import { groupBy } from '../collections';
 import type { Schemas } from '../types';
 import { formatVitalValue } from './cells';
 import type { DescriptionContext } from './fieldText';
 import { describeOperation } from './operationText';
 import type { Chart, Operation } from './types';
 
-export interface HistoryItem extends Omit<Schemas['HistoryItem'], 'operation' | 'replacedOperation'> {
+export interface HistoryItem extends Omit<
+  Schemas['HistoryItem'],
+  'operation' | 'replacedOperation'
+> {
   operation: Operation | null;
   replacedOperation: Operation | null;
 }
@@ -33,11 +36,16 @@ export function describeHistoryItem(
   if ('entryId' in operation) {
     return { summary: t('send.history.removed', { entry }) };
   }
-  return entry === summary ? { summary } : { summary, previousValue: t('send.history.previous', { entry }) };
+  return entry === summary
+    ? { summary }
+    : { summary, previousValue: t('send.history.previous', { entry }) };
 }
 
 /** Returns the monitor's value in the cell that `operation` corrected. */
-export function describeMonitorValue(operation: Operation | null, chart: Chart): string | undefined {
+export function describeMonitorValue(
+  operation: Operation | null,
+  chart: Chart,
+): string | undefined {
   if (operation?.type !== 'setVitalReading') {
     return undefined;
   }
@@ -45,19 +53,29 @@ export function describeMonitorValue(operation: Operation | null, chart: Chart):
   const monitor = chart.vitalReadings.find(
     cell => cell.kind === kind && toMilliseconds(cell.column) === toMilliseconds(column),
   )?.monitor;
-  return monitor ? t('send.history.monitorValue', { value: formatVitalValue(kind, monitor.value) }) : undefined;
+  return monitor
+    ? t('send.history.monitorValue', { value: formatVitalValue(kind, monitor.value) })
+    : undefined;
 }
 
 function describeMonitorCell({ kind, monitor }: Schemas['MonitorCell']): string {
-  const [value, lowest, highest] = [monitor.value, monitor.lowest, monitor.highest].map(item => formatVitalValue(kind, item));
+  const [value, lowest, highest] = [monitor.value, monitor.lowest, monitor.highest].map(item =>
+    formatVitalValue(kind, item),
+  );
   const range = lowest === highest ? '' : ` (${lowest}–${highest})`;
   return `${t(`vitals.names.${kind}`)} ${value}${range}`;
 }
 
 /** Returns one line for each column. */
-export function describeMonitorCells(cells: readonly Schemas['MonitorCell'][], timezone: string): string {
+export function describeMonitorCells(
+  cells: readonly Schemas['MonitorCell'][],
+  timezone: string,
+): string {
   return [...groupBy(cells, cell => cell.column)]
-    .map(([column, columnCells]) => `${formatTime(column, timezone)}: ${joinDetails(...columnCells.map(describeMonitorCell))}`)
+    .map(
+      ([column, columnCells]) =>
+        `${formatTime(column, timezone)}: ${joinDetails(...columnCells.map(describeMonitorCell))}`,
+    )
     .join('\n');
 }
 
@@ -66,10 +84,15 @@ export function hasLateEntries({ edits, readings }: Schemas['LateEntries']): boo
 }
 
 /** Words each late operation as an addendum will record it. */
-export function describeLateEdits({ edits }: Schemas['LateEntries'], context: DescriptionContext): Schemas['LateEdit'][] {
+export function describeLateEdits(
+  { edits }: Schemas['LateEntries'],
+  context: DescriptionContext,
+): Schemas['LateEdit'][] {
   return edits.map(parseHistoryItem).map(item => {
     const { summary, previousValue } = describeHistoryItem(item, context);
-    const author = t('send.addenda.enteredBy', { name: context.getStaffNames(item.authorId) || item.deviceName });
+    const author = t('send.addenda.enteredBy', {
+      name: context.getStaffNames(item.authorId) || item.deviceName,
+    });
     return { operationId: item.id, description: joinDetails(summary, previousValue, author) };
   });
 }

@@ -28,7 +28,15 @@ export function AddendaScreen({ route }: StaticScreenProps<{ chartId: string }>)
   );
 }
 
-function AddendumList({ scheduledCase: { id, patient, office: { timezone } } }: { scheduledCase: ScheduledCase }) {
+function AddendumList({
+  scheduledCase: {
+    id,
+    patient,
+    office: { timezone },
+  },
+}: {
+  scheduledCase: ScheduledCase;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canSign = usePermission('signCharts');
@@ -38,29 +46,49 @@ function AddendumList({ scheduledCase: { id, patient, office: { timezone } } }: 
   const footer = (
     <ScreenFooter>
       {canSign ? (
-        <Button label={t('send.addenda.add')} icon={FilePenLine} onPress={() => navigation.navigate('AddendumForm', { chartId: id })} />
+        <Button
+          label={t('send.addenda.add')}
+          icon={FilePenLine}
+          onPress={() => navigation.navigate('AddendumForm', { chartId: id })}
+        />
       ) : (
-        <AppText variant="caption" color="muted" align="center">{t('send.addenda.providerOnly')}</AppText>
+        <AppText variant="caption" color="muted" align="center">
+          {t('send.addenda.providerOnly')}
+        </AppText>
       )}
     </ScreenFooter>
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('send.addenda.title')} subtitle={patient.name} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={t('send.addenda.title')} subtitle={patient.name} />}
+      footer={footer}
+    >
       <QueryView query={addendaQuery}>
         {({ addenda, lateEntries }) => (
           <ScreenContent onRefresh={addendaQuery.refetch}>
             {hasLateEntries(lateEntries) && (
               <Card>
-                <Banner title={t('send.addenda.lateTitle')} message={t('send.addenda.lateMessage')} />
-                <LateEntryLines edits={describeLateEdits(lateEntries, { timezone, getStaffNames })} readings={lateEntries.readings} timezone={timezone} />
+                <Banner
+                  title={t('send.addenda.lateTitle')}
+                  message={t('send.addenda.lateMessage')}
+                />
+                <LateEntryLines
+                  edits={describeLateEdits(lateEntries, { timezone, getStaffNames })}
+                  readings={lateEntries.readings}
+                  timezone={timezone}
+                />
               </Card>
             )}
             {addenda.map(addendum => (
               <AddendumCard key={addendum.id} addendum={addendum} timezone={timezone} />
             ))}
             {addenda.length === 0 && !hasLateEntries(lateEntries) && (
-              <EmptyState icon={FilePenLine} title={t('send.addenda.empty.title')} message={t('send.addenda.empty.message')} />
+              <EmptyState
+                icon={FilePenLine}
+                title={t('send.addenda.empty.title')}
+                message={t('send.addenda.empty.message')}
+              />
             )}
           </ScreenContent>
         )}

@@ -11,7 +11,13 @@ import { formatDayAndTime } from '../../domain/dayAndTime';
 import { joinDetails } from '../../domain/text';
 import type { Schemas } from '../../domain/types';
 
-export function AddendumCard({ addendum, timezone }: { addendum: Schemas['AddendumResponse']; timezone: string }) {
+export function AddendumCard({
+  addendum,
+  timezone,
+}: {
+  addendum: Schemas['AddendumResponse'];
+  timezone: string;
+}) {
   const { t } = useTranslation();
   const { number, text, anesStart, anesEnd, signerName, signerCredentials, signedAt } = addendum;
   return (
@@ -21,12 +27,25 @@ export function AddendumCard({ addendum, timezone }: { addendum: Schemas['Addend
       gap="sm"
     >
       <AppText selectable>{text}</AppText>
-      <DetailRow label={t('send.addenda.correctedStart')} value={anesStart && formatDayAndTime(anesStart, timezone)} />
-      <DetailRow label={t('send.addenda.correctedEnd')} value={anesEnd && formatDayAndTime(anesEnd, timezone)} />
-      <LateEntryLines edits={addendum.lateEdits} readings={addendum.lateReadings} timezone={timezone} />
+      <DetailRow
+        label={t('send.addenda.correctedStart')}
+        value={anesStart && formatDayAndTime(anesStart, timezone)}
+      />
+      <DetailRow
+        label={t('send.addenda.correctedEnd')}
+        value={anesEnd && formatDayAndTime(anesEnd, timezone)}
+      />
+      <LateEntryLines
+        edits={addendum.lateEdits}
+        readings={addendum.lateReadings}
+        timezone={timezone}
+      />
       <Divider />
       <AppText variant="caption" color="muted">
-        {joinDetails([signerName, signerCredentials].filter(Boolean).join(', '), formatDayAndTime(signedAt, timezone))}
+        {joinDetails(
+          [signerName, signerCredentials].filter(Boolean).join(', '),
+          formatDayAndTime(signedAt, timezone),
+        )}
       </AppText>
     </Card>
   );

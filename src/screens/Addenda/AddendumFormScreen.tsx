@@ -14,7 +14,11 @@ import { QueryPlaceholder } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
-import { describeLateEdits, describeMonitorCells, hasLateEntries } from '../../domain/chart/history';
+import {
+  describeLateEdits,
+  describeMonitorCells,
+  hasLateEntries,
+} from '../../domain/chart/history';
 import { toggleItem } from '../../domain/collections';
 import type { ScheduledCase, Schemas } from '../../domain/types';
 import { setMessage } from '../../domain/validation';
@@ -48,7 +52,11 @@ export function AddendumFormScreen({ route }: StaticScreenProps<{ chartId: strin
   return <AddendumForm scheduledCase={caseQuery.data} {...addendaQuery.data} />;
 }
 
-function AddendumForm({ scheduledCase, billableTimes, lateEntries }: Schemas['ChartAddenda'] & { scheduledCase: ScheduledCase }) {
+function AddendumForm({
+  scheduledCase,
+  billableTimes,
+  lateEntries,
+}: Schemas['ChartAddenda'] & { scheduledCase: ScheduledCase }) {
   const { t } = useTranslation();
   const getStaffNames = useStaffNames();
   const signMutation = useSignAddendum(scheduledCase.id);
@@ -76,9 +84,20 @@ function AddendumForm({ scheduledCase, billableTimes, lateEntries }: Schemas['Ch
   });
 
   return (
-    <FormScreen title={t('send.addenda.formTitle')} subtitle={scheduledCase.patient.name} submitLabel={t('send.addenda.sign')} form={form}>
+    <FormScreen
+      title={t('send.addenda.formTitle')}
+      subtitle={scheduledCase.patient.name}
+      submitLabel={t('send.addenda.sign')}
+      form={form}
+    >
       <Card>
-        <FormTextField name="text" label={t('send.addenda.text')} hint={t('send.addenda.textHint')} maxLength={MAX_TEXT_LENGTH} multiline />
+        <FormTextField
+          name="text"
+          label={t('send.addenda.text')}
+          hint={t('send.addenda.textHint')}
+          maxLength={MAX_TEXT_LENGTH}
+          multiline
+        />
       </Card>
       {hasLateEntries(lateEntries) && (
         <Section title={t('send.addenda.includeLate')}>
@@ -88,7 +107,11 @@ function AddendumForm({ scheduledCase, billableTimes, lateEntries }: Schemas['Ch
                 <CheckRow key={operationId} label={description} {...getCheckProps(operationId)} />
               ))}
               {lateEntries.readings.length > 0 && (
-                <CheckRow label={t('send.addenda.lateReadings')} description={describeMonitorCells(lateEntries.readings, timezone)} {...getCheckProps(READINGS_KEY)} />
+                <CheckRow
+                  label={t('send.addenda.lateReadings')}
+                  description={describeMonitorCells(lateEntries.readings, timezone)}
+                  {...getCheckProps(READINGS_KEY)}
+                />
               )}
             </RowList>
           </Card>

@@ -18,13 +18,17 @@ export function LateEntryLines({ edits, readings, timezone }: LateEntryLinesProp
       {edits.length > 0 && (
         <Field label={t('send.addenda.lateEdits')}>
           {edits.map(({ operationId, description }) => (
-            <AppText key={operationId} variant="detail" selectable>{description}</AppText>
+            <AppText key={operationId} variant="detail" selectable>
+              {description}
+            </AppText>
           ))}
         </Field>
       )}
       {readings.length > 0 && (
         <Field label={t('send.addenda.lateReadings')}>
-          <AppText variant="detail" selectable>{describeMonitorCells(readings, timezone)}</AppText>
+          <AppText variant="detail" selectable>
+            {describeMonitorCells(readings, timezone)}
+          </AppText>
         </Field>
       )}
     </>

@@ -6,7 +6,13 @@ import { Pill } from '../../components/common/Pill';
 import { SelectField } from '../../components/common/SelectField';
 import { TimeSheet } from '../../components/common/TimeSheet';
 import { formatDayAndTime } from '../../domain/dayAndTime';
-import { countMinutes, floorToMinute, formatTime, toIsoString, toMilliseconds } from '../../domain/time';
+import {
+  countMinutes,
+  floorToMinute,
+  formatTime,
+  toIsoString,
+  toMilliseconds,
+} from '../../domain/time';
 
 const TIME_NAMES = ['anesStart', 'anesEnd'] as const;
 
@@ -20,7 +26,12 @@ interface TimeCorrectionCardProps {
   onChange: (corrections: TimeCorrections) => void;
 }
 
-export function TimeCorrectionCard({ currentTimes, corrections, timezone, onChange }: TimeCorrectionCardProps) {
+export function TimeCorrectionCard({
+  currentTimes,
+  corrections,
+  timezone,
+  onChange,
+}: TimeCorrectionCardProps) {
   const { t } = useTranslation();
   const getTime = (name: TimeName) => toMilliseconds(corrections[name] ?? currentTimes[name]);
 
@@ -39,7 +50,14 @@ export function TimeCorrectionCard({ currentTimes, corrections, timezone, onChan
   return (
     <Card
       title={t('send.addenda.billingTimes')}
-      accessory={<Pill tone="primary" label={t('common.minutes', { count: countMinutes(getTime('anesStart'), getTime('anesEnd')) })} />}
+      accessory={
+        <Pill
+          tone="primary"
+          label={t('common.minutes', {
+            count: countMinutes(getTime('anesStart'), getTime('anesEnd')),
+          })}
+        />
+      }
     >
       {TIME_NAMES.map(name => (
         <SelectField
@@ -47,7 +65,10 @@ export function TimeCorrectionCard({ currentTimes, corrections, timezone, onChan
           label={t(`chart.fields.${name}`)}
           icon={Clock}
           valueText={formatDayAndTime(getTime(name), timezone)}
-          hint={corrections[name] && t('send.addenda.correctedFrom', { time: formatTime(currentTimes[name], timezone) })}
+          hint={
+            corrections[name] &&
+            t('send.addenda.correctedFrom', { time: formatTime(currentTimes[name], timezone) })
+          }
           renderSheet={closeSheet => (
             <TimeSheet
               title={t(`chart.fields.${name}`)}

@@ -35,7 +35,11 @@ export function ChartMenuSheet() {
         {isReadOnly ? (
           <AddendaRow chartId={chart.id} onPress={() => openScreen('Addenda')} />
         ) : (
-          <ListRow leading={<IconTile icon={Send} />} title={t('chart.steps.review.long')} onPress={() => openScreen('SendChart')} />
+          <ListRow
+            leading={<IconTile icon={Send} />}
+            title={t('chart.steps.review.long')}
+            onPress={() => openScreen('SendChart')}
+          />
         )}
         <ListRow
           leading={<IconTile icon={FileText} />}
@@ -46,7 +50,9 @@ export function ChartMenuSheet() {
         <ListRow
           leading={<IconTile icon={FolderArchive} />}
           title={t('send.exportDay')}
-          subtitle={dayExport.progressText ?? t('send.dayZip', { date: formatDate(date, 'shortDay') })}
+          subtitle={
+            dayExport.progressText ?? t('send.dayZip', { date: formatDate(date, 'shortDay') })
+          }
           onPress={dayExport.isExporting ? undefined : dayExport.startExport}
         />
         <ListRow

@@ -12,7 +12,11 @@ import { PagedList } from '../../components/common/PagedList';
 import { Pill } from '../../components/common/Pill';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { describeHistoryItem, describeMonitorValue, type HistoryItem } from '../../domain/chart/history';
+import {
+  describeHistoryItem,
+  describeMonitorValue,
+  type HistoryItem,
+} from '../../domain/chart/history';
 import type { Chart } from '../../domain/chart/types';
 import { formatDayAndTime } from '../../domain/dayAndTime';
 import { joinDetails } from '../../domain/text';
@@ -36,18 +40,40 @@ function HistoryList({ scheduledCase, chart }: CaseChart) {
   const pendingCount = usePendingEntries(chart.id).length;
 
   return (
-    <Screen header={<ScreenHeader title={t('send.history.title')} subtitle={scheduledCase.patient.name} />}>
-      {pendingCount > 0 && <NoticeBar message={t('send.history.pending', { count: pendingCount })} />}
+    <Screen
+      header={
+        <ScreenHeader title={t('send.history.title')} subtitle={scheduledCase.patient.name} />
+      }
+    >
+      {pendingCount > 0 && (
+        <NoticeBar message={t('send.history.pending', { count: pendingCount })} />
+      )}
       <PagedList
         query={historyQuery}
-        renderRow={item => <HistoryRow item={item} chart={chart} timezone={scheduledCase.office.timezone} />}
-        emptyState={<EmptyState icon={ListClock} title={t('send.history.empty.title')} message={t('send.history.empty.message')} />}
+        renderRow={item => (
+          <HistoryRow item={item} chart={chart} timezone={scheduledCase.office.timezone} />
+        )}
+        emptyState={
+          <EmptyState
+            icon={ListClock}
+            title={t('send.history.empty.title')}
+            message={t('send.history.empty.message')}
+          />
+        }
       />
     </Screen>
   );
 }
 
-function HistoryRow({ item, chart, timezone }: { item: HistoryItem; chart: Chart; timezone: string }) {
+function HistoryRow({
+  item,
+  chart,
+  timezone,
+}: {
+  item: HistoryItem;
+  chart: Chart;
+  timezone: string;
+}) {
   const { t } = useTranslation();
   const getStaffNames = useStaffNames();
   const { summary, previousValue } = describeHistoryItem(item, { timezone, getStaffNames });
@@ -56,14 +82,27 @@ function HistoryRow({ item, chart, timezone }: { item: HistoryItem; chart: Chart
   return (
     <Stack gap="xs" align="flex-start" style={styles.row}>
       {item.rejectionCode !== null && (
-        <Pill tone="warning" label={t(item.rejectionCode === 'chartSent' ? 'send.addenda.lateTitle' : 'send.history.rejected')} />
+        <Pill
+          tone="warning"
+          label={t(
+            item.rejectionCode === 'chartSent' ? 'send.addenda.lateTitle' : 'send.history.rejected',
+          )}
+        />
       )}
       <AppText variant="detail" weight="semibold" selectable>
         {summary}
       </AppText>
-      {!!details && <AppText variant="detail" color="muted">{details}</AppText>}
+      {!!details && (
+        <AppText variant="detail" color="muted">
+          {details}
+        </AppText>
+      )}
       <AppText variant="caption" color="muted">
-        {joinDetails(formatDayAndTime(item.editedAt, timezone), getStaffNames(item.authorId), item.deviceName)}
+        {joinDetails(
+          formatDayAndTime(item.editedAt, timezone),
+          getStaffNames(item.authorId),
+          item.deviceName,
+        )}
       </AppText>
     </Stack>
   );

@@ -56,7 +56,11 @@ export function ChartCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
       <Card gap="sm" align="center" style={styles.card}>
         <Stack fill>
           <Row align="flex-start">
-            <AppText variant="strong" color={isCancelled ? 'muted' : 'text'} style={layoutStyles.fill}>
+            <AppText
+              variant="strong"
+              color={isCancelled ? 'muted' : 'text'}
+              style={layoutStyles.fill}
+            >
               {patient.name}
             </AppText>
             <Pill label={t(`chartList.status.${chartStatus}`)} {...APPEARANCES[chartStatus]} />

@@ -33,7 +33,13 @@ export function ChartsScreen() {
   const header = (
     <TabHeader
       title={t('common.tabs.Charts')}
-      action={<MenuButton label={t('chartList.pickDay')} value={formatDate(date, 'shortDay')} onPress={() => setIsPickerOpen(true)} />}
+      action={
+        <MenuButton
+          label={t('chartList.pickDay')}
+          value={formatDate(date, 'shortDay')}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      }
     >
       <DateStrip value={date} onChange={setSelectedDate} />
     </TabHeader>
@@ -43,7 +49,12 @@ export function ChartsScreen() {
     <Screen header={header} footer={<TabBar />}>
       <DayChartList key={date} date={date} />
       {isPickerOpen && (
-        <DatePickerSheet title={t('chartList.pickDay')} value={date} onChange={setSelectedDate} onClose={() => setIsPickerOpen(false)} />
+        <DatePickerSheet
+          title={t('chartList.pickDay')}
+          value={date}
+          onChange={setSelectedDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Screen>
   );

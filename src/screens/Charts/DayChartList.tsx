@@ -44,8 +44,18 @@ export function DayChartList({ date }: { date: LocalDate }) {
             </AppText>
           )}
           renderItem={({ item }) => <ChartCard scheduledCase={item} />}
-          ListEmptyComponent={<EmptyState icon={Activity} title={t('chartList.empty.title')} message={t('chartList.empty.message')} />}
-          refreshControl={<PullToRefresh onRefresh={() => Promise.all([scheduleQuery.refetch(), outstandingQuery.refetch()])} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Activity}
+              title={t('chartList.empty.title')}
+              message={t('chartList.empty.message')}
+            />
+          }
+          refreshControl={
+            <PullToRefresh
+              onRefresh={() => Promise.all([scheduleQuery.refetch(), outstandingQuery.refetch()])}
+            />
+          }
           stickySectionHeadersEnabled={false}
           contentContainerStyle={[layoutStyles.scrollContent, styles.content]}
         />
@@ -62,7 +72,13 @@ function DayActions({ date }: { date: LocalDate }) {
     <Row align="stretch">
       <ExportDayButton date={date} variant="outline" isCompact fill />
       {canSign && (
-        <Button label={t('send.all.title')} icon={Send} isCompact fill onPress={() => navigation.navigate('SendAll', { date })} />
+        <Button
+          label={t('send.all.title')}
+          icon={Send}
+          isCompact
+          fill
+          onPress={() => navigation.navigate('SendAll', { date })}
+        />
       )}
     </Row>
   );

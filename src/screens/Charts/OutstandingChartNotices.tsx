@@ -17,8 +17,16 @@ export function OutstandingChartNotices({ unsent, withLateEntries }: Schemas['Ou
   const { t } = useTranslation();
   return (
     <>
-      <CaseListNotice title={t('chartList.unsent', { count: unsent.length })} cases={unsent} screenName="Chart" />
-      <CaseListNotice title={t('chartList.lateEntries', { count: withLateEntries.length })} cases={withLateEntries} screenName="Addenda" />
+      <CaseListNotice
+        title={t('chartList.unsent', { count: unsent.length })}
+        cases={unsent}
+        screenName="Chart"
+      />
+      <CaseListNotice
+        title={t('chartList.lateEntries', { count: withLateEntries.length })}
+        cases={withLateEntries}
+        screenName="Addenda"
+      />
     </>
   );
 }

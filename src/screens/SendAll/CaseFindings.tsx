@@ -20,7 +20,13 @@ interface CaseFindingsProps {
 }
 
 /** A chart's blockers or, when it has none, its warnings with their acknowledgment. */
-export function CaseFindings({ chartId, review, isAcknowledged, isDisabled, onChange }: CaseFindingsProps) {
+export function CaseFindings({
+  chartId,
+  review,
+  isAcknowledged,
+  isDisabled,
+  onChange,
+}: CaseFindingsProps) {
   const { t } = useTranslation();
   const openFinding = useFindingLinks(chartId);
   const isBlocked = review.blockers.length > 0;
@@ -49,7 +55,9 @@ export function CaseFindings({ chartId, review, isAcknowledged, isDisabled, onCh
           label={t('send.acknowledge')}
           isChecked={isAcknowledged}
           isDisabled={isDisabled}
-          onChange={isChecked => onChange({ acknowledgmentKey: isChecked ? getAcknowledgmentKey(review) : undefined })}
+          onChange={isChecked =>
+            onChange({ acknowledgmentKey: isChecked ? getAcknowledgmentKey(review) : undefined })
+          }
         />
       )}
     </Stack>

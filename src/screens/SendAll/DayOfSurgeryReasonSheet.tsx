@@ -28,7 +28,13 @@ export function DayOfSurgeryReasonSheet({ patientName, onSelect, onClose }: Reas
     <Sheet
       title={t('send.all.reasonTitle')}
       subtitle={patientName}
-      footer={<Button label={t('send.all.markCancelled')} isDisabled={!otherReason.trim()} onPress={() => selectReason(otherReason)} />}
+      footer={
+        <Button
+          label={t('send.all.markCancelled')}
+          isDisabled={!otherReason.trim()}
+          onPress={() => selectReason(otherReason)}
+        />
+      }
       onClose={onClose}
     >
       <ChipGroup
@@ -37,7 +43,11 @@ export function DayOfSurgeryReasonSheet({ patientName, onSelect, onClose }: Reas
         selected={null}
         onSelect={selectReason}
       />
-      <TextField label={t('send.all.otherReason')} onChangeText={setOtherReason} maxLength={MAX_REASON_LENGTH} />
+      <TextField
+        label={t('send.all.otherReason')}
+        onChangeText={setOtherReason}
+        maxLength={MAX_REASON_LENGTH}
+      />
     </Sheet>
   );
 }

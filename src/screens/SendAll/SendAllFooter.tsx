@@ -21,11 +21,21 @@ interface SendAllFooterProps {
   sendAll: () => void;
 }
 
-export function SendAllFooter({ date, plans, chartCount, cancellationCount, isSending, hasFinished, sendAll }: SendAllFooterProps) {
+export function SendAllFooter({
+  date,
+  plans,
+  chartCount,
+  cancellationCount,
+  isSending,
+  hasFinished,
+  sendAll,
+}: SendAllFooterProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const hasWork = chartCount + cancellationCount > 0;
-  const openCount = plans.filter(({ readiness }) => readiness !== 'sent' && readiness !== 'cancelled').length;
+  const openCount = plans.filter(
+    ({ readiness }) => readiness !== 'sent' && readiness !== 'cancelled',
+  ).length;
 
   function getCaption(): string {
     if (!isOnline) {
@@ -65,7 +75,13 @@ export function SendAllFooter({ date, plans, chartCount, cancellationCount, isSe
       <AppText variant="caption" color={isOnline ? 'muted' : 'warning'} align="center">
         {getCaption()}
       </AppText>
-      <Button label={getLabel()} icon={Send} isDisabled={!isSending && !(isOnline && hasWork)} isLoading={isSending} onPress={sendAll} />
+      <Button
+        label={getLabel()}
+        icon={Send}
+        isDisabled={!isSending && !(isOnline && hasWork)}
+        isLoading={isSending}
+        onPress={sendAll}
+      />
     </ScreenFooter>
   );
 }

@@ -46,7 +46,12 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { scheduledCase, review, unsavedCancelReason } = plan;
-  const { id, patient: { name }, status, cancelReason } = scheduledCase;
+  const {
+    id,
+    patient: { name },
+    status,
+    cancelReason,
+  } = scheduledCase;
   const { isUnconfirmed, wasSent, error } = useSendReconciliation(id, isSending);
   const [isChoosingReason, setIsChoosingReason] = useState(false);
 
@@ -70,16 +75,25 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
           onPress={() => navigation.navigate('Chart', { chartId: id })}
           style={layoutStyles.fill}
         >
-          <AppText variant="strong" color={isCancelled ? 'muted' : 'text'} style={isCancelled && styles.cancelled}>
+          <AppText
+            variant="strong"
+            color={isCancelled ? 'muted' : 'text'}
+            style={isCancelled && styles.cancelled}
+          >
             {name}
           </AppText>
           <AppText variant="detail" color="muted">
-            {isCancelled ? joinDetails(t('cases.status.cancelled'), unsavedCancelReason ?? cancelReason) : describeCaseTime(scheduledCase)}
+            {isCancelled
+              ? joinDetails(t('cases.status.cancelled'), unsavedCancelReason ?? cancelReason)
+              : describeCaseTime(scheduledCase)}
           </AppText>
         </Touchable>
         {readiness !== 'cancelled' && !isUnconfirmed && (
           <Stack>
-            <Pill label={t(`send.all.readiness.${readiness}`, { count: findings?.length ?? 0 })} {...APPEARANCES[readiness]} />
+            <Pill
+              label={t(`send.all.readiness.${readiness}`, { count: findings?.length ?? 0 })}
+              {...APPEARANCES[readiness]}
+            />
           </Stack>
         )}
         {isEditable && status !== 'cancelled' && (
@@ -94,20 +108,39 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
                 onPress={() => onChange({ cancelReason: undefined })}
               />
             ) : (
-              <IconButton icon={X} label={t('send.all.cancel', { name })} color="muted" onPress={() => setIsChoosingReason(true)} />
+              <IconButton
+                icon={X}
+                label={t('send.all.cancel', { name })}
+                color="muted"
+                onPress={() => setIsChoosingReason(true)}
+              />
             )}
           </Stack>
         )}
       </Row>
       {isCancelled && plan.hasGivenDrug && <Banner tone="info" title={t('send.all.chartKept')} />}
       {isUnconfirmed && <UnconfirmedSendBanner />}
-      {!!unsavedCancelReason && !!result.cancelError && <SaveErrorBanner error={result.cancelError} />}
-      {!!sendError && <Banner tone="danger" title={t('send.notSent')} message={getErrorMessage(sendError)} />}
+      {!!unsavedCancelReason && !!result.cancelError && (
+        <SaveErrorBanner error={result.cancelError} />
+      )}
+      {!!sendError && (
+        <Banner tone="danger" title={t('send.notSent')} message={getErrorMessage(sendError)} />
+      )}
       {review && !isUnconfirmed && ['blocked', 'unacknowledged', 'ready'].includes(readiness) && (
-        <CaseFindings chartId={id} review={review} isAcknowledged={readiness === 'ready'} isDisabled={isSending} onChange={onChange} />
+        <CaseFindings
+          chartId={id}
+          review={review}
+          isAcknowledged={readiness === 'ready'}
+          isDisabled={isSending}
+          onChange={onChange}
+        />
       )}
       {isChoosingReason && (
-        <DayOfSurgeryReasonSheet patientName={name} onSelect={reason => onChange({ cancelReason: reason })} onClose={() => setIsChoosingReason(false)} />
+        <DayOfSurgeryReasonSheet
+          patientName={name}
+          onSelect={reason => onChange({ cancelReason: reason })}
+          onClose={() => setIsChoosingReason(false)}
+        />
       )}
     </Stack>
   );

@@ -31,7 +31,13 @@ export function SendAllScreen({ route }: StaticScreenProps<{ date: LocalDate }>)
       <QueryView query={query}>
         {() => (
           <ScreenContent onRefresh={query.refetch}>
-            {plans.length === 0 && <EmptyState icon={Send} title={t('send.all.empty.title')} message={t('send.all.empty.message')} />}
+            {plans.length === 0 && (
+              <EmptyState
+                icon={Send}
+                title={t('send.all.empty.title')}
+                message={t('send.all.empty.message')}
+              />
+            )}
             {plansByOffice.map(([officeName, officePlans]) => (
               <Section key={officeName} title={officeName}>
                 <Card isList>

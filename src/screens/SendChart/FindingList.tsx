@@ -18,7 +18,12 @@ interface FindingListProps {
   scheduledCase: ScheduledCase;
 }
 
-export function FindingList({ title, tone, findings, scheduledCase: { id, office } }: FindingListProps) {
+export function FindingList({
+  title,
+  tone,
+  findings,
+  scheduledCase: { id, office },
+}: FindingListProps) {
   const { t } = useTranslation();
   const openFinding = useFindingLinks(id);
 

@@ -25,7 +25,9 @@ export function ReviewStep({ scheduledCase, chart }: CaseChart) {
       <QueryView query={reviewQuery}>
         {({ blockers, warnings }) => (
           <ScreenContent onRefresh={reviewQuery.refetch}>
-            {blockers.length + warnings.length === 0 && <Banner tone="success" icon={Check} title={t('send.complete')} />}
+            {blockers.length + warnings.length === 0 && (
+              <Banner tone="success" icon={Check} title={t('send.complete')} />
+            )}
             <FindingList
               title={t('send.blockers')}
               tone="danger"
@@ -33,7 +35,12 @@ export function ReviewStep({ scheduledCase, chart }: CaseChart) {
               scheduledCase={scheduledCase}
             />
             <TemplateDoseList scheduledCase={scheduledCase} chart={chart} />
-            <FindingList title={t('send.warnings')} tone="warning" findings={warnings} scheduledCase={scheduledCase} />
+            <FindingList
+              title={t('send.warnings')}
+              tone="warning"
+              findings={warnings}
+              scheduledCase={scheduledCase}
+            />
             <CaseSummaryCard scheduledCase={scheduledCase} chart={chart} />
           </ScreenContent>
         )}

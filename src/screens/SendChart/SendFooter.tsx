@@ -62,7 +62,10 @@ export function SendFooter({ chart, review }: SendFooterProps) {
     return (
       <ScreenFooter>
         <Banner title={t('send.changed.title')} message={t('send.changed.message')} />
-        <Button label={t('send.changed.action')} onPress={() => navigation.navigate('ChartHistory', { chartId: chart.id })} />
+        <Button
+          label={t('send.changed.action')}
+          onPress={() => navigation.navigate('ChartHistory', { chartId: chart.id })}
+        />
       </ScreenFooter>
     );
   }
@@ -76,7 +79,9 @@ export function SendFooter({ chart, review }: SendFooterProps) {
         <CheckRow
           label={t('send.acknowledge')}
           isChecked={isAcknowledged}
-          onChange={isChecked => setAcknowledgmentKey(isChecked ? getAcknowledgmentKey(review) : undefined)}
+          onChange={isChecked =>
+            setAcknowledgmentKey(isChecked ? getAcknowledgmentKey(review) : undefined)
+          }
         />
       )}
       <AppText variant="caption" color={obstacle ? 'warning' : 'muted'} align="center">

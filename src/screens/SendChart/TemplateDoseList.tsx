@@ -13,7 +13,11 @@ import { FieldError } from '../../components/common/Field';
 import { Row, Stack } from '../../components/common/Layout';
 import { RowList } from '../../components/common/ListRow';
 import { Section } from '../../components/common/Section';
-import { buildConfirmationEdits, type ConfirmationObstacle, findConfirmationObstacle } from '../../domain/chart/doseConfirmation';
+import {
+  buildConfirmationEdits,
+  type ConfirmationObstacle,
+  findConfirmationObstacle,
+} from '../../domain/chart/doseConfirmation';
 import { formatDose } from '../../domain/chart/doseText';
 import type { ChartEdit, DrugEntry } from '../../domain/chart/types';
 import { toggleItem } from '../../domain/collections';
@@ -45,7 +49,8 @@ export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
     editChart(...confirmationEdits);
     showToast({
       message: t('send.doses.confirmed'),
-      onUndo: () => editChart(...doses.map((entry): ChartEdit => ({ type: 'upsertDrugEntry', entry }))),
+      onUndo: () =>
+        editChart(...doses.map((entry): ChartEdit => ({ type: 'upsertDrugEntry', entry }))),
     });
   }
 
@@ -68,7 +73,13 @@ export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
           <Button
             label={t('send.doses.enterWeight')}
             variant="tinted"
-            onPress={() => navigation.navigate('Chart', { chartId: chart.id, sheet: { name: 'weight' } }, { pop: true })}
+            onPress={() =>
+              navigation.navigate(
+                'Chart',
+                { chartId: chart.id, sheet: { name: 'weight' } },
+                { pop: true },
+              )
+            }
           />
         )}
         <Button
@@ -96,11 +107,18 @@ function DoseRow({ dose, timezone, obstacle, isNotGiven, onToggle }: DoseRowProp
   return (
     <Row gap="md" style={styles.row}>
       <Stack fill>
-        <AppText weight="semibold" color={isNotGiven ? 'muted' : 'text'} style={isNotGiven && styles.notGiven}>
+        <AppText
+          weight="semibold"
+          color={isNotGiven ? 'muted' : 'text'}
+          style={isNotGiven && styles.notGiven}
+        >
           {name}
         </AppText>
         <AppText variant="detail" color="muted">
-          {joinDetails(dose.start && formatTime(dose.start, timezone), t(`drugs.routes.${dose.route}`))}
+          {joinDetails(
+            dose.start && formatTime(dose.start, timezone),
+            t(`drugs.routes.${dose.route}`),
+          )}
         </AppText>
         {obstacle && !isNotGiven && <FieldError message={t(`send.doses.obstacles.${obstacle}`)} />}
       </Stack>

@@ -5,5 +5,11 @@ import { Banner } from '../../components/common/Banner';
 
 export function UnconfirmedSendBanner() {
   const { t } = useTranslation();
-  return <Banner icon={CircleQuestionMark} title={t('send.unconfirmed.title')} message={t('send.unconfirmed.message')} />;
+  return (
+    <Banner
+      icon={CircleQuestionMark}
+      title={t('send.unconfirmed.title')}
+      message={t('send.unconfirmed.message')}
+    />
+  );
 }

@@ -5,7 +5,10 @@ import { toMilliseconds } from '../../domain/time';
 import type { ChartParams } from '../Chart/ChartScreen';
 
 /** Where in the chart each finding is corrected. Template doses are confirmed in the review. */
-const DESTINATIONS: Record<Exclude<Finding['code'], 'unconfirmedDoses'>, Omit<ChartParams, 'chartId'>> = {
+const DESTINATIONS: Record<
+  Exclude<Finding['code'], 'unconfirmedDoses'>,
+  Omit<ChartParams, 'chartId'>
+> = {
   noStart: { stage: 'general', sheet: { name: 'start' } },
   noEnd: { stage: 'general', sheet: { name: 'end' } },
   proposedEnd: { stage: 'general', sheet: { name: 'end' } },

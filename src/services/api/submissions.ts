@@ -10,7 +10,12 @@ export function getChartReviewQuery(chartId: string, version: number) {
   return queryOptions({
     queryKey: ['chartReview', chartId, version],
     queryFn: () =>
-      callApi('get', '/charts/{chart_id}/review', { path: { chart_id: chartId } }, { isBackground: true }),
+      callApi(
+        'get',
+        '/charts/{chart_id}/review',
+        { path: { chart_id: chartId } },
+        { isBackground: true },
+      ),
     staleTime: 0,
   });
 }
@@ -43,7 +48,8 @@ export function cancelCase({ id, version }: ScheduledCase, cancelReason: string)
 export function getOutstandingChartsQuery(today: LocalDate) {
   return queryOptions({
     queryKey: [...SCHEDULE_KEY, 'outstandingCharts', today],
-    queryFn: () => callApi('get', '/submissions/outstanding', { query: { today } }, { isBackground: true }),
+    queryFn: () =>
+      callApi('get', '/submissions/outstanding', { query: { today } }, { isBackground: true }),
     meta: { isPersisted: true },
   });
 }

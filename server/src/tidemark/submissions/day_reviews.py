@@ -17,7 +17,7 @@ from tidemark.core.queries import get_record
 from tidemark.schedule.cases import list_cases
 from tidemark.schedule.schemas import ScheduledCase
 from tidemark.submissions.addenda import list_addenda
-from tidemark.submissions.late_entries import find_late_entries
+from tidemark.submissions.late_entries import build_late_arrival_filter, find_late_entries
 from tidemark.submissions.review import review_chart
 from tidemark.submissions.schemas import CaseReview
 

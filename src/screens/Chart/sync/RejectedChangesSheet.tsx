@@ -8,10 +8,10 @@ import { Row, Stack } from '../../../components/common/Layout';
 import { Sheet } from '../../../components/common/Sheet';
 import { describeOperation } from '../../../domain/chart/operationText';
 import type { OutboxEntry } from '../../../domain/outbox';
+import { usePermission } from '../../../hooks/useCurrentUser';
 import { useRejectedEntries } from '../../../hooks/useOutbox';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useStaffNames } from '../../../hooks/useStaff';
-import { usePermission } from '../../../hooks/useCurrentUser';
 import { getMessageForCode } from '../../../translations/errorMessages';
 import { useChartContext } from '../chartContext';
 
@@ -31,7 +31,9 @@ export function RejectedChangesSheet() {
     }
   }
 
-  const lateEntries = entries.filter(({ request, rejectionCode }) => request.kind === 'operation' && rejectionCode === 'chartSent');
+  const lateEntries = entries.filter(
+    ({ request, rejectionCode }) => request.kind === 'operation' && rejectionCode === 'chartSent',
+  );
 
   /** The server keeps late operations for the addendum, so this device no longer needs them. */
   function openAddenda() {
@@ -44,7 +46,12 @@ export function RejectedChangesSheet() {
     <Sheet
       title={t('chart.rejected.title', { count: entries.length })}
       subtitle={t('chart.rejected.subtitle')}
-      footer={canSign && lateEntries.length > 0 && <Button label={t('send.addenda.reviewLate')} onPress={openAddenda} />}
+      footer={
+        canSign &&
+        lateEntries.length > 0 && (
+          <Button label={t('send.addenda.reviewLate')} onPress={openAddenda} />
+        )
+      }
       onClose={closeSheet}
     >
       {entries.map(entry => (

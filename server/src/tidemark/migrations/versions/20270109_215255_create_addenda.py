@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "5b458a1be493"
-down_revision = "b0ebe8600e20"
+down_revision = "3c25076a13d4"
 
 
 def upgrade() -> None:
