@@ -19,7 +19,10 @@ test('Undo restores a cancelled patient, and no reason is sent', async ({ app, p
   await app.pressButtons('Undo cancelling Maya Torres', 'Send 1 chart');
 
   await expect(app.getText('All done. Nothing is left to send.')).toBeVisible();
-  expect(await practice.callApi('GET', `/appointments/${id}`)).toMatchObject({ status: 'completed', cancelReason: null });
+  expect(await practice.callApi('GET', `/appointments/${id}`)).toMatchObject({
+    status: 'completed',
+    cancelReason: null,
+  });
 });
 
 test('each case gets its own result, and the day ends with its ZIP', async ({ app, practice }) => {
@@ -36,13 +39,21 @@ test('each case gets its own result, and the day ends with its ZIP', async ({ ap
   const zip = await app.receiveSharedFile('Export day ZIP');
 
   await expect(app.page.getByRole('group', { name: 'Noah Bennett' })).toContainText('Sent');
-  await expect(app.page.getByRole('group', { name: 'Maya Torres' })).toContainText('Someone else changed this.');
-  expect(await practice.callApi('GET', `/appointments/${cancelledCase.id}`)).toMatchObject({ status: 'cancelled', cancelReason: 'Did not fast' });
+  await expect(app.page.getByRole('group', { name: 'Maya Torres' })).toContainText(
+    'Someone else changed this.',
+  );
+  expect(await practice.callApi('GET', `/appointments/${cancelledCase.id}`)).toMatchObject({
+    status: 'cancelled',
+    cancelReason: 'Did not fast',
+  });
   expect(zip.name).toMatch(/^Charts [\d-]+\.zip$/);
   expect(zip.content.includes('Noah Bennett.pdf')).toBe(true);
 });
 
-test("the Charts tab opens the running case, and Back shows the day's list", async ({ app, practice }) => {
+test("the Charts tab opens the running case, and Back shows the day's list", async ({
+  app,
+  practice,
+}) => {
   await practice.startChart(await practice.createAppointment());
   await app.signIn(practice.members.provider.user.email);
   await expect(app.getButton('Return to the chart of Maya Torres')).toBeVisible();

@@ -24,7 +24,9 @@ test('only confirmed template doses are signed', async ({ app, practice }) => {
   await app.pressButtons('Confirm 1 dose given', 'Send chart');
 
   await expect(app.getText('Chart sent')).toBeVisible();
-  expect((await practice.getChart(id)).drugEntries).toMatchObject([{ drug: 'Dexamethasone', amount: 4.2, isConfirmed: true }]);
+  expect((await practice.getChart(id)).drugEntries).toMatchObject([
+    { drug: 'Dexamethasone', amount: 4.2, isConfirmed: true },
+  ]);
 });
 
 test("another device's edit must be seen before signing", async ({ app, practice }) => {

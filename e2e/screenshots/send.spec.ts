@@ -7,7 +7,10 @@ import { getTimeFromNow } from '../support/times';
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 test('sending a chart', async ({ app, practice }) => {
-  const { id } = await createFinishedCase(practice, 'Maya Torres', { anesEnd: getTimeFromNow(-12), asaClass: null });
+  const { id } = await createFinishedCase(practice, 'Maya Torres', {
+    anesEnd: getTimeFromNow(-12),
+    asaClass: null,
+  });
   await practice.editChart(
     id,
     buildDoseEdit({ drug: 'Dexamethasone', amountPerKg: 0.2, offsetMin: 5, isConfirmed: false }),
@@ -64,7 +67,9 @@ test('the Charts tab and Send All Charts', async ({ app, practice }) => {
   await createFinishedCase(practice, 'Noah Bennett');
   await createFinishedCase(practice, LONG_NAME, { asaClass: null, dischargedAt: null });
   await scheduleCase(practice, 'Grace Okafor');
-  await practice.startChart(await scheduleCase(practice, 'Eli Whitaker', -1500), { anesStart: getTimeFromNow(-1490) });
+  await practice.startChart(await scheduleCase(practice, 'Eli Whitaker', -1500), {
+    anesStart: getTimeFromNow(-1490),
+  });
   await app.signIn(practice.members.provider.user.email);
   await app.openTab('Charts');
   await app.getText(/unsent chart/).waitFor();

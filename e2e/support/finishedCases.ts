@@ -4,16 +4,28 @@ import type { Appointment, Practice } from './Practice';
 import { getTimeFromNow } from './times';
 import type { ChartEdit, ChartFields, DrugEntryInput } from '../../src/domain/chart/types';
 
-export async function scheduleCase(practice: Practice, name: string, minutesFromNow = -30): Promise<Appointment> {
+export async function scheduleCase(
+  practice: Practice,
+  name: string,
+  minutesFromNow = -30,
+): Promise<Appointment> {
   const patient = await practice.createPatient({ name });
-  return practice.createAppointment({ patientId: patient.id, scheduledStart: getTimeFromNow(minutesFromNow) });
+  return practice.createAppointment({
+    patientId: patient.id,
+    scheduledStart: getTimeFromNow(minutesFromNow),
+  });
 }
 
 /** Charts a 20-minute case whose review has no findings, unless `fields` removes something. */
-export async function createFinishedCase(practice: Practice, name = 'Maya Torres', fields: ChartFields = {}): Promise<Appointment> {
+export async function createFinishedCase(
+  practice: Practice,
+  name = 'Maya Torres',
+  fields: ChartFields = {},
+): Promise<Appointment> {
   const appointment = await scheduleCase(practice, name, -60);
   const anesStart = getTimeFromNow(-50);
-  const getCaseTime = (minuteCount: number) => new Date(Date.parse(anesStart) + minuteCount * 60_000).toISOString();
+  const getCaseTime = (minuteCount: number) =>
+    new Date(Date.parse(anesStart) + minuteCount * 60_000).toISOString();
 
   await practice.startChart(appointment, {
     anesStart,
@@ -32,7 +44,15 @@ export async function createFinishedCase(practice: Practice, name = 'Maya Torres
     })),
     {
       type: 'upsertRecoveryScore',
-      entry: { id: randomUUID(), scoredAt: getCaseTime(40), activity: 2, breathing: 2, circulation: 2, consciousness: 2, oxygenation: 2 },
+      entry: {
+        id: randomUUID(),
+        scoredAt: getCaseTime(40),
+        activity: 2,
+        breathing: 2,
+        circulation: 2,
+        consciousness: 2,
+        oxygenation: 2,
+      },
     },
   );
   return appointment;
@@ -41,6 +61,14 @@ export async function createFinishedCase(practice: Practice, name = 'Maya Torres
 export function buildDoseEdit(fields: Partial<DrugEntryInput> = {}): ChartEdit {
   return {
     type: 'upsertDrugEntry',
-    entry: { id: randomUUID(), drug: 'Ondansetron', type: 'bolus', amount: 2, unit: 'mg', start: getTimeFromNow(-40), ...fields },
+    entry: {
+      id: randomUUID(),
+      drug: 'Ondansetron',
+      type: 'bolus',
+      amount: 2,
+      unit: 'mg',
+      start: getTimeFromNow(-40),
+      ...fields,
+    },
   };
 }

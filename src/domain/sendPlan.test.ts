@@ -8,7 +8,11 @@ const ACKNOWLEDGMENT = { acknowledgmentKey: getAcknowledgmentKey(WARNED_REVIEW) 
 const CANCELLATION = { cancelReason: 'Did not fast' };
 
 function buildPlan(fields, choices = {}, hasUnsyncedEdits = false) {
-  const caseReview = { scheduledCase: buildCase({ chart: buildChart() }), review: CLEAN_REVIEW, hasGivenDrug: false };
+  const caseReview = {
+    scheduledCase: buildCase({ chart: buildChart() }),
+    review: CLEAN_REVIEW,
+    hasGivenDrug: false,
+  };
   return planCase({ ...caseReview, ...fields }, choices, hasUnsyncedEdits);
 }
 
@@ -20,7 +24,9 @@ test.each([
   ['version', { version: 5 }],
   ['warning', { warnings: [WARNING, { code: 'undeliveredReadings', columns: [] }] }],
 ])('an acknowledgment does not cover a new %s', (_name, changes) => {
-  expect(buildPlan({ review: { ...WARNED_REVIEW, ...changes } }, ACKNOWLEDGMENT).readiness).toBe('unacknowledged');
+  expect(buildPlan({ review: { ...WARNED_REVIEW, ...changes } }, ACKNOWLEDGMENT).readiness).toBe(
+    'unacknowledged',
+  );
 });
 
 test('a chart with unsynced edits is not ready', () => {
@@ -32,7 +38,10 @@ test('a cancelled patient with no drug has no chart to send', () => {
 });
 
 test('a cancelled patient who was given a drug keeps the chart', () => {
-  expect(buildPlan({ hasGivenDrug: true }, CANCELLATION)).toMatchObject({ readiness: 'ready', unsavedCancelReason: 'Did not fast' });
+  expect(buildPlan({ hasGivenDrug: true }, CANCELLATION)).toMatchObject({
+    readiness: 'ready',
+    unsavedCancelReason: 'Did not fast',
+  });
 });
 
 test('a cancellation is dropped once another device has sent the chart', () => {

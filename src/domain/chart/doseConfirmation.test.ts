@@ -11,13 +11,17 @@ test.each([
   ['noWeight', { type: 'infusion', unit: 'mcg/kg/min' }, { weightKg: null }],
   [null, { start: buildTime('10:30') }, {}],
 ])('the obstacle is %s for a dose with %j', (expected, doseFields, contextFields) => {
-  expect(findConfirmationObstacle(buildDrugEntry(doseFields), { ...CONTEXT, ...contextFields })).toBe(expected);
+  expect(
+    findConfirmationObstacle(buildDrugEntry(doseFields), { ...CONTEXT, ...contextFields }),
+  ).toBe(expected);
 });
 
 test('a confirmed dose keeps the amount that was shown', () => {
   const dose = buildDrugEntry({ amount: 3, amountPerKg: 0.15, isConfirmed: false });
 
-  expect(buildConfirmationEdits([dose], [], CONTEXT)).toMatchObject([{ type: 'upsertDrugEntry', entry: { amount: 3, isConfirmed: true } }]);
+  expect(buildConfirmationEdits([dose], [], CONTEXT)).toMatchObject([
+    { type: 'upsertDrugEntry', entry: { amount: 3, isConfirmed: true } },
+  ]);
 });
 
 test('a dose with an obstacle cannot be confirmed as given', () => {
@@ -25,5 +29,7 @@ test('a dose with an obstacle cannot be confirmed as given', () => {
 });
 
 test('a dose that was not given is removed', () => {
-  expect(buildConfirmationEdits([buildDrugEntry({ start: null })], ['dose-1'], CONTEXT)).toEqual([{ type: 'deleteDrugEntry', entryId: 'dose-1' }]);
+  expect(buildConfirmationEdits([buildDrugEntry({ start: null })], ['dose-1'], CONTEXT)).toEqual([
+    { type: 'deleteDrugEntry', entryId: 'dose-1' },
+  ]);
 });

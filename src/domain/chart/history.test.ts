@@ -2,7 +2,10 @@ import { formatColumnRanges } from './columnText';
 import { describeHistoryItem } from './history';
 import { buildDrugEntry, buildTime } from '../../../test/fixtures';
 
-const CONTEXT = { timezone: 'UTC', getStaffNames: (...userIds) => userIds.map(() => 'Dr. Ana Reyes').join() };
+const CONTEXT = {
+  timezone: 'UTC',
+  getStaffNames: (...userIds) => userIds.map(() => 'Dr. Ana Reyes').join(),
+};
 const DOSE_OPERATION = { type: 'upsertDrugEntry', entry: buildDrugEntry() };
 
 function describeChange(operation, replacedOperation = null) {
@@ -24,15 +27,21 @@ test.each([
 });
 
 test('a removal says what was removed', () => {
-  expect(describeChange({ type: 'deleteDrugEntry', entryId: 'dose-1' }, DOSE_OPERATION)).toEqual({ summary: 'Removed Propofol 20 mg · IV · 10:01 AM' });
+  expect(describeChange({ type: 'deleteDrugEntry', entryId: 'dose-1' }, DOSE_OPERATION)).toEqual({
+    summary: 'Removed Propofol 20 mg · IV · 10:01 AM',
+  });
 });
 
 test('an edited dose shows its previous value', () => {
   const operation = { ...DOSE_OPERATION, entry: buildDrugEntry({ amount: 30 }) };
 
-  expect(describeChange(operation, DOSE_OPERATION).previousValue).toBe('Was Propofol 20 mg · IV · 10:01 AM');
+  expect(describeChange(operation, DOSE_OPERATION).previousValue).toBe(
+    'Was Propofol 20 mg · IV · 10:01 AM',
+  );
 });
 
 test('consecutive columns read as one range', () => {
-  expect(formatColumnRanges(['10:00', '10:05', '10:10', '10:40'].map(buildTime), 'UTC')).toBe('10:00–10:10 AM, 10:40 AM');
+  expect(formatColumnRanges(['10:00', '10:05', '10:10', '10:40'].map(buildTime), 'UTC')).toBe(
+    '10:00–10:10 AM, 10:40 AM',
+  );
 });

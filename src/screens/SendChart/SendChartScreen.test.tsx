@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCase, buildChart, buildDrugEntry, buildTime } from '../../../test/fixtures';
-import { createPracticeApi, pressButton, renderApp, renderSignedInApp } from '../../../test/renderApp';
+import {
+  createPracticeApi,
+  pressButton,
+  renderApp,
+  renderSignedInApp,
+} from '../../../test/renderApp';
 
 const CHART_ROUTE = 'GET /charts/case-1';
 const SEND_ROUTE = 'POST /charts/case-1/send';
@@ -84,7 +89,9 @@ test('an unknown outcome survives a restart while the chart is unreachable', asy
 });
 
 test('exporting a draft with an unsynced edit asks first', async () => {
-  createApi({ ...DRAFT, drugEntries: [buildDrugEntry({ isConfirmed: false })] }).dropRequests('POST /charts/case-1/operations');
+  createApi({ ...DRAFT, drugEntries: [buildDrugEntry({ isConfirmed: false })] }).dropRequests(
+    'POST /charts/case-1/operations',
+  );
   await renderSignedInApp();
   await openReview();
   await pressButton('Confirm 1 dose given');

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "5b458a1be493"
-down_revision = "3c25076a13d4"
+down_revision = "0c21e6fe0f8a"
 
 
 def upgrade() -> None:
