@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "5b458a1be493"
-down_revision = "0c21e6fe0f8a"
+down_revision = "a09b6924bb1e"
 
 
 def upgrade() -> None:
