@@ -1,15 +1,32 @@
 import { getSeededEmail, test } from '../support/fixtures';
+import { getTimeFromNow } from '../support/times';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 test('calendar and drawer', async ({ app }) => {
   await app.signIn(getSeededEmail('provider'));
   await app.getText('Noah Bennett').waitFor();
   await app.saveScreenshot('calendar-day');
-  await app.openDrawer('Grace Okafor');
+  await app.openDrawer('Eli Whitaker');
   await app.saveScreenshot('drawer');
+  await app.pressButtons(/^Status/);
+  await app.selectOption('Cancelled');
+  await app.saveScreenshot('drawer-cancellation');
+  await app.restartApp();
+  await app.pressButtons(/^Maple Pediatric Dental/);
+  await app.saveScreenshot('calendar-office');
   await app.closeSheet();
   await app.pressButtons(/^Jump to Date/);
   await app.saveScreenshot('calendar-jump-to-date');
   await app.closeSheet();
+  await app.selectOption('Month');
+  await app.getText('Offices this month').waitFor();
+  await app.saveScreenshot('calendar-month');
+  await app.pressButtons('Next month', 'Next month');
+  await app.saveScreenshot('calendar-month-empty');
+  await app.selectOption('Day');
+  await app.saveScreenshot('calendar-empty');
+  await app.pressButtons('Today');
   await app.setOffline(true);
   await app.saveScreenshot('calendar-offline');
 });
@@ -24,5 +41,44 @@ test('calendar states', async ({ app, practice }) => {
   await app.saveScreenshot('calendar-error');
   await app.page.unrouteAll();
   await app.pressButtons('Retry');
-  await app.saveScreenshot('calendar-empty');
+  await app.getButton('Add office').waitFor();
+  await app.saveScreenshot('calendar-setup');
+});
+
+test('appointment editor', async ({ app, practice }) => {
+  const { id: patientId } = await practice.createPatient({
+    name: LONG_NAME,
+    allergies: ['latex', 'amoxicillin'],
+  });
+  await practice.createAppointment({
+    patientId,
+    scheduledStart: getTimeFromNow(-30 * 24 * 60),
+    status: 'cancelled',
+    cancelReason: 'Not medically cleared',
+  });
+  const { id } = await practice.createAppointment({ patientId });
+  await practice.createAppointment();
+  await app.signIn(practice.members.officeStaff.user.email);
+  await app.getText(LONG_NAME).waitFor();
+  await app.saveScreenshot('calendar-long-name');
+  await app.openDrawer(LONG_NAME);
+  await app.saveScreenshot('drawer-long-name');
+  await app.pressButtons(/^Last visit/);
+  await app.saveScreenshot('drawer-last-visit');
+  await app.pressButtons('Done', 'Edit');
+  await app.saveScreenshot('appointment-editor');
+  await app.pressButtons(/^Patient:/);
+  await app.saveScreenshot('appointment-patient-picker');
+  await app.closeSheet();
+  await app.getField('Dentist').fill('Dr. Lee');
+  await app.getText(/already booked/).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('appointment-overlap');
+  await app.getField('Deposit').fill('12,50');
+  await app.pressButtons('Save');
+  await app.saveScreenshot('appointment-invalid');
+  await app.getField('Deposit').clear();
+  await practice.callApi('PATCH', `/appointments/${id}`, { procedure: 'Extractions' });
+  await app.pressButtons('Save');
+  await app.getText('Changed while you were editing').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('appointment-conflict');
 });

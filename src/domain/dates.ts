@@ -5,7 +5,7 @@ import type { Instant } from './time';
 /** A calendar date as YYYY-MM-DD. It has no time zone. */
 export type LocalDate = string;
 
-const ISO_DATE = 'YYYY-MM-DD';
+export const ISO_DATE = 'YYYY-MM-DD';
 
 const DATE_FORMATS = {
   weekday: 'ddd',
@@ -71,4 +71,8 @@ export function getPracticeToday(now: number, officeTimezones: string[]): LocalD
 
 export function countWholeMonths(from: LocalDate, to: LocalDate): number {
   return moment.utc(to).diff(moment.utc(from), 'months');
+}
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return moment.utc(date).startOf('month').format(ISO_DATE);
 }

@@ -7,7 +7,12 @@ import { overlayCase, overlaySchedule } from '../domain/chart/scheduleOverlay';
 import type { LocalDate } from '../domain/dates';
 import { SECOND_MS } from '../domain/time';
 import type { DaySchedule, ScheduledCase } from '../domain/types';
-import { getCaseQuery, getDayScheduleQuery, SCHEDULE_KEY } from '../services/api/schedule';
+import {
+  getCaseQuery,
+  getDayScheduleQuery,
+  getMonthScheduleQuery,
+  SCHEDULE_KEY,
+} from '../services/api/schedule';
 
 const POLL_INTERVAL_MS = 60 * SECOND_MS;
 
@@ -19,6 +24,24 @@ export function useDaySchedule(date: LocalDate) {
     refetchInterval: POLL_INTERVAL_MS,
     select: schedule => overlaySchedule(schedule, entries, userId),
   });
+}
+
+export function useMonthSchedule(date: LocalDate, providerId: string | null) {
+  return useQuery({
+    ...getMonthScheduleQuery(date, providerId),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}
+
+/** Returns the dates that have patients in the month of `date`. */
+export function useBookedDates(date: LocalDate, providerId: string | null): LocalDate[] {
+  return useMonthSchedule(date, providerId).data?.days.map(day => day.date) ?? [];
+}
+
+/** Returns a function that refetches every query that shows appointments or patients. */
+export function useScheduleRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });
 }
 
 function findCachedCase(

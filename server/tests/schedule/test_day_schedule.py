@@ -117,3 +117,11 @@ def test_designations_replace_the_previous_ones(practice, provider):
 
 def test_office_of_another_organization_cannot_be_designated(practice, other_practice):
     assert set_designations(other_practice.provider, practice.office, ["newOffice"]).status_code == 404
+
+
+def test_setup_progress_counts_only_own_appointments(practice, other_practice):
+    practice.create_appointment()
+
+    results = [item.provider.get("/schedule/setup").json() for item in [practice, other_practice]]
+
+    assert results == [{"hasAppointments": True}, {"hasAppointments": False}]

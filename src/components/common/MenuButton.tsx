@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { layoutStyles } from './Layout';
@@ -15,14 +15,24 @@ interface MenuButtonProps {
   onPress: () => void;
   icon?: LucideIcon;
   tone?: Tone;
+  isLoading?: boolean;
 }
 
 /** Shows a current choice, and opens the sheet that changes it. */
-export function MenuButton({ label, value, onPress, icon: Icon, tone }: MenuButtonProps) {
+export function MenuButton({
+  label,
+  value,
+  onPress,
+  icon: Icon,
+  tone,
+  isLoading,
+}: MenuButtonProps) {
   const color = tone ? tones[tone].foreground : colors.text;
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={() => onPress()}
       style={[styles.button, tone ? { backgroundColor: tones[tone].background } : styles.outline]}
     >
@@ -30,7 +40,11 @@ export function MenuButton({ label, value, onPress, icon: Icon, tone }: MenuButt
       <AppText variant="label" numberOfLines={1} isDense style={[layoutStyles.shrink, { color }]}>
         {value}
       </AppText>
-      <ChevronDown size={16} color={color} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        <ChevronDown size={16} color={color} />
+      )}
     </Touchable>
   );
 }

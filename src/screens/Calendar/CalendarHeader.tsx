@@ -1,42 +1,94 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { DatePickerSheet } from '../../components/common/DatePickerSheet';
+import { MonthTitle } from './MonthTitle';
+import { ProviderPicker } from './ProviderPicker';
+import { Button } from '../../components/common/Button';
 import { DateStrip } from '../../components/common/DateStrip';
-import { MenuButton } from '../../components/common/MenuButton';
-import { TabHeader } from '../../components/common/ScreenHeader';
-import { formatDate, type LocalDate } from '../../domain/dates';
+import { IconButton } from '../../components/common/IconButton';
+import { layoutStyles, Row, Stack } from '../../components/common/Layout';
+import { buildOptions } from '../../components/common/options';
+import { HeaderSurface } from '../../components/common/ScreenHeader';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import type { CalendarView } from '../../domain/calendar';
+import { addDays, listWeekDates, type LocalDate } from '../../domain/dates';
+import { useCalendarSelection } from '../../hooks/useCalendarSelection';
+import { usePermission } from '../../hooks/useCurrentUser';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useBookedDates } from '../../hooks/useSchedule';
+import { spacing } from '../../styles/metrics';
+
+const VIEWS: CalendarView[] = ['day', 'month'];
 
 interface CalendarHeaderProps {
-  date: LocalDate;
-  onChangeDate: (date: LocalDate) => void;
+  view: CalendarView;
+  onChangeView: (view: CalendarView) => void;
+  onOpenDay: (date: LocalDate) => void;
 }
 
-export function CalendarHeader({ date, onChangeDate }: CalendarHeaderProps) {
+export function CalendarHeader({ view, onChangeView, onOpenDay }: CalendarHeaderProps) {
   const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const label = t('calendar.jumpToDate');
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const canSchedule = usePermission('managePractice');
+  const { date, today, selectDate } = useCalendarSelection();
+
+  const filters = (
+    <Row justify="space-between" style={layoutStyles.shrink}>
+      <ProviderPicker />
+      <SegmentedControl
+        label={t('calendar.view')}
+        options={buildOptions(VIEWS, value => t(`calendar.views.${value}`))}
+        value={view}
+        onChange={onChangeView}
+        isCompact
+      />
+    </Row>
+  );
 
   return (
-    <TabHeader
-      title={formatDate(date, 'monthAndYear')}
-      action={
-        <MenuButton
-          label={label}
-          value={formatDate(date, 'shortDay')}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      }
-    >
-      <DateStrip value={date} onChange={onChangeDate} />
-      {isPickerOpen && (
-        <DatePickerSheet
-          title={label}
-          value={date}
-          onChange={onChangeDate}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </TabHeader>
+    <HeaderSurface>
+      <Stack gap="sm" style={styles.content}>
+        <Row>
+          <MonthTitle onSelectDate={onOpenDay} />
+          {date !== today && (
+            <Button
+              label={t('common.today')}
+              variant="tinted"
+              isCompact
+              onPress={() => selectDate(today)}
+            />
+          )}
+          {isTablet && filters}
+          {canSchedule && (
+            <IconButton
+              icon={Plus}
+              label={t('calendar.addAppointment')}
+              isSolid
+              onPress={() => navigation.navigate('AppointmentEditor', { date })}
+            />
+          )}
+        </Row>
+        {!isTablet && filters}
+        {!isTablet && view === 'day' && <WeekStrip />}
+      </Stack>
+    </HeaderSurface>
   );
 }
+
+function WeekStrip() {
+  const { date, providerId, selectDate } = useCalendarSelection();
+  const [weekStart = date] = listWeekDates(date);
+  // A week can span two months.
+  const bookedDates = new Set([
+    ...useBookedDates(weekStart, providerId),
+    ...useBookedDates(addDays(weekStart, 6), providerId),
+  ]);
+  return <DateStrip value={date} onChange={selectDate} markedDates={bookedDates} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,41 +1,29 @@
 import { useState } from 'react';
 
 import { CalendarHeader } from './CalendarHeader';
-import { DayList } from './DayList';
-import { PatientDrawer } from './PatientDrawer';
-import { QueryView } from '../../components/common/QueryView';
+import { DayView } from './DayView';
+import { MonthView } from './MonthView';
 import { Screen } from '../../components/common/Screen';
 import { TabBar } from '../../components/navigation/TabBar';
-import { listCases } from '../../domain/cases';
+import type { CalendarView } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/dates';
-import { useDaySchedule } from '../../hooks/useSchedule';
-import { useToday } from '../../hooks/useToday';
+import { useCalendarSelection } from '../../hooks/useCalendarSelection';
 
 export function CalendarScreen() {
-  const today = useToday();
-  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const [openCaseId, setOpenCaseId] = useState<string | null>(null);
-  const date = selectedDate ?? today;
-  const scheduleQuery = useDaySchedule(date);
-  const openCase =
-    scheduleQuery.data && listCases(scheduleQuery.data).find(({ id }) => id === openCaseId);
+  const [view, setView] = useState<CalendarView>('day');
+  const { selectDate } = useCalendarSelection();
+
+  function openDay(date: LocalDate) {
+    selectDate(date);
+    setView('day');
+  }
 
   return (
     <Screen
-      header={<CalendarHeader date={date} onChangeDate={setSelectedDate} />}
+      header={<CalendarHeader view={view} onChangeView={setView} onOpenDay={openDay} />}
       footer={<TabBar />}
     >
-      <QueryView query={scheduleQuery}>
-        {schedule => (
-          <DayList
-            key={date}
-            schedule={schedule}
-            onOpenCase={setOpenCaseId}
-            onRefresh={scheduleQuery.refetch}
-          />
-        )}
-      </QueryView>
-      {openCase && <PatientDrawer scheduledCase={openCase} onClose={() => setOpenCaseId(null)} />}
+      {view === 'day' ? <DayView /> : <MonthView onOpenDay={openDay} />}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActualTime } from '../../components/case/ActualTime';
 import { AllergyPill } from '../../components/case/AllergyPill';
+import { RepeatBadge } from '../../components/case/RepeatBadge';
 import { StatusPill } from '../../components/case/StatusPill';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -10,7 +10,7 @@ import { layoutStyles, Row, Stack } from '../../components/common/Layout';
 import { Touchable } from '../../components/common/Touchable';
 import { formatAgeAtVisit, isCaseRunning } from '../../domain/cases';
 import { joinDetails } from '../../domain/text';
-import { formatMeridiem, formatShortTime, formatTime, formatTimeRange } from '../../domain/time';
+import { formatMeridiem, formatShortTime } from '../../domain/time';
 import type { ScheduledCase } from '../../domain/types';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
@@ -54,29 +54,11 @@ export function CaseCard({
           <Row wrap style={styles.badges}>
             <ActualTime scheduledCase={scheduledCase} />
             <AllergyPill allergies={patient.allergies} />
+            {scheduledCase.lastVisit && <RepeatBadge visit={scheduledCase.lastVisit} />}
           </Row>
         </Stack>
       </Card>
     </Touchable>
-  );
-}
-
-function ActualTime({ scheduledCase: { chart, office } }: { scheduledCase: ScheduledCase }) {
-  const { t } = useTranslation();
-  if (!chart?.anesStart) {
-    return null;
-  }
-  return (
-    <Row gap="xs">
-      <Clock size={14} color={colors.muted} />
-      <AppText variant="caption" color="muted">
-        {chart.anesEnd
-          ? t('cases.actual', {
-              range: formatTimeRange(chart.anesStart, chart.anesEnd, office.timezone),
-            })
-          : t('cases.started', { time: formatTime(chart.anesStart, office.timezone) })}
-      </AppText>
-    </Row>
   );
 }
 

@@ -1,42 +1,64 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { CaseCard } from './CaseCard';
+import { EmptyDay } from './EmptyDay';
 import { OfficeLine } from './OfficeLine';
-import { EmptyState } from '../../components/common/EmptyState';
-import { layoutStyles } from '../../components/common/Layout';
+import { AppText } from '../../components/common/AppText';
+import { layoutStyles, Stack } from '../../components/common/Layout';
 import { PullToRefresh } from '../../components/common/Screen';
-import type { DaySchedule } from '../../domain/types';
+import { formatDate, type LocalDate } from '../../domain/dates';
+import type { OfficeDay } from '../../domain/types';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../styles/metrics';
 
 interface DayListProps {
-  schedule: DaySchedule;
+  date: LocalDate;
+  offices: OfficeDay[];
+  maxColumnCount: number;
   onOpenCase: (appointmentId: string) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function DayList({ schedule, onOpenCase, onRefresh }: DayListProps) {
-  const { t } = useTranslation();
+export function DayList({ date, offices, maxColumnCount, onOpenCase, onRefresh }: DayListProps) {
+  const isTablet = useIsTablet();
+  const columnCount = Math.max(1, Math.min(offices.length, maxColumnCount));
+  const hasColumns = columnCount > 1;
+
   return (
-    <SectionList
-      sections={schedule.offices.map(office => ({
-        key: office.id,
-        office,
-        data: office.appointments,
-      }))}
-      renderSectionHeader={({ section }) => <OfficeLine office={section.office} />}
-      renderItem={({ item }) => (
-        <CaseCard scheduledCase={item} onPress={() => onOpenCase(item.id)} />
+    <FlatList
+      // FlatList cannot change `numColumns` while it is mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      data={offices}
+      initialNumToRender={3}
+      renderItem={({ item: office }) => (
+        <Stack gap="sm" style={[styles.column, { width: `${100 / columnCount}%` }]}>
+          <OfficeLine office={office} date={date} />
+          {office.appointments.map(item => (
+            <CaseCard key={item.id} scheduledCase={item} onPress={() => onOpenCase(item.id)} />
+          ))}
+        </Stack>
       )}
-      ListEmptyComponent={<EmptyState icon={CalendarDays} title={t('calendar.empty')} />}
+      ListHeaderComponent={
+        isTablet ? (
+          <AppText role="heading" variant="heading" style={styles.column}>
+            {formatDate(date, 'longDay')}
+          </AppText>
+        ) : null
+      }
+      ListEmptyComponent={<EmptyDay />}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={[layoutStyles.scrollContent, styles.content]}
+      contentContainerStyle={[
+        layoutStyles.scrollContent,
+        styles.content,
+        hasColumns && styles.wideContent,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  content: { paddingHorizontal: spacing.sm },
+  wideContent: { maxWidth: '100%' },
+  column: { paddingHorizontal: spacing.sm },
 });

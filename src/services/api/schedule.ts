@@ -1,7 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './callApi';
-import type { LocalDate } from '../../domain/dates';
+import type { DownloadSource } from './downloads';
+import { getMonthStart, type LocalDate } from '../../domain/dates';
+import type { Schemas } from '../../domain/types';
 
 /** The prefix of every query that shows appointments. Invalidate it after changing one. */
 export const SCHEDULE_KEY = ['schedule'] as const;
@@ -23,4 +25,35 @@ export function getCaseQuery(appointmentId: string) {
       }),
     meta: { isPersisted: true },
   });
+}
+
+export function getMonthScheduleQuery(date: LocalDate, providerId: string | null) {
+  const query = { date: getMonthStart(date), providerId };
+  return queryOptions({
+    queryKey: [...SCHEDULE_KEY, 'month', query],
+    queryFn: () => callApi('get', '/schedule/month', { query }, { isBackground: true }),
+    meta: { isPersisted: true },
+  });
+}
+
+export function getSetupProgressQuery() {
+  return queryOptions({
+    queryKey: [...SCHEDULE_KEY, 'setup'],
+    queryFn: () => callApi('get', '/schedule/setup', {}),
+  });
+}
+
+export function getOverlapsQuery(body: Schemas['OverlapRequest']) {
+  return queryOptions({
+    queryKey: [...SCHEDULE_KEY, 'overlaps', body],
+    queryFn: () => callApi('post', '/schedule/overlaps', { body }),
+  });
+}
+
+export function setDesignations(body: Schemas['DesignationsRequest']) {
+  return callApi('put', '/schedule/designations', { body });
+}
+
+export function getDayListSource(officeId: string, date: LocalDate): DownloadSource {
+  return { url: '/exports/day-pdf', params: { officeId, date } };
 }

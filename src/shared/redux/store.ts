@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer, type Storage } from 'redux-persist';
 
+import { calendarReducer } from './calendarSlice';
 import { chartStreamReducer } from './chartStreamSlice';
 import { outboxReducer } from './outboxSlice';
 import { recentChartReducer } from './recentChartSlice';
@@ -8,10 +9,11 @@ import { sendsReducer } from './sendsSlice';
 import { sessionReducer } from './sessionSlice';
 
 export function createAppStore(storage: Storage) {
-  function persistSlice<State>(key: string, reducer: Reducer<State>) {
+  function persistSlice<State>(key: string, reducer: Reducer<State>, whitelist?: string[]) {
     const config = {
       key,
       storage,
+      whitelist,
       // With a timeout, a slow read would rehydrate an empty state and then overwrite the stored one.
       timeout: 0,
       // A write that is still queued at sign-out fails, as it should.
@@ -24,6 +26,7 @@ export function createAppStore(storage: Storage) {
     session: sessionReducer,
     outbox: outboxReducer,
     chartStreams: chartStreamReducer,
+    calendar: persistSlice('calendar', calendarReducer, ['providerId']),
     recentChart: persistSlice('recentChart', recentChartReducer),
     unconfirmedSends: persistSlice('unconfirmedSends', sendsReducer),
   });

@@ -14,6 +14,7 @@ from tidemark.schedule.schemas import (
     MonthSchedule,
     OverlapRequest,
     ScheduledCase,
+    SetupProgress,
 )
 
 router = ProtectedRouter(tags=["schedule"])
@@ -37,6 +38,11 @@ def get_month_schedule(
 ) -> MonthSchedule:
     """`date` is any date in the month. Days without patients are omitted."""
     return months.get_month_schedule(db, date, provider_id)
+
+
+@router.get("/schedule/setup")
+def get_setup_progress(_actor: Member, db: Database) -> SetupProgress:
+    return SetupProgress(has_appointments=service.has_appointments(db))
 
 
 @router.put("/schedule/designations", status_code=status.HTTP_204_NO_CONTENT)

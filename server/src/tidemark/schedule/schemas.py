@@ -85,3 +85,7 @@ class OverlapRequest(ApiModel):
     scheduled_start: Instant
     expected_minutes: Minutes
     excluded_appointment_id: UUID | None = None
+
+
+class SetupProgress(ApiModel):
+    has_appointments: bool

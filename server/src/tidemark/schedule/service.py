@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tidemark.appointments.date_ranges import build_date_range_filter
-from tidemark.appointments.models import AppointmentStatus
+from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.core.queries import get_record, insert_once
 from tidemark.offices.models import Office
 from tidemark.offices.schemas import OfficeResponse
@@ -39,6 +39,10 @@ def get_day_schedule(db: Session, local_date: date) -> DaySchedule:
             for office in offices.values()
         ]
     )
+
+
+def has_appointments(db: Session) -> bool:
+    return db.scalar(select(Appointment.id).limit(1)) is not None
 
 
 def set_designations(db: Session, request: DesignationsRequest) -> None:

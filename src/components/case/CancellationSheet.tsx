@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../common/Button';
+import { ChipGroup } from '../common/ChipGroup';
+import { Row } from '../common/Layout';
+import { buildOptions } from '../common/options';
+import { Sheet } from '../common/Sheet';
+import { TextField } from '../common/TextField';
+
+const REASON_KEYS = [
+  'illness',
+  'fasting',
+  'noShow',
+  'rescheduled',
+  'notCleared',
+  'office',
+] as const;
+const MAX_REASON_LENGTH = 255;
+
+interface CancellationSheetProps {
+  patientName: string;
+  isSaving: boolean;
+  onConfirm: (reason: string) => void;
+  onClose: () => void;
+}
+
+export function CancellationSheet({
+  patientName,
+  isSaving,
+  onConfirm,
+  onClose,
+}: CancellationSheetProps) {
+  const { t } = useTranslation();
+  const [selectedReason, setSelectedReason] = useState<string | null>(null);
+  const [typedReason, setTypedReason] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const reason = selectedReason ?? typedReason.trim();
+
+  function submitReason() {
+    setIsSubmitted(true);
+    if (reason) {
+      onConfirm(reason);
+    }
+  }
+
+  function changeTypedReason(text: string) {
+    setSelectedReason(null);
+    setTypedReason(text);
+  }
+
+  return (
+    <Sheet
+      title={t('cases.cancellation.title')}
+      subtitle={patientName}
+      onClose={onClose}
+      footer={
+        <Row>
+          <Button label={t('cases.cancellation.keep')} variant="outline" onPress={onClose} />
+          <Button
+            label={t('cases.cancellation.title')}
+            variant="danger"
+            fill
+            isLoading={isSaving}
+            onPress={submitReason}
+          />
+        </Row>
+      }
+    >
+      <ChipGroup
+        label={t('cases.cancellation.reason')}
+        options={buildOptions<string>(
+          REASON_KEYS.map(key => t(`cases.cancellation.reasons.${key}`)),
+        )}
+        selected={selectedReason}
+        onSelect={setSelectedReason}
+      />
+      <TextField
+        label={t('cases.cancellation.otherReason')}
+        value={selectedReason ? '' : typedReason}
+        onChangeText={changeTypedReason}
+        maxLength={MAX_REASON_LENGTH}
+        error={isSubmitted && !reason ? t('cases.cancellation.reasonRequired') : undefined}
+      />
+    </Sheet>
+  );
+}

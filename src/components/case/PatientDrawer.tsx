@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+
+import { ActualTime } from './ActualTime';
+import { AllergyPill } from './AllergyPill';
+import { DrawerActions } from './DrawerActions';
+import { RepeatBadgeButton } from './RepeatBadge';
+import { StatusSelector } from './StatusSelector';
+import { getCaseDate } from '../../domain/cases';
+import {
+  formatDemographics,
+  listContactDetails,
+  listHealthDetails,
+} from '../../domain/patientDetails';
+import { formatTime } from '../../domain/time';
+import type { ScheduledCase } from '../../domain/types';
+import { usePermission } from '../../hooks/useCurrentUser';
+import { useVisitDetails } from '../../hooks/useVisitDetails';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { DetailCard } from '../common/DetailCard';
+import { InitialsAvatar } from '../common/InitialsAvatar';
+import { Row } from '../common/Layout';
+import { Pill } from '../common/Pill';
+import { Sheet, SheetTitle } from '../common/Sheet';
+
+interface PatientDrawerProps {
+  scheduledCase: ScheduledCase;
+  /** Hides the link to the patient's page. */
+  isOnPatientPage?: boolean;
+  onClose: () => void;
+}
+
+export function PatientDrawer({ scheduledCase, isOnPatientPage, onClose }: PatientDrawerProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const listVisitDetails = useVisitDetails();
+  const canOpenPatient = usePermission('managePractice') && !isOnPatientPage;
+  const { patient, office, scheduledStart, lastVisit, cancelReason } = scheduledCase;
+
+  function openPatient() {
+    onClose();
+    navigation.navigate('Patient', { patientId: patient.id });
+  }
+
+  return (
+    <Sheet
+      title={patient.name}
+      onClose={onClose}
+      header={
+        <Row gap="md">
+          <InitialsAvatar name={patient.name} />
+          <SheetTitle
+            title={patient.name}
+            subtitle={formatDemographics(patient, getCaseDate(scheduledCase))}
+          />
+          <StatusSelector scheduledCase={scheduledCase} />
+        </Row>
+      }
+      footer={<DrawerActions scheduledCase={scheduledCase} onClose={onClose} />}
+    >
+      <Row wrap>
+        <Pill
+          icon={Clock}
+          label={t('cases.scheduled', { time: formatTime(scheduledStart, office.timezone) })}
+        />
+        <AllergyPill allergies={patient.allergies} />
+        <ActualTime scheduledCase={scheduledCase} />
+      </Row>
+      {!!cancelReason && (
+        <Banner
+          tone="neutral"
+          icon={CalendarX}
+          title={t('cases.status.cancelled')}
+          message={cancelReason}
+        />
+      )}
+      {lastVisit && <RepeatBadgeButton visit={lastVisit} />}
+      <DetailCard title={t('cases.visit')} details={listVisitDetails(scheduledCase)} isOutlined />
+      <DetailCard
+        title={t('cases.patient')}
+        details={[...listHealthDetails(patient), ...listContactDetails(patient)]}
+        isOutlined
+      >
+        {canOpenPatient && (
+          <Button label={t('cases.openPatient')} variant="tinted" isCompact onPress={openPatient} />
+        )}
+      </DetailCard>
+    </Sheet>
+  );
+}

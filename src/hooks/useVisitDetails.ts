@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePayerName } from './usePayers';
+import { useStaffNames } from './useStaff';
+import { getCaseDate } from '../domain/cases';
+import { formatDate } from '../domain/dates';
+import { formatMoney } from '../domain/money';
+import { formatScheduledRange } from '../domain/scheduledRange';
+import type { Detail, ScheduledCase } from '../domain/types';
+
+/** Returns a function that lists an appointment's fields as users read them. */
+export function useVisitDetails(): (scheduledCase: ScheduledCase) => Detail[] {
+  const { t } = useTranslation();
+  const getStaffNames = useStaffNames();
+  const getPayerName = usePayerName();
+
+  return function listVisitDetails(scheduledCase) {
+    const { depositCents, depositCoversMin } = scheduledCase;
+    const deposit = t('cases.depositDetail', {
+      amount: formatMoney(depositCents),
+      count: depositCoversMin,
+    });
+    return [
+      { label: t('cases.procedure'), value: scheduledCase.procedure },
+      { label: t('cases.date'), value: formatDate(getCaseDate(scheduledCase), 'longDate') },
+      { label: t('cases.time'), value: formatScheduledRange(scheduledCase) },
+      { label: t('cases.office'), value: scheduledCase.office.name },
+      { label: t('cases.dentist'), value: scheduledCase.dentist },
+      { label: t('cases.providers'), value: getStaffNames(...scheduledCase.providerIds) },
+      { label: t('cases.assistants'), value: getStaffNames(...scheduledCase.anesAssistantIds) },
+      { label: t('cases.payer'), value: getPayerName(scheduledCase.payerId) },
+      { label: t('cases.deposit'), value: depositCents > 0 ? deposit : null },
+    ];
+  };
+}

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import moment from 'moment-timezone';
+
+import { buildCase, buildOffice, buildSchedule, buildUser } from '../../../test/fixtures';
+import { createPracticeApi, pressButton, renderSignedInApp } from '../../../test/renderApp';
+
+afterEach(() => {
+  moment.tz.setDefault();
+  jest.restoreAllMocks();
+});
+
+test('a phone in Tokyo shows a 23:30 case on its office day when daylight saving starts', async () => {
+  moment.tz.setDefault('Asia/Tokyo');
+  jest.spyOn(moment.tz, 'guess').mockReturnValue('Asia/Tokyo');
+  const office = buildOffice({ timezone: 'America/Los_Angeles' });
+  const lateCase = buildCase({ office, scheduledStart: '2027-03-15T06:30:00Z' });
+  createPracticeApi()
+    .setResponse('GET /offices', [office])
+    .setResponse('GET /schedule', ({ params }) =>
+      params.date === '2027-03-14' ? buildSchedule(lateCase) : buildSchedule(),
+    );
+  await renderSignedInApp();
+
+  for (const name of [
+    /^Jump to Date/,
+    'Next month',
+    'Next month',
+    'March 14, 2027',
+    /Maya Torres/,
+  ]) {
+    await pressButton(name);
+  }
+
+  expect(await screen.findByText('Scheduled 11:30 PM')).toBeVisible();
+  expect(screen.getByText('March 14, 2027')).toBeVisible();
+});
+
+test("office staff get the last visit's summary instead of its chart", async () => {
+  const lastVisit = {
+    appointmentId: 'case-0',
+    scheduledStart: '2026-12-14T15:00:00Z',
+    localDate: '2026-12-14',
+    officeName: 'Maple Dental',
+    procedure: 'Crowns',
+    providerIds: [],
+    hasChart: true,
+    outcome: 'completed, PONV',
+  };
+  createPracticeApi({
+    user: buildUser({ role: 'officeStaff' }),
+    cases: [buildCase({ lastVisit })],
+  });
+  await renderSignedInApp();
+
+  await pressButton(/Maya Torres/);
+  await pressButton(/Dec 14, 2026/);
+
+  expect(await screen.findByText('Crowns')).toBeVisible();
+});
