@@ -4,6 +4,7 @@ import { WebSocket } from 'ws';
 import type { AppDriver } from './AppDriver';
 import { API_URL } from './environment';
 import type { Practice } from './Practice';
+import { getTimeFromNow } from './times';
 import type { Schemas } from '../../src/domain/types';
 
 type Reading = Pick<Schemas['Reading'], 'kind' | 'value'> & Partial<Schemas['Reading']>;
@@ -29,6 +30,23 @@ export class TestKit {
     await this.practice.callApi('POST', `/kits/${this.id}/connect`, { chartId, startedAt });
   }
 
+  /** Sends HR and SpO2 once a minute between two minute offsets from now, and returns the first time. */
+  async sendSignal(heartRate: number, firstMinute: number, lastMinute = 0): Promise<string> {
+    const startedAt = getTimeFromNow(firstMinute);
+    const times = Array.from(
+      { length: lastMinute - firstMinute + 1 },
+      (_, index) => Date.parse(startedAt) + index * 60_000,
+    );
+    const readings = [...times, ...(lastMinute === 0 ? [Date.now()] : [])]
+      .map(time => new Date(time).toISOString())
+      .flatMap((measuredAt): Reading[] => [
+        { kind: 'hr', value: heartRate, measuredAt },
+        { kind: 'spo2', value: 99, measuredAt },
+      ]);
+    await this.sendReadings(...readings);
+    return startedAt;
+  }
+
   /** Resolves when the server has acknowledged the frame. A reading is measured now unless it says otherwise. */
   async sendReadings(...readings: Reading[]): Promise<void> {
     const measuredAt = new Date().toISOString();
@@ -48,7 +66,7 @@ export class TestKit {
 
 /** Connects the open chart to its office's only kit, through the kit sheet. */
 export async function connectKit({ page }: AppDriver): Promise<void> {
-  await page.getByRole('button', { name: /Tap to connect/ }).click();
+  await page.getByTestId('kit-status').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Connect', exact: true }).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }

@@ -24,6 +24,10 @@ export function isPending(entry: OutboxEntry): boolean {
   return entry.rejectionCode === undefined;
 }
 
+export function isKitEntry(entry: OutboxEntry): boolean {
+  return 'kitId' in entry.request;
+}
+
 export function listOperations(entries: readonly OutboxEntry[]): Operation[] {
   return entries.flatMap(({ request }) =>
     request.kind === 'operation' ? [request.operation] : [],

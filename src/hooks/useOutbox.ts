@@ -1,20 +1,29 @@
 import { shallowEqual } from 'react-redux';
 
 import { useStoreSelector } from './useStore';
-import { isPending, type OutboxEntry } from '../domain/outbox';
+import { isKitEntry, isPending, type OutboxEntry } from '../domain/outbox';
 
-export function usePendingEntries(chartId: string): OutboxEntry[] {
+function useChartEntries(
+  chartId: string,
+  predicate: (entry: OutboxEntry) => boolean,
+): OutboxEntry[] {
   return useStoreSelector(
-    state => state.outbox.entries.filter(entry => entry.chartId === chartId && isPending(entry)),
+    state => state.outbox.entries.filter(entry => entry.chartId === chartId && predicate(entry)),
     shallowEqual,
   );
 }
 
+export function usePendingEntries(chartId: string): OutboxEntry[] {
+  return useChartEntries(chartId, isPending);
+}
+
+/** Returns the chart's rejected entries, except kit requests, which the kit's sheet resolves. */
 export function useRejectedEntries(chartId: string): OutboxEntry[] {
-  return useStoreSelector(
-    state => state.outbox.entries.filter(entry => entry.chartId === chartId && !isPending(entry)),
-    shallowEqual,
-  );
+  return useChartEntries(chartId, entry => !isPending(entry) && !isKitEntry(entry));
+}
+
+export function useRejectedKitEntries(chartId: string): OutboxEntry[] {
+  return useChartEntries(chartId, entry => !isPending(entry) && isKitEntry(entry));
 }
 
 /** Counts the entries, of every chart, that the server has not accepted. */

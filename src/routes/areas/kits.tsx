@@ -1,3 +1,4 @@
+import { KitEditorScreen, type KitEditorParams } from '../../screens/Kits/KitEditorScreen';
 import { KitsScreen } from '../../screens/Kits/KitsScreen';
 import { AppStack } from '../stack';
 
@@ -5,6 +6,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Kits: undefined;
+      KitEditor: KitEditorParams;
     }
   }
 }
@@ -12,5 +14,6 @@ declare global {
 export const kitScreens = (
   <AppStack.Group>
     <AppStack.Screen name="Kits" component={KitsScreen} />
+    <AppStack.Screen name="KitEditor" component={KitEditorScreen} />
   </AppStack.Group>
 );

@@ -1,3 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import MonitorDot from 'lucide-react-native/icons/monitor-dot';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { KitActionsSheet } from './KitActionsSheet';
+import { type IssuedToken, KitTokenView } from './KitTokenView';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
+import { IconTile } from '../../components/common/IconTile';
+import { ListRow, RowList } from '../../components/common/ListRow';
+import { QueryView } from '../../components/common/QueryView';
+import { Screen, ScreenContent } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { KitStatePill } from '../../components/kit/KitStatePill';
+import { joinDetails } from '../../domain/text';
+import type { Kit } from '../../domain/types';
+import { useKits } from '../../hooks/useKits';
+import { useOffices } from '../../hooks/useOffices';
+
 export function KitsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const kitsQuery = useKits();
+  const offices = useOffices().data;
+  const [selectedKitId, setSelectedKitId] = useState<string | null>(null);
+  const [issuedToken, setIssuedToken] = useState<IssuedToken | null>(null);
+  const selectedKit = kitsQuery.data?.find(kit => kit.id === selectedKitId);
+  const addAction = {
+    label: t('kits.settings.add'),
+    onPress: () => navigation.navigate('KitEditor', {}),
+  };
+
+  function describeKit({ officeId, openSession }: Kit): string {
+    return joinDetails(
+      offices?.find(office => office.id === officeId)?.name,
+      openSession && t('kits.settings.inUse'),
+    );
+  }
+
+  if (issuedToken) {
+    return <KitTokenView issuedToken={issuedToken} onDone={() => setIssuedToken(null)} />;
+  }
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('kits.settings.title')}
+          action={<IconButton icon={Plus} color="primary" {...addAction} />}
+        />
+      }
+    >
+      <QueryView query={kitsQuery}>
+        {kits =>
+          kits.length === 0 ? (
+            <EmptyState
+              icon={MonitorDot}
+              title={t('kits.list.empty')}
+              message={t('kits.settings.emptyDetail')}
+              action={<Button {...addAction} />}
+            />
+          ) : (
+            <ScreenContent onRefresh={kitsQuery.refetch}>
+              <Card isList>
+                <RowList>
+                  {kits.map(kit => (
+                    <ListRow
+                      key={kit.id}
+                      leading={<IconTile icon={MonitorDot} />}
+                      title={kit.name}
+                      subtitle={describeKit(kit)}
+                      trailing={<KitStatePill kit={kit} />}
+                      onPress={() => setSelectedKitId(kit.id)}
+                    />
+                  ))}
+                </RowList>
+              </Card>
+            </ScreenContent>
+          )
+        }
+      </QueryView>
+      {selectedKit && (
+        <KitActionsSheet
+          kit={selectedKit}
+          subtitle={describeKit(selectedKit)}
+          onTokenIssued={setIssuedToken}
+          onClose={() => setSelectedKitId(null)}
+        />
+      )}
+    </Screen>
+  );
 }

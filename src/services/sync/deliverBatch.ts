@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { listOperations, type OutboxEntry } from '../../domain/outbox';
+import { isKitEntry, listOperations, type OutboxEntry } from '../../domain/outbox';
 import { isRefusal } from '../../network/apiError';
 import type { QueryPersister } from '../../network/queryClient';
 import { fetchChart, getChartQuery, openChart, postOperations } from '../api/charts';
@@ -13,10 +13,17 @@ const TEMPORARY_STATUSES = [401, 408, 429];
 
 export type Batch = [OutboxEntry, ...OutboxEntry[]];
 
-/** Returns the first entry, with the operations on the same chart that directly follow an operation. */
+/** Returns the first entry with, for an operation, those that directly follow it on its chart, or a connect's release. */
 export function takeBatch([first, ...others]: readonly OutboxEntry[]): Batch | null {
   if (!first) {
     return null;
+  }
+  if (first.request.kind === 'connectKit') {
+    // Without its end, a case charted offline would collide with every session that came after it.
+    const next = others.find(entry => entry.chartId === first.chartId && isKitEntry(entry));
+    const isRelease =
+      next?.request.kind === 'releaseKit' && next.request.kitId === first.request.kitId;
+    return isRelease ? [first, next] : [first];
   }
   const batch: Batch = [first];
   for (const entry of others.slice(0, MAX_BATCH_SIZE - 1)) {
@@ -42,15 +49,21 @@ export async function deliverBatch(batch: Batch): Promise<OutboxEntry[]> {
 }
 
 async function sendBatch(batch: Batch): Promise<OutboxEntry[]> {
-  const [first] = batch;
+  const [first, second] = batch;
   const { chartId, request } = first;
   switch (request.kind) {
     case 'openChart':
       await openChart(first);
       return batch;
-    case 'connectKit':
-      await connectKit(request.kitId, { chartId, startedAt: request.startedAt });
+    case 'connectKit': {
+      const endedAt = second?.request.kind === 'releaseKit' ? second.request.endedAt : undefined;
+      await connectKit(request.kitId, { chartId, startedAt: request.startedAt, endedAt });
+      if (endedAt) {
+        // The connect changes nothing if the chart already had the kit.
+        await releaseKit(request.kitId, { chartId, endedAt });
+      }
       return batch;
+    }
     case 'releaseKit':
       await releaseKit(request.kitId, { chartId, endedAt: request.endedAt });
       return batch;

@@ -12,8 +12,18 @@ import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useLatestVitals } from '../../../hooks/useLiveVitals';
 import { colors, vitalColors } from '../../../styles/colors';
 import { useChartContext } from '../chartContext';
+import { BufferingNote } from '../kit/BufferingNote';
 
 export function LiveStrip() {
+  return (
+    <>
+      <LiveValues />
+      <BufferingNote />
+    </>
+  );
+}
+
+function LiveValues() {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const now = useCurrentTime(5 * SECOND_MS);

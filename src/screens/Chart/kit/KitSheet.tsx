@@ -1,82 +1,96 @@
-import MonitorDot from 'lucide-react-native/icons/monitor-dot';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateId } from 'uuid';
 
+import { ConnectedPanel } from './ConnectedPanel';
+import { ConnectPanel } from './ConnectPanel';
+import { InUsePanel } from './InUsePanel';
+import { KitListPanel } from './KitListPanel';
+import { type SessionDraft, SessionEditorPanel } from './SessionEditorPanel';
+import { SessionList } from './SessionList';
+import { useChartKit } from './useChartKit';
 import { Button } from '../../../components/common/Button';
-import { Card } from '../../../components/common/Card';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { IconTile } from '../../../components/common/IconTile';
-import { ListRow, RowList } from '../../../components/common/ListRow';
-import { QueryView } from '../../../components/common/QueryView';
-import { Sheet } from '../../../components/common/Sheet';
-import { formatTimeAgo, toIsoString } from '../../../domain/time';
+import { Row } from '../../../components/common/Layout';
+import { findKitConflict, isUsedByOtherChart } from '../../../domain/kits';
+import { toMilliseconds } from '../../../domain/time';
 import type { Kit } from '../../../domain/types';
-import { useConnectedKit, useKits } from '../../../hooks/useKits';
-import { useRuntime } from '../../../hooks/useRuntime';
-import { getCurrentTime } from '../../../network/serverClock';
+import { useRejectedKitEntries } from '../../../hooks/useOutbox';
 import { useChartContext } from '../chartContext';
 
 export function KitSheet() {
   const { t } = useTranslation();
-  const { scheduledCase, closeSheet } = useChartContext();
-  const kitsQuery = useKits();
+  const { chart } = useChartContext();
+  const { kits, connectedKit, officeKit, isReachable, now } = useChartKit();
+  const conflict = findKitConflict(useRejectedKitEntries(chart.id), chart.anesEnd);
+  // Undefined selects the default kit, and null opens the list.
+  const [selectedKitId, setSelectedKitId] = useState<string | null>();
+  const [pickedStart, setPickedStart] = useState<number | null>(null);
+  const [draft, setDraft] = useState<SessionDraft | null>(null);
 
-  return (
-    <Sheet title={t('kits.title')} subtitle={scheduledCase.office.name} onClose={closeSheet}>
-      <QueryView query={kitsQuery}>
-        {kits => <KitList kits={kits.filter(kit => kit.officeId === scheduledCase.officeId)} />}
-      </QueryView>
-    </Sheet>
+  const kitId =
+    conflict?.kitId ??
+    connectedKit?.id ??
+    (selectedKitId === undefined ? officeKit?.id : selectedKitId);
+  const kit = kits.find(({ id }) => id === kitId);
+  const sessionList = <SessionList onEdit={setDraft} />;
+
+  function selectKit(id: string | null, start: number | null = null) {
+    setSelectedKitId(id);
+    setPickedStart(start);
+  }
+
+  function attachReadings({ id }: Kit) {
+    const end = Math.min(now, toMilliseconds(chart.anesEnd ?? now));
+    const start = Math.min(end, toMilliseconds(chart.anesStart ?? now));
+    setDraft({ id: generateId(), kitId: id, interval: { start, end }, isNew: true });
+  }
+
+  if (draft) {
+    return <SessionEditorPanel draft={draft} />;
+  }
+  if (!kit) {
+    return <KitListPanel onSelect={({ id }) => selectKit(id)}>{sessionList}</KitListPanel>;
+  }
+
+  const canAttach = chart.anesStart !== null;
+  const canChangeKit = !connectedKit && kits.some(other => other !== kit && !other.isRevoked);
+  const details = !conflict && (
+    <>
+      {sessionList}
+      {(canAttach || canChangeKit) && (
+        <Row justify="center" gap="none" wrap>
+          {canAttach && (
+            <Button
+              label={t('kits.sessions.attach')}
+              variant="link"
+              isCompact
+              onPress={() => attachReadings(kit)}
+            />
+          )}
+          {canChangeKit && (
+            <Button
+              label={t('kits.otherKit')}
+              variant="link"
+              isCompact
+              onPress={() => selectKit(null)}
+            />
+          )}
+        </Row>
+      )}
+    </>
   );
-}
+  const panelProps = { kit, pickedStart, onPickStart: (time: number) => selectKit(kit.id, time) };
 
-function KitList({ kits }: { kits: Kit[] }) {
-  const { t } = useTranslation();
-  const { outbox } = useRuntime();
-  const { chart, closeSheet } = useChartContext();
-  const connectedKit = useConnectedKit(chart.id);
-
-  function toggleConnection({ id: kitId }: Kit) {
-    const time = toIsoString(getCurrentTime());
-    outbox.enqueueRequests({ chartId: chart.id, patientId: chart.patientId }, [
-      connectedKit
-        ? { kind: 'releaseKit', kitId, endedAt: time }
-        : { kind: 'connectKit', kitId, startedAt: time },
-    ]);
-    closeSheet();
+  if (connectedKit && !conflict) {
+    return <ConnectedPanel kit={kit}>{details}</ConnectedPanel>;
   }
-
-  function describeKit({ openSession, lastReadingAt }: Kit): string {
-    if (openSession && openSession.chartId !== chart.id) {
-      return t('kits.errors.inUse');
-    }
-    return lastReadingAt
-      ? t('kits.lastReading', { age: formatTimeAgo(lastReadingAt, getCurrentTime()) })
-      : t('kits.noReadings');
+  if (conflict || (isReachable && isUsedByOtherChart(kit, chart.id))) {
+    // The key reloads the patients' names when the kit changes hands while the sheet is open.
+    return (
+      <InUsePanel key={kit.openSession?.id} {...panelProps} conflict={conflict}>
+        {details}
+      </InUsePanel>
+    );
   }
-
-  if (kits.length === 0 && !connectedKit) {
-    return <EmptyState icon={MonitorDot} title={t('kits.none')} message={t('kits.chartByHand')} />;
-  }
-  return (
-    <Card isOutlined isList>
-      <RowList>
-        {(connectedKit ? [connectedKit] : kits).map(kit => (
-          <ListRow
-            key={kit.id}
-            leading={<IconTile icon={MonitorDot} />}
-            title={kit.name}
-            subtitle={describeKit(kit)}
-            trailing={
-              <Button
-                label={t(connectedKit ? 'kits.release' : 'kits.connect')}
-                variant={connectedKit ? 'outline' : 'primary'}
-                isCompact
-                onPress={() => toggleConnection(kit)}
-              />
-            }
-          />
-        ))}
-      </RowList>
-    </Card>
-  );
+  return <ConnectPanel {...panelProps}>{details}</ConnectPanel>;
 }

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useChartKit } from './useChartKit';
 import { AppText } from '../../../components/common/AppText';
 import { layoutStyles, Row } from '../../../components/common/Layout';
 import { StatusDot } from '../../../components/common/StatusDot';
 import { Touchable } from '../../../components/common/Touchable';
 import { isReceivingVitals } from '../../../domain/chart/latestVitals';
+import { getKitState, isStreaming, isUsedByOtherChart } from '../../../domain/kits';
 import { joinDetails } from '../../../domain/text';
-import { SECOND_MS } from '../../../domain/time';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useConnectedKit } from '../../../hooks/useKits';
 import { useLatestVitals } from '../../../hooks/useLiveVitals';
+import type { ColorName } from '../../../styles/colors';
 import { sizes, spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
 
@@ -21,28 +21,49 @@ interface KitStatusProps {
   children: ReactNode;
 }
 
+function useStatusLine(): { text: string; dotColor: ColorName } {
+  const { t } = useTranslation();
+  const { chart } = useChartContext();
+  const { connectedKit: kit, officeKit, isReachable, now } = useChartKit();
+  const isLive = isReceivingVitals(useLatestVitals(chart), now);
+
+  if (!kit) {
+    if (!isReachable || !officeKit || !isStreaming(officeKit, now) || chart.anesEnd !== null) {
+      return { text: t('kits.status.notConnected'), dotColor: 'inverseMuted' };
+    }
+    const text = isUsedByOtherChart(officeKit, chart.id)
+      ? joinDetails(officeKit.name, t('kits.status.inUse'))
+      : t('kits.status.streaming', { kit: officeKit.name });
+    return { text, dotColor: 'attentionOnDark' };
+  }
+  if (!isReachable) {
+    return { text: joinDetails(kit.name, t('kits.panel.noNetwork')), dotColor: 'attentionOnDark' };
+  }
+  if (isLive) {
+    const backlog = kit.oldestBufferedAt && t('kits.status.catchingUp');
+    return { text: joinDetails(kit.name, t('kits.states.live'), backlog), dotColor: 'live' };
+  }
+  const state = getKitState(kit, now) === 'offline' ? 'offline' : 'idle';
+  return { text: joinDetails(kit.name, t(`kits.states.${state}`)), dotColor: 'attentionOnDark' };
+}
+
 /** The kit's status line above `children`. Tapping anywhere on it opens the kit's sheet. */
 export function KitStatus({ accessory, children }: KitStatusProps) {
-  const { t } = useTranslation();
-  const { chart, openSheet } = useChartContext();
-  const kit = useConnectedKit(chart.id);
-  const isLive = isReceivingVitals(useLatestVitals(chart), useCurrentTime(5 * SECOND_MS));
-  const connectedColor = isLive ? 'live' : 'attentionOnDark';
+  const { openSheet } = useChartContext();
+  const { text, dotColor } = useStatusLine();
 
   return (
-    <Touchable onPress={() => openSheet({ name: 'kit' })} style={styles.bar}>
+    <Touchable testID="kit-status" onPress={() => openSheet({ name: 'kit' })} style={styles.bar}>
       <Row>
-        <StatusDot color={kit ? connectedColor : 'inverseMuted'} />
+        <StatusDot color={dotColor} />
         <AppText
           variant="caption"
-          color={kit ? 'inverseMuted' : 'inverse'}
+          color={dotColor === 'live' ? 'inverseMuted' : 'inverse'}
           numberOfLines={1}
           isDense
           style={layoutStyles.fill}
         >
-          {kit
-            ? joinDetails(kit.name, t(isLive ? 'kits.live' : 'kits.noReadings'))
-            : t('kits.notConnected')}
+          {text}
         </AppText>
         {accessory}
       </Row>

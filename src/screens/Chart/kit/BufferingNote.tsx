@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { useChartKit } from './useChartKit';
+import { AppText } from '../../../components/common/AppText';
+import { getKitState } from '../../../domain/kits';
+
+/** Shown on the live strip while this device or the connected kit is offline. */
+export function BufferingNote() {
+  const { t } = useTranslation();
+  const { connectedKit, isReachable, now } = useChartKit();
+
+  if (!connectedKit || (isReachable && getKitState(connectedKit, now) !== 'offline')) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" color="attentionOnDark" isDense>
+      {t(isReachable ? 'kits.status.kitOffline' : 'kits.status.buffering')}
+    </AppText>
+  );
+}

@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+
+import { CompetingCasesCard } from './CompetingCasesCard';
+import type { ConnectPanelProps } from './ConnectPanel';
+import { InUseActions } from './InUseActions';
+import { KitPanel } from './KitPanel';
+import { TrendPicker } from './TrendPicker';
+import { useKitConnection } from './useKitConnection';
+import { useKitStart } from './useKitStart';
+import { useKitTrend } from './useKitTrend';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { QueryView } from '../../../components/common/QueryView';
+import { CardListSkeleton } from '../../../components/common/Skeleton';
+import { type KitConflict, type KitTrend, listOverlappingSessions } from '../../../domain/kits';
+import { toMilliseconds } from '../../../domain/time';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useToast } from '../../../hooks/useToast';
+import { useChartContext } from '../chartContext';
+
+interface InUsePanelProps extends ConnectPanelProps {
+  conflict: KitConflict | null;
+}
+
+export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }: InUsePanelProps) {
+  const { t } = useTranslation();
+  const { outbox } = useRuntime();
+  const showToast = useToast();
+  const { chart, scheduledCase, closeSheet } = useChartContext();
+  const { clearProposedEnd } = useKitConnection(kit);
+  const { start, needsBoundary, isLoading } = useKitStart(
+    kit,
+    pickedStart ?? conflict?.interval.start ?? null,
+  );
+  const interval = { start, end: conflict?.interval.end ?? Infinity };
+  const { range, trendQuery } = useKitTrend(kit.id, {
+    ...interval,
+    start: Math.min(start, toMilliseconds(chart.anesStart ?? start)),
+  });
+  const isPast = interval.end !== Infinity || kit.openSession === null;
+  const skeleton = <CardListSkeleton cardCount={2} />;
+
+  function dismissConflict() {
+    void outbox.removeEntries(conflict?.entries ?? []);
+  }
+
+  function dismissAndClose() {
+    dismissConflict();
+    closeSheet();
+  }
+
+  function handleConnected() {
+    clearProposedEnd();
+    dismissAndClose();
+    showToast({
+      message: isPast ? t('kits.sessions.saved') : t('kits.connected', { kit: kit.name }),
+    });
+  }
+
+  function handleCaseEnded() {
+    // The next panel offers to connect from where the other case's readings end.
+    onPickStart(start);
+    dismissConflict();
+  }
+
+  function renderChoices(trend: KitTrend) {
+    const sessions = listOverlappingSessions(trend, interval).filter(
+      session => session.chartId !== chart.id,
+    );
+    return (
+      <>
+        <CompetingCasesCard kit={kit} sessions={sessions} />
+        {needsBoundary && !conflict && (
+          <AppText variant="detail" color="muted">
+            {t('kits.trend.noGap', { patient: scheduledCase.patient.name })}
+          </AppText>
+        )}
+        {(needsBoundary || conflict) && (
+          <TrendPicker
+            trend={trend}
+            range={range}
+            selection={interval}
+            edge="start"
+            precedingSessions={trend.sessions.filter(session => session.chartState === 'sent')}
+            onChange={onPickStart}
+          />
+        )}
+        <InUseActions
+          kit={kit}
+          interval={interval}
+          sessions={sessions}
+          onConnected={handleConnected}
+          onCaseEnded={handleCaseEnded}
+        />
+      </>
+    );
+  }
+
+  return (
+    <KitPanel
+      title={t(isPast ? 'kits.inUse.pastTitle' : 'kits.inUse.title', { kit: kit.name })}
+      tone="warning"
+    >
+      <AppText>{t(isPast ? 'kits.inUse.pastMessage' : 'kits.inUse.message')}</AppText>
+      {isLoading ? (
+        skeleton
+      ) : (
+        <QueryView query={trendQuery} skeleton={skeleton}>
+          {renderChoices}
+        </QueryView>
+      )}
+      <Button label={t('kits.chartByHand')} variant="link" onPress={dismissAndClose} />
+      {children}
+    </KitPanel>
+  );
+}

@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { TimeInterval } from '../../../domain/kits';
+import { DAY_MS, floorToMinute, MINUTE_MS } from '../../../domain/time';
+import { getCurrentTime } from '../../../network/serverClock';
+import { getKitTrendQuery } from '../../../services/api/kits';
+
+const MARGIN_MS = 30 * MINUTE_MS;
+
+/** Loads the kit's trend around the first render's `interval`, so the graph holds still while it is edited. */
+export function useKitTrend(kitId: string, interval: TimeInterval) {
+  const [range] = useState<TimeInterval>(() => {
+    const now = getCurrentTime();
+    const start = floorToMinute(Math.min(interval.start, now)) - MARGIN_MS;
+    const end = Math.min(interval.end + MARGIN_MS, now + MINUTE_MS, start + DAY_MS);
+    return { start, end: floorToMinute(end) };
+  });
+  return { range, trendQuery: useQuery(getKitTrendQuery(kitId, range)) };
+}
