@@ -24,6 +24,8 @@ def list_events(db: Session, event_filter: AuditEventFilter) -> Page[AuditEventR
             Device.name.label("device_name"),
             Patient.name.label("patient_name"),
         )
+        # Without the hint, MariaDB can scan from the newest event all the way down to the cursor.
+        .with_hint(AuditEvent, f"FORCE INDEX ({_choose_index(event_filter)})")
         .outerjoin(User, User.id == AuditEvent.user_id)
         .outerjoin(Device, Device.id == AuditEvent.device_id)
         .outerjoin(Patient, Patient.id == AuditEvent.patient_id)
@@ -34,6 +36,14 @@ def list_events(db: Session, event_filter: AuditEventFilter) -> Page[AuditEventR
     ).all()
     events = [AuditEventResponse.model_validate(row) for row in rows[:PAGE_SIZE]]
     return Page(items=events, next_cursor=str(events[-1].id) if len(rows) > PAGE_SIZE else None)
+
+
+def _choose_index(event_filter: AuditEventFilter) -> str:
+    if event_filter.patient_id:
+        return "ix_audit_events_patient_id_occurred_at"
+    if event_filter.user_id:
+        return "ix_audit_events_user_id_occurred_at"
+    return "ix_audit_events_org_id_occurred_at"
 
 
 def _build_conditions(db: Session, event_filter: AuditEventFilter) -> list[ColumnElement[bool]]:
