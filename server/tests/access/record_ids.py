@@ -64,6 +64,11 @@ class RecordIds:
         return KitClient(self.practice).id
 
     @cached_property
+    def session_id(self):
+        response = self.practice.provider.post(f"/kits/{self.kit_id}/connect", {"chartId": self.chart_id})
+        return response.raise_for_status().json()["id"]
+
+    @cached_property
     def template_id(self):
         body = {"name": "Pediatric", "ownerId": self.owner_id}
         return self.practice.provider.put(f"/templates/{generate_id()}", body).raise_for_status().json()["id"]

@@ -35,6 +35,20 @@ def test_sign_out_closes_an_open_stream(chart, provider):
         assert receive_close_frame(socket) == (4401, "deviceRevoked")
 
 
+@pytest.mark.parametrize(
+    ("changes", "expected_frame"),
+    [({"isActive": False}, (4401, "deviceRevoked")), ({"role": "officeStaff"}, (4403, "forbidden"))],
+)
+def test_staff_change_closes_an_open_stream(practice, chart, provider, changes, expected_frame):
+    assistant = practice.add_user("anesAssistant")
+    with assistant.open_socket(f"{chart.path}/stream") as socket:
+        socket.receive_json()
+
+        provider.patch(f"/staff/{assistant.id}", changes).raise_for_status()
+
+        assert receive_close_frame(socket) == expected_frame
+
+
 def test_periodic_check_closes_the_stream_of_an_inactive_user(practice, chart, provider, monkeypatch):
     monkeypatch.setattr("tidemark.auth.sockets.SESSION_CHECK_INTERVAL_SECONDS", 0.01)
     with provider.open_socket(f"{chart.path}/stream") as socket:
