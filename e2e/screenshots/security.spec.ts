@@ -1,0 +1,61 @@
+import { test } from '../support/fixtures';
+import { signInOtherDevice } from '../support/otherDevice';
+
+const LONG_NAME = 'Alexandria Montgomery-Featherstonehaughs';
+
+test('devices', async ({ app, practice }) => {
+  const { email } = practice.members.provider.user;
+  await app.signIn(email);
+  await app.openTab('Settings');
+  await app.pressButtons(/^Your devices/);
+  await app.getText('This device').waitFor();
+  await app.saveScreenshot('devices-empty');
+  await signInOtherDevice(email, 'Operatory iPad');
+  await signInOtherDevice(email, LONG_NAME);
+  await app.pressButtons('Back', /^Your devices/);
+  await app.getText('Operatory iPad').waitFor();
+  await app.saveScreenshot('devices');
+  await app.pressButtons('Sign out Operatory iPad');
+  await app.saveScreenshot('devices-confirmation');
+  await app.setOffline(true);
+  await app.pressButtons('Sign out device');
+  await app.getText(/^Can't reach Tidemark/).waitFor();
+  await app.saveScreenshot('devices-offline');
+});
+
+test('audit log', async ({ app, practice }) => {
+  await practice.startChart(await practice.createAppointment());
+  await app.signIn(practice.members.admin.user.email);
+  await practice.createPatient({ name: LONG_NAME });
+  await app.openTab('Settings');
+  await app.pressButtons(/^Audit log/);
+  await app.getText('Changed chart').waitFor();
+  await app.saveScreenshot('audit-log');
+  await app.pressButtons(/^Filter by patient/);
+  await app.getText(/^Born/).waitFor();
+  await app.saveScreenshot('audit-log-patients');
+  await app.selectOption(/^Alexandria/);
+  await app.pressButtons(/^Filter by date/, 'Today');
+  await app.getText('Added patient').waitFor();
+  await app.saveScreenshot('audit-log-filtered');
+  await app.pressButtons(/^Filter by user/);
+  await app.saveScreenshot('audit-log-users');
+  await app.selectOption(new RegExp(practice.members.officeStaff.user.displayName));
+  await app.getText('No matching activity').waitFor();
+  await app.saveScreenshot('audit-log-empty');
+  await app.setOffline(true);
+  await app.pressButtons('Clear filters');
+  await app.saveScreenshot('audit-log-offline');
+});
+
+test('loading and error states', async ({ app, practice }) => {
+  await app.page.route('**/audit-events*', () => {});
+  await app.page.route('**/devices', route => route.abort());
+  await app.signIn(practice.members.provider.user.email);
+  await app.openTab('Settings');
+  await app.pressButtons(/^Audit log/);
+  await app.saveScreenshot('audit-log-loading');
+  await app.pressButtons('Back', /^Your devices/);
+  await app.getButton('Retry').waitFor();
+  await app.saveScreenshot('devices-error');
+});

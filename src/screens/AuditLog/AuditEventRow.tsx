@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Eye from 'lucide-react-native/icons/eye';
+import LogIn from 'lucide-react-native/icons/log-in';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { IconTile } from '../../components/common/IconTile';
+import { Row, Stack } from '../../components/common/Layout';
+import { type AuditEvent, describeAuditEvent } from '../../domain/auditLog';
+import { formatDate, getLocalDate } from '../../domain/dates';
+import { joinDetails } from '../../domain/text';
+import { formatTime } from '../../domain/time';
+import type { Tone } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
+
+const ACTION_TILES: Record<AuditEvent['action'], { icon: LucideIcon; tone: Tone }> = {
+  signIn: { icon: LogIn, tone: 'primary' },
+  read: { icon: Eye, tone: 'neutral' },
+  create: { icon: Plus, tone: 'info' },
+  update: { icon: Pencil, tone: 'info' },
+  delete: { icon: Trash, tone: 'danger' },
+  send: { icon: Send, tone: 'success' },
+  export: { icon: Share, tone: 'warning' },
+  payment: { icon: CreditCard, tone: 'success' },
+};
+
+export function AuditEventRow({ event, timezone }: { event: AuditEvent; timezone: string }) {
+  return (
+    <Row accessible gap="md" align="flex-start" style={styles.row}>
+      <IconTile {...ACTION_TILES[event.action]} />
+      <Stack fill>
+        <AppText weight="semibold">{describeAuditEvent(event)}</AppText>
+        {!!event.patientName && <AppText variant="detail">{event.patientName}</AppText>}
+        <AppText variant="detail" color="muted">
+          {joinDetails(event.userName, event.deviceName)}
+        </AppText>
+      </Stack>
+      <Stack align="flex-end">
+        <AppText variant="label">{formatTime(event.occurredAt, timezone)}</AppText>
+        <AppText variant="caption" color="muted">
+          {formatDate(getLocalDate(event.occurredAt, timezone), 'shortDate')}
+        </AppText>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+});
