@@ -60,6 +60,13 @@ class RecordIds:
         return ChartClient.open_new(self.practice, patientId=self.patient_id).id
 
     @cached_property
+    def sent_chart_id(self):
+        chart = ChartClient.open_new(self.practice)
+        chart.set_times("10:00", "11:00")
+        chart.send_chart().raise_for_status()
+        return chart.id
+
+    @cached_property
     def kit_id(self):
         return KitClient(self.practice).id
 

@@ -2,6 +2,7 @@
 
 An entry is `"METHOD /path" = "<audience>"`. When the schema alone does not yield a valid request, it is
 `"METHOD /path" = { audience = "<audience>", body = { ... }, query = { ... } }`.
+Its `id_sources` maps a field to another property of `RecordIds` than the one with its name.
 Its `unchecked_ids` lists the fields that are named like ids, but that never load a record.
 """
 
@@ -26,6 +27,7 @@ class Rule:
     audience: str
     body: dict = field(default_factory=dict)
     query: dict = field(default_factory=dict)
+    id_sources: dict = field(default_factory=dict)
     unchecked_ids: list = field(default_factory=list)
 
     def __str__(self):

@@ -90,7 +90,9 @@ def build_request(rule, record_ids, location=(), location_ids=None):
             keys = [*schema.get("required", []), *next_steps]
             return {key: build_value(schema["properties"][key], key, (*position, key)) for key in keys}
         if is_record_id(rule, name):
-            return (location_ids if position == location else record_ids).get_id(name)
+            return (location_ids if position == location else record_ids).get_id(
+                rule.id_sources.get(name, name)
+            )
         return build_scalar(schema, name)
 
     request = build_value(build_request_schema(rule), "", ())

@@ -24,7 +24,7 @@ def list_events(db: Session, event_filter: AuditEventFilter) -> Page[AuditEventR
             Device.name.label("device_name"),
             Patient.name.label("patient_name"),
         )
-        # Without the hint, MariaDB can scan from the newest event all the way down to the cursor.
+        # Without the hint, the optimizer can scan or sort all of the organization's events.
         .with_hint(AuditEvent, f"FORCE INDEX ({_choose_index(event_filter)})")
         .outerjoin(User, User.id == AuditEvent.user_id)
         .outerjoin(Device, Device.id == AuditEvent.device_id)
