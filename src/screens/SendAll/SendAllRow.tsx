@@ -65,6 +65,8 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
   const isCancelled = status === 'cancelled' || !!unsavedCancelReason;
   const isEditable = readiness !== 'sent' && !isSending && !isUnconfirmed;
   const sendError = readiness !== 'sent' && (result.sendError ?? error);
+  const isRefused = readiness !== 'sent' && !!result.sendError;
+  const showsReadiness = readiness !== 'cancelled' && !isUnconfirmed && !isRefused;
   const findings = readiness === 'blocked' ? review?.blockers : review?.warnings;
 
   return (
@@ -88,7 +90,7 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
               : describeCaseTime(scheduledCase)}
           </AppText>
         </Touchable>
-        {readiness !== 'cancelled' && !isUnconfirmed && (
+        {showsReadiness && (
           <Stack>
             <Pill
               label={t(`send.all.readiness.${readiness}`, { count: findings?.length ?? 0 })}
@@ -126,7 +128,15 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
       {!!sendError && (
         <Banner tone="danger" title={t('send.notSent')} message={getErrorMessage(sendError)} />
       )}
-      {review && !isUnconfirmed && ['blocked', 'unacknowledged', 'ready'].includes(readiness) && (
+      {isRefused && (
+        <Button
+          label={t('send.title')}
+          variant="tinted"
+          isCompact
+          onPress={() => navigation.navigate('SendChart', { chartId: id })}
+        />
+      )}
+      {review && showsReadiness && ['blocked', 'unacknowledged', 'ready'].includes(readiness) && (
         <CaseFindings
           chartId={id}
           review={review}

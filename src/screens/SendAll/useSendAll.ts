@@ -1,18 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { LocalDate } from '../../domain/dates';
 import { isPending } from '../../domain/outbox';
 import { type CaseChoices, type CasePlan, type CaseResult, planCase } from '../../domain/sendPlan';
+import type { ScheduledCase } from '../../domain/types';
 import { useSendMutation } from '../../hooks/useSendChart';
 import { useStoreSelector } from '../../hooks/useStore';
 import { isRefusal } from '../../network/apiError';
+import { SCHEDULE_KEY } from '../../services/api/schedule';
 import { cancelCase, getDayReviewQuery } from '../../services/api/submissions';
 
 /** Holds the provider's choices for a day, and saves them case by case on `sendAll`. */
 export function useSendAll(date: LocalDate) {
   const isFocused = useIsFocused();
+  const queryClient = useQueryClient();
   const outboxEntries = useStoreSelector(state => state.outbox.entries);
   const unconfirmedSends = useStoreSelector(state => state.unconfirmedSends);
   const sendMutation = useSendMutation();
@@ -39,15 +42,29 @@ export function useSendAll(date: LocalDate) {
     return planCase(item, choicesById[id] ?? {}, hasUnsyncedEdits);
   });
 
+  /** A refused chart must go through its own review, where the provider sees what changed. */
   function canSendChart({ readiness, scheduledCase: { id } }: CasePlan): boolean {
-    return readiness === 'ready' && !unconfirmedSends[id] && !resultsById[id]?.isSent;
+    const { isSent, sendError } = resultsById[id] ?? {};
+    return readiness === 'ready' && !unconfirmedSends[id] && !isSent && !sendError;
+  }
+
+  async function saveCancellation(scheduledCase: ScheduledCase, reason: string): Promise<void> {
+    const cancelledCase = { ...scheduledCase, ...(await cancelCase(scheduledCase, reason)) };
+    queryClient.setQueryData(getDayReviewQuery(date).queryKey, items =>
+      items?.map(item =>
+        item.scheduledCase.id === cancelledCase.id
+          ? { ...item, scheduledCase: cancelledCase }
+          : item,
+      ),
+    );
+    void queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });
   }
 
   async function submitCase(plan: CasePlan): Promise<CaseResult> {
     const { scheduledCase, review, unsavedCancelReason } = plan;
     if (unsavedCancelReason) {
       try {
-        await cancelCase(scheduledCase, unsavedCancelReason);
+        await saveCancellation(scheduledCase, unsavedCancelReason);
       } catch (cancelError) {
         return { cancelError };
       }

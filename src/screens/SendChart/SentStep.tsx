@@ -9,12 +9,15 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen, ScreenContent, ScreenFooter } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { useSendReconciliation } from '../../hooks/useSendChart';
 import { useStaffNames } from '../../hooks/useStaff';
 
 export function SentStep({ scheduledCase, chart }: CaseChart) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getStaffNames = useStaffNames();
+  // The chart's stream can report the send before its own response arrives, or instead of it.
+  useSendReconciliation(chart.id, false);
 
   return (
     <Screen
