@@ -5,10 +5,9 @@ import { LateEntryLines } from './LateEntryLines';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
-import { Divider } from '../../components/common/Layout';
+import { Divider, Stack } from '../../components/common/Layout';
 import { Pill } from '../../components/common/Pill';
 import { formatDayAndTime } from '../../domain/dayAndTime';
-import { joinDetails } from '../../domain/text';
 import type { Schemas } from '../../domain/types';
 
 export function AddendumCard({
@@ -41,12 +40,14 @@ export function AddendumCard({
         timezone={timezone}
       />
       <Divider />
-      <AppText variant="caption" color="muted">
-        {joinDetails(
-          [signerName, signerCredentials].filter(Boolean).join(', '),
-          formatDayAndTime(signedAt, timezone),
-        )}
-      </AppText>
+      <Stack>
+        <AppText variant="detail" weight="semibold">
+          {[signerName, signerCredentials].filter(Boolean).join(', ')}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {formatDayAndTime(signedAt, timezone)}
+        </AppText>
+      </Stack>
     </Card>
   );
 }

@@ -9,8 +9,9 @@ import type { ScheduledCase } from '../../domain/types';
 import { useSendMutation } from '../../hooks/useSendChart';
 import { useStoreSelector } from '../../hooks/useStore';
 import { isRefusal } from '../../network/apiError';
+import { updateAppointment } from '../../services/api/appointments';
 import { SCHEDULE_KEY } from '../../services/api/schedule';
-import { cancelCase, getDayReviewQuery } from '../../services/api/submissions';
+import { getDayReviewQuery } from '../../services/api/submissions';
 
 /** Holds the provider's choices for a day, and saves them case by case on `sendAll`. */
 export function useSendAll(date: LocalDate) {
@@ -48,13 +49,16 @@ export function useSendAll(date: LocalDate) {
     return readiness === 'ready' && !unconfirmedSends[id] && !isSent && !sendError;
   }
 
-  async function saveCancellation(scheduledCase: ScheduledCase, reason: string): Promise<void> {
-    const cancelledCase = { ...scheduledCase, ...(await cancelCase(scheduledCase, reason)) };
+  async function saveCancellation(
+    scheduledCase: ScheduledCase,
+    cancelReason: string,
+  ): Promise<void> {
+    const { id, version } = scheduledCase;
+    const appointment = await updateAppointment(id, { version, status: 'cancelled', cancelReason });
+    const cancelledCase = { ...scheduledCase, ...appointment };
     queryClient.setQueryData(getDayReviewQuery(date).queryKey, items =>
       items?.map(item =>
-        item.scheduledCase.id === cancelledCase.id
-          ? { ...item, scheduledCase: cancelledCase }
-          : item,
+        item.scheduledCase.id === id ? { ...item, scheduledCase: cancelledCase } : item,
       ),
     );
     void queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });

@@ -25,14 +25,14 @@ import { joinDetails } from '../../domain/text';
 import { formatTime, MINUTE_MS } from '../../domain/time';
 import { useEditChart } from '../../hooks/useChart';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useToast } from '../../hooks/useToast';
+import { usePlatform } from '../../hooks/useRuntime';
 import { spacing } from '../../styles/metrics';
 
 /** The chart's unconfirmed template doses, each with Not given, above one Confirm. */
 export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const { triggerHaptic } = usePlatform();
   const editChart = useEditChart(chart);
   const now = useCurrentTime(MINUTE_MS);
   const [notGivenIds, setNotGivenIds] = useState<string[]>([]);
@@ -47,11 +47,7 @@ export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
 
   function confirmDoses(confirmationEdits: ChartEdit[]) {
     editChart(...confirmationEdits);
-    showToast({
-      message: t('send.doses.confirmed'),
-      onUndo: () =>
-        editChart(...doses.map((entry): ChartEdit => ({ type: 'upsertDrugEntry', entry }))),
-    });
+    triggerHaptic('success');
   }
 
   return (

@@ -4,7 +4,7 @@ import { callApi } from './callApi';
 import { SCHEDULE_KEY } from './schedule';
 import { parseHistoryItem } from '../../domain/chart/history';
 import type { LocalDate } from '../../domain/dates';
-import type { ScheduledCase, Schemas } from '../../domain/types';
+import type { Schemas } from '../../domain/types';
 
 export function getChartReviewQuery(chartId: string, version: number) {
   return queryOptions({
@@ -35,13 +35,6 @@ export function getDayReviewQuery(date: LocalDate) {
     queryKey: ['dayReview', date],
     queryFn: () => callApi('get', '/submissions/day', { query: { date } }),
     gcTime: 0,
-  });
-}
-
-export function cancelCase({ id, version }: ScheduledCase, cancelReason: string) {
-  return callApi('patch', '/appointments/{appointment_id}', {
-    path: { appointment_id: id },
-    body: { version, status: 'cancelled', cancelReason },
   });
 }
 
