@@ -40,6 +40,7 @@ test('offices', async ({ app, practice }) => {
   await app.pressButtons(/^Archive office/, 'Back');
   await app.saveScreenshot('offices');
   await app.pressButtons(/^Saint/);
+  await app.getText('Office archived').waitFor({ state: 'hidden' });
   await app.setOffline(true);
   await app.pressButtons('Save');
   await app.saveScreenshot('offices-offline-save');

@@ -20,12 +20,12 @@ export function createEmailSchema(): Joi.StringSchema {
 
 /** Checks a field with a plain function, which also gets the form's other values. */
 export function createRuleSchema<Value, Values = unknown>(
-  findError: (value: Value, values: Values) => string | null,
+  findError: (value: Value, values: Values) => string | false | null | undefined,
 ): Joi.AnySchema {
   return Joi.any().custom((value: Value, helpers) => {
     const message = findError(value, helpers.state.ancestors[0]);
     // Passed as a variable, because Joi would evaluate braces in a message that quotes a name.
-    return message === null ? value : helpers.message({ custom: '{#message}' }, { message });
+    return message ? helpers.message({ custom: '{#message}' }, { message }) : value;
   });
 }
 

@@ -28,6 +28,9 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
 
   return function leaveScreen() {
     isSaved.current = true;
-    navigation.goBack();
+    // The user may have left during a slow save, and going back would then close another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 }

@@ -88,6 +88,7 @@ function DrugForm({ title, drug, drugs }: { title: string; drug?: Drug; drugs: D
           autoCapitalize="none"
           autoCorrect={false}
           multiline
+          numberOfLines={6}
         />
         <OptionalChipGroup
           label={t('drugList.schedule')}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { Row, Stack } from '../../../components/common/Layout';
+import { FieldPair } from '../../../components/common/FieldPair';
+import { Stack } from '../../../components/common/Layout';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { applyUnitChange, type DrugFormValues } from '../../../domain/practice/drugForm';
 import { NumberField } from '../NumberField';
@@ -19,14 +20,10 @@ export function LocalAnestheticCard() {
   return (
     <Card title={t('drugList.limitAndCartridges')}>
       <Stack gap="xs">
-        <Row align="flex-start">
-          <Stack fill>
-            <NumberField name="limitMgPerKg" label={t('drugList.limitByWeight')} unit="mg/kg" />
-          </Stack>
-          <Stack fill>
-            <NumberField name="limitMg" label={t('drugList.limitOverall')} unit="mg" />
-          </Stack>
-        </Row>
+        <FieldPair>
+          <NumberField name="limitMgPerKg" label={t('drugList.limitByWeight')} unit="mg/kg" />
+          <NumberField name="limitMg" label={t('drugList.limitOverall')} unit="mg" />
+        </FieldPair>
         <AppText variant="detail" color="muted">
           {t('drugList.limitHint')}
         </AppText>

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
-import { joinDetails } from '../../../domain/text';
 import { describeTimezone } from '../../../domain/timezones';
 import type { Office } from '../../../domain/types';
 import { useOffices } from '../../../hooks/useOffices';
@@ -25,7 +24,7 @@ export function OfficesScreen() {
           isArchived ? <IconTile icon={Archive} tone="neutral" /> : <IconTile icon={MapPin} />
         }
         title={name}
-        subtitle={joinDetails(address, describeTimezone(timezone).name)}
+        subtitle={`${address}\n${describeTimezone(timezone).name}`.trim()}
         onPress={() => navigation.navigate('OfficeEditor', { officeId: id })}
       />
     );
