@@ -15,7 +15,9 @@ test('kit in use', async ({ app, practice }) => {
   await app.pressButtons(/In use by another case/);
   await app.getButton('Take over').waitFor();
   await app.saveScreenshot('kit-in-use');
+  await app.closeSheet();
   await kit.sendSignal(78, -9, -4);
+  await app.pressButtons(/In use by another case/);
   await app.getButton('One minute earlier').waitFor();
   await app.saveScreenshot('kit-in-use-no-gap');
   await app.pressButtons('End that case');
@@ -33,6 +35,7 @@ test('connected kit', async ({ app, practice }) => {
   await app.saveScreenshot('kit-session-editor');
   await app.closeSheet();
   await app.setOffline(true);
+  await app.saveScreenshot('kit-buffering');
   await app.pressButtons(/^Kit 2 · No network/);
   await app.saveScreenshot('kit-no-network');
   await app.closeSheet();

@@ -35,7 +35,13 @@ export function getKitTrendQuery(kitId: string, { start, end }: TimeInterval) {
   const query = { start: toIsoString(start), end: toIsoString(end) };
   return queryOptions({
     queryKey: ['kits', 'trend', kitId, query],
-    queryFn: () => callApi('get', '/kits/{kit_id}/trend', { path: { kit_id: kitId }, query }),
+    queryFn: () =>
+      callApi(
+        'get',
+        '/kits/{kit_id}/trend',
+        { path: { kit_id: kitId }, query },
+        { isBackground: true },
+      ),
     gcTime: 0,
   });
 }

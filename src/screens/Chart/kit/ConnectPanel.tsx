@@ -28,10 +28,14 @@ export function ConnectPanel({ kit, pickedStart, onPickStart, children }: Connec
   const { chart, scheduledCase, timezone, closeSheet } = useChartContext();
   const { connectKit, hasPreviousChart } = useKitConnection(kit);
   const { start, needsBoundary, isLoading } = useKitStart(kit, pickedStart);
-  const { range, trendQuery } = useKitTrend(kit.id, {
-    start: toMilliseconds(chart.anesStart ?? start),
-    end: Infinity,
-  });
+  const { range, trendQuery } = useKitTrend(
+    kit.id,
+    {
+      start: toMilliseconds(chart.anesStart ?? start),
+      end: Infinity,
+    },
+    needsBoundary,
+  );
   const patient = scheduledCase.patient.name;
 
   function connectAndClose() {
