@@ -24,13 +24,13 @@ test("cancelling an appointment drops the day's count to zero", async ({ app, pr
   await app.openDrawer('Maya Torres');
   await app.pressButtons('Status: Confirmed');
   await app.selectOption('Cancelled');
-  await app.selectOption('Not fasted');
+  await app.selectOption('Did not fast');
   await app.pressButtons('Cancel appointment');
 
   await expect(app.getText('0 patients')).toBeVisible();
   expect(await practice.callApi('GET', `/appointments/${id}`)).toMatchObject({
     status: 'cancelled',
-    cancelReason: 'Not fasted',
+    cancelReason: 'Did not fast',
   });
 });
 

@@ -75,6 +75,7 @@ test('appointment editor', async ({ app, practice }) => {
   await app.saveScreenshot('appointment-overlap');
   await app.getField('Deposit').fill('12,50');
   await app.pressButtons('Save');
+  await app.getButton('Delete appointment').scrollIntoViewIfNeeded();
   await app.saveScreenshot('appointment-invalid');
   await app.getField('Deposit').clear();
   await practice.callApi('PATCH', `/appointments/${id}`, { procedure: 'Extractions' });

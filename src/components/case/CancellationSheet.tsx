@@ -13,8 +13,8 @@ const REASON_KEYS = [
   'fasting',
   'noShow',
   'rescheduled',
-  'notCleared',
-  'office',
+  'medicalConcern',
+  'dentist',
 ] as const;
 const MAX_REASON_LENGTH = 255;
 

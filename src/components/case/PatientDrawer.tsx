@@ -26,6 +26,9 @@ import { Row } from '../common/Layout';
 import { Pill } from '../common/Pill';
 import { Sheet, SheetTitle } from '../common/Sheet';
 
+// On a small phone, a longer word fits beside the status selector only without the avatar.
+const MAX_WORD_LENGTH_WITH_AVATAR = 12;
+
 interface PatientDrawerProps {
   scheduledCase: ScheduledCase;
   /** Hides the link to the patient's page. */
@@ -39,6 +42,9 @@ export function PatientDrawer({ scheduledCase, isOnPatientPage, onClose }: Patie
   const listVisitDetails = useVisitDetails();
   const canOpenPatient = usePermission('managePractice') && !isOnPatientPage;
   const { patient, office, scheduledStart, lastVisit, cancelReason } = scheduledCase;
+  const hasAvatar = patient.name
+    .split(/[ -]/)
+    .every(word => word.length <= MAX_WORD_LENGTH_WITH_AVATAR);
 
   function openPatient() {
     onClose();
@@ -51,7 +57,7 @@ export function PatientDrawer({ scheduledCase, isOnPatientPage, onClose }: Patie
       onClose={onClose}
       header={
         <Row gap="md">
-          <InitialsAvatar name={patient.name} />
+          {hasAvatar && <InitialsAvatar name={patient.name} />}
           <SheetTitle
             title={patient.name}
             subtitle={formatDemographics(patient, getCaseDate(scheduledCase))}

@@ -26,7 +26,10 @@ export function VisitSummarySheet({
       <DetailCard
         isOutlined
         details={[
-          { label: t('cases.outcome'), value: visit.outcome },
+          {
+            label: t('cases.outcome'),
+            value: visit.outcome.replace(/^./, letter => letter.toUpperCase()),
+          },
           { label: t('cases.procedure'), value: visit.procedure },
           { label: t('cases.office'), value: visit.officeName },
           { label: t('cases.providers'), value: getStaffNames(...visit.providerIds) },

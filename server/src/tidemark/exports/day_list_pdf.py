@@ -25,16 +25,16 @@ from tidemark.schedule.cases import list_cases
 from tidemark.schedule.schemas import ScheduledCase
 
 PATIENT_COLUMNS = (
-    Column("Time", 50, STRONG_STYLE),
+    Column("Time", 48, STRONG_STYLE),
     Column("Patient", 84, STRONG_STYLE),
-    Column("Date of birth", 68),
-    Column("Allergies", 62, ALERT_STYLE),
-    Column("Procedure and dentist", 86),
+    Column("Date of birth", 66),
+    Column("Allergies", 79, ALERT_STYLE),
+    Column("Procedure, dentist", 72),
     Column("Providers", 64),
     Column("Guardian and phone", 74),
-    Column("Status", 54),
+    Column("Status", 53),
 )
-CANCELLED_COLUMNS = (Column("Time", 50), Column("Patient", 152), Column("Reason", 340))
+CANCELLED_COLUMNS = (Column("Time", 48), Column("Patient", 150), Column("Reason", 342))
 STATUS_LABELS = {
     AppointmentStatus.EVALUATION: "Evaluation",
     AppointmentStatus.CONFIRMED: "Confirmed",
