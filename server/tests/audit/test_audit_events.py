@@ -70,6 +70,13 @@ def test_opening_a_kit_stream_is_recorded(assistant, kit, list_events):
         assert wait_until(list_events) == [("read", "kitStream")]
 
 
+def test_stream_of_a_connected_kit_is_recorded_for_its_patient(
+    assistant, connected_kit, list_events, patient_id
+):
+    with assistant.open_socket(f"{connected_kit.path}/stream"):
+        assert wait_until(lambda: list_events(patient_id)) == [("read", "kitStream")]
+
+
 def test_email_sign_in_is_recorded(client, mailer, assistant, list_events):
     request_code(client, assistant.email)
 

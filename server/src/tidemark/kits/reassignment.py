@@ -47,8 +47,7 @@ def take_over_kit(db: Session, actor: Actor, kit_id: str, request: KitTakeoverRe
             _mark_taken(overlap, actor, interval.start)
             rebuild_monitor_cells(db, overlap.chart)
     reserve_interval(kit_id, interval, competing_sessions)
-    session = add_session(db, actor, kit_id, chart, interval)
-    session.id = request.id or uuid4()
+    session = add_session(db, actor, kit_id, chart, interval, request.id)
     rebuild_monitor_cells(db, chart)
     return [session, *overlaps]
 
@@ -73,8 +72,7 @@ def save_session(
     chart, competing_sessions = lock_competing_sessions(db, kit_id, request.chart_id, interval.start)
     session = _find_session(db, session_id, kit_id, chart)
     if session is None:
-        session = add_session(db, actor, kit_id, chart, interval)
-        session.id = session_id
+        session = add_session(db, actor, kit_id, chart, interval, session_id)
     if request.ended_at is None:
         interval = build_interval(interval.start, session.released_at)
     else:

@@ -5,6 +5,7 @@ from fastapi import Query, WebSocket, status
 from pydantic import BaseModel
 from sqlalchemy.orm import Session
 
+from tidemark.appointments.models import Appointment
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
 from tidemark.auth.access import Clinician, Coordinator, Database, Member, ProtectedRouter
@@ -17,7 +18,7 @@ from tidemark.core.schemas import Instant
 from tidemark.kits import reassignment, service, sessions, trends
 from tidemark.kits.ingest import get_kit_channel
 from tidemark.kits.ingest_socket import serve_ingest_socket
-from tidemark.kits.models import Kit
+from tidemark.kits.models import Kit, KitSession
 from tidemark.kits.schemas import (
     KitConnectRequest,
     KitCreateRequest,
@@ -71,11 +72,13 @@ def revoke_kit_token(kit_id: KitId, _actor: Coordinator, db: Database) -> None:
 
 @router.get("/sessions")
 def list_kit_sessions(chart_id: ChartIdQuery, _actor: Clinician, db: Database) -> list[KitSessionResponse]:
+    get_record(db, Appointment, chart_id)
     return [KitSessionResponse.model_validate(item) for item in sessions.list_chart_sessions(db, chart_id)]
 
 
 @router.get("/{kit_id}/signal")
 def get_kit_signal(kit_id: KitId, chart_id: ChartIdQuery, _actor: Clinician, db: Database) -> KitSignal:
+    get_record(db, Appointment, chart_id)
     return trends.get_current_signal(db, kit_id, chart_id)
 
 
@@ -136,7 +139,13 @@ async def stream_readings(websocket: WebSocket, kit_id: KitId, context: Context)
         get_record(db, Kit, kit_id)
         return []
 
-    await relay_channel(websocket, context, get_kit_channel(kit_id), check_kit_exists)
+    def find_patient_id(db: Session) -> UUID | None:
+        open_sessions = sessions.list_sessions(db, KitSession.kit_id == kit_id, KitSession.ended_at.is_(None))
+        return open_sessions[0].patient_id if open_sessions else None
+
+    await relay_channel(
+        websocket, context, get_kit_channel(kit_id), check_kit_exists, find_patient_id=find_patient_id
+    )
 
 
 def _record_session_update(db: Session, actor: Actor, *chart_ids: UUID) -> None:

@@ -6,7 +6,7 @@ takes both locks. Deriving its `ended_at` takes only the chart's.
 
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, event, or_, select
 from sqlalchemy.orm import Session, object_session
@@ -16,7 +16,7 @@ from tidemark.charts.models import Chart, ChartState
 from tidemark.charts.monitor_cells import replace_measurements
 from tidemark.charts.service import check_draft
 from tidemark.core.clock import floor_to_second, get_current_time
-from tidemark.core.queries import get_record, lock_record
+from tidemark.core.queries import get_record, insert_once, lock_record
 from tidemark.kits.errors import ChartHasKitError, KitInUseError
 from tidemark.kits.models import READING_RESOLUTION, Interval, Kit, KitSession
 from tidemark.kits.readings import load_measurements
@@ -75,8 +75,11 @@ def reserve_interval(kit_id: str, interval: Interval, competing_sessions: Sequen
             session.release_at(interval.start)
 
 
-def add_session(db: Session, actor: Actor, kit_id: str, chart: Chart, interval: Interval) -> KitSession:
+def add_session(
+    db: Session, actor: Actor, kit_id: str, chart: Chart, interval: Interval, session_id: UUID | None = None
+) -> KitSession:
     session = KitSession(
+        id=session_id or uuid4(),
         kit_id=kit_id,
         chart_id=chart.id,
         started_at=interval.start,
@@ -85,8 +88,7 @@ def add_session(db: Session, actor: Actor, kit_id: str, chart: Chart, interval: 
         owner_user_id=actor.user.id,
         device_name=actor.device.name,
     )
-    db.add(session)
-    return session
+    return insert_once(db, session, session.id)
 
 
 def connect_kit(db: Session, actor: Actor, kit_id: str, request: KitConnectRequest) -> KitSession:

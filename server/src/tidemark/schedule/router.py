@@ -3,9 +3,11 @@ from uuid import UUID
 
 from fastapi import Query, status
 
+from tidemark.accounts.models import User
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
 from tidemark.auth.access import Coordinator, Database, Member, ProtectedRouter
+from tidemark.core.queries import get_record
 from tidemark.core.schemas import CalendarDate
 from tidemark.schedule import cases, months, patient_router, service
 from tidemark.schedule.schemas import (
@@ -37,6 +39,8 @@ def get_month_schedule(
     provider_id: Annotated[UUID | None, Query(alias="providerId")] = None,
 ) -> MonthSchedule:
     """`date` is any date in the month. Days without patients are omitted."""
+    if provider_id:
+        get_record(db, User, provider_id)
     return months.get_month_schedule(db, date, provider_id)
 
 
@@ -53,6 +57,8 @@ def set_designations(request: DesignationsRequest, _actor: Coordinator, db: Data
 @router.post("/schedule/overlaps")
 def list_overlaps(request: OverlapRequest, actor: Coordinator, db: Database) -> list[ScheduledCase]:
     """List the cases that book one of `providerIds` during the given interval."""
+    for provider_id in request.provider_ids:
+        get_record(db, User, provider_id)
     overlaps = cases.list_overlapping_cases(db, request)
     record_access(db, actor, AuditAction.READ, "schedule", *(case.patient_id for case in overlaps))
     return overlaps
