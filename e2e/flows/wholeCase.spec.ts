@@ -30,7 +30,9 @@ test('a provider charts a case from sign-in to its signed PDF', async ({ app, pr
   });
 
   await test.step('end the case and send the chart', async () => {
-    await app.pressButtons('End time', /^Set \d/, 'Send', 'Send chart');
+    await app.pressButtons('End time', /^Set \d/, 'Send');
+    await app.selectOption(/Send anyway/);
+    await app.pressButtons('Send chart');
     await expect(app.getText('Chart sent')).toBeVisible();
   });
 

@@ -5,12 +5,17 @@ import type { ReactNode } from 'react';
 import { ActiveCaseTasks } from './ActiveCaseTasks';
 import { useOfflinePreload } from '../hooks/useOfflinePreload';
 import { useRuntime } from '../hooks/useRuntime';
+import { billingScreens } from './areas/billing';
 import { chartScreens } from './areas/chart';
+import { considerationScreens } from './areas/considerations';
+import { intakeScreens } from './areas/intake';
 import { kitScreens } from './areas/kits';
+import { productionScreens } from './areas/production';
 import { schedulingScreens } from './areas/scheduling';
 import { securityScreens } from './areas/security';
 import { sendScreens } from './areas/send';
 import { settingsScreens } from './areas/settings';
+import { substanceScreens } from './areas/substances';
 import { AppStack } from './stack';
 
 /** Each screen hosts its own sheets, so they stay behind when another screen is pushed. */
@@ -44,6 +49,11 @@ export function RootStack() {
         {settingsScreens}
         {kitScreens}
         {securityScreens}
+        {intakeScreens}
+        {considerationScreens}
+        {billingScreens}
+        {productionScreens}
+        {substanceScreens}
       </AppStack.Navigator>
     </NavigationContainer>
   );

@@ -18,6 +18,8 @@ import { formatTime } from '../../domain/time';
 import type { ScheduledCase } from '../../domain/types';
 import { usePermission } from '../../hooks/useCurrentUser';
 import { useVisitDetails } from '../../hooks/useVisitDetails';
+import { BillingCard } from '../billing/BillingCard';
+import { BillingPill } from '../billing/BillingPill';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { DetailCard } from '../common/DetailCard';
@@ -25,6 +27,9 @@ import { InitialsAvatar } from '../common/InitialsAvatar';
 import { Row } from '../common/Layout';
 import { Pill } from '../common/Pill';
 import { Sheet, SheetTitle } from '../common/Sheet';
+import { ConsiderationsCard } from '../considerations/ConsiderationsCard';
+import { FilesCard } from '../files/FilesCard';
+import { IntakeCard } from '../intake/IntakeCard';
 
 // On a small phone, a longer word fits beside the status selector only without the avatar.
 const MAX_WORD_LENGTH_WITH_AVATAR = 12;
@@ -73,6 +78,7 @@ export function PatientDrawer({ scheduledCase, isOnPatientPage, onClose }: Patie
           label={t('cases.scheduled', { time: formatTime(scheduledStart, office.timezone) })}
         />
         <AllergyPill allergies={patient.allergies} />
+        <BillingPill scheduledCase={scheduledCase} />
         <ActualTime scheduledCase={scheduledCase} />
       </Row>
       {!!cancelReason && (
@@ -84,6 +90,10 @@ export function PatientDrawer({ scheduledCase, isOnPatientPage, onClose }: Patie
         />
       )}
       {lastVisit && <RepeatBadgeButton visit={lastVisit} />}
+      <ConsiderationsCard scheduledCase={scheduledCase} />
+      <IntakeCard patient={patient} scheduledCase={scheduledCase} isOutlined />
+      <FilesCard patientId={patient.id} isOutlined />
+      <BillingCard scheduledCase={scheduledCase} isOutlined />
       <DetailCard title={t('cases.visit')} details={listVisitDetails(scheduledCase)} isOutlined />
       <DetailCard
         title={t('cases.patient')}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { BillingPill } from '../../components/billing/BillingPill';
 import { ActualTime } from '../../components/case/ActualTime';
 import { AllergyPill } from '../../components/case/AllergyPill';
 import { RepeatBadge } from '../../components/case/RepeatBadge';
@@ -8,6 +9,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { layoutStyles, Row, Stack } from '../../components/common/Layout';
 import { Touchable } from '../../components/common/Touchable';
+import { IntakePill } from '../../components/intake/IntakePill';
 import { formatAgeAtVisit, isCaseRunning } from '../../domain/cases';
 import { joinDetails } from '../../domain/text';
 import { formatMeridiem, formatShortTime } from '../../domain/time';
@@ -55,6 +57,8 @@ export function CaseCard({
             <ActualTime scheduledCase={scheduledCase} />
             <AllergyPill allergies={patient.allergies} />
             {scheduledCase.lastVisit && <RepeatBadge visit={scheduledCase.lastVisit} />}
+            <IntakePill scheduledCase={scheduledCase} />
+            <BillingPill scheduledCase={scheduledCase} />
           </Row>
         </Stack>
       </Card>

@@ -11,6 +11,8 @@ import { IconButton } from '../../components/common/IconButton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen, ScreenContent, ScreenFooter } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { FilesCard } from '../../components/files/FilesCard';
+import { IntakeCard } from '../../components/intake/IntakeCard';
 import {
   listContactDetails,
   listHealthDetails,
@@ -63,6 +65,8 @@ export function PatientScreen({ route }: StaticScreenProps<{ patientId: string }
             <DetailCard title={t('patients.contact')} details={listContactDetails(patient)} />
             <DetailCard title={t('patients.insurance')} details={listInsuranceDetails(patient)} />
             <VisitsCard patientId={patientId} />
+            <IntakeCard patient={patient} />
+            <FilesCard patientId={patientId} />
           </ScreenContent>
         )}
       </QueryView>

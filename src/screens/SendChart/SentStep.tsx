@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { CaseSummaryCard } from './CaseSummaryCard';
+import { BillingCard } from '../../components/billing/BillingCard';
 import type { CaseChart } from '../../components/case/CaseChartLoader';
 import { ExportChartButton } from '../../components/case/ExportChartButton';
 import { Button } from '../../components/common/Button';
@@ -40,6 +41,7 @@ export function SentStep({ scheduledCase, chart }: CaseChart) {
           title={t('send.sent')}
           message={t('chart.signedBy', { name: getStaffNames(chart.sentById) })}
         />
+        <BillingCard scheduledCase={scheduledCase} />
         <CaseSummaryCard scheduledCase={scheduledCase} chart={chart} />
       </ScreenContent>
     </Screen>

@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MonitorDot from 'lucide-react-native/icons/monitor-dot';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Signature from 'lucide-react-native/icons/signature';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Users from 'lucide-react-native/icons/users';
@@ -18,6 +21,9 @@ export interface SettingsLink {
     | 'Templates'
     | 'DrugList'
     | 'Kits'
+    | 'ConsentTexts'
+    | 'Rates'
+    | 'PaymentSettings'
     | 'Devices'
     | 'AuditLog';
   icon: LucideIcon;
@@ -28,6 +34,9 @@ export const PRACTICE_LINKS: SettingsLink[] = [
   { route: 'PracticeDetails', icon: Building, permission: 'managePractice' },
   { route: 'Offices', icon: MapPin, permission: 'managePractice' },
   { route: 'Staff', icon: Users, permission: 'manageStaff' },
+  { route: 'ConsentTexts', icon: Signature, permission: 'managePractice' },
+  { route: 'Rates', icon: DollarSign, permission: 'managePractice' },
+  { route: 'PaymentSettings', icon: CreditCard, permission: 'managePractice' },
 ];
 
 export const CHARTING_LINKS: SettingsLink[] = [

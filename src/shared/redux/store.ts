@@ -4,6 +4,7 @@ import { persistReducer, type Storage } from 'redux-persist';
 import { calendarReducer } from './calendarSlice';
 import { chartStreamReducer } from './chartStreamSlice';
 import { outboxReducer } from './outboxSlice';
+import { paymentsReducer } from './paymentsSlice';
 import { recentChartReducer } from './recentChartSlice';
 import { sendsReducer } from './sendsSlice';
 import { sessionReducer } from './sessionSlice';
@@ -28,6 +29,7 @@ export function createAppStore(storage: Storage) {
     chartStreams: chartStreamReducer,
     calendar: persistSlice('calendar', calendarReducer, ['providerId']),
     recentChart: persistSlice('recentChart', recentChartReducer),
+    unconfirmedPayments: persistSlice('unconfirmedPayments', paymentsReducer),
     unconfirmedSends: persistSlice('unconfirmedSends', sendsReducer),
   });
 

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { TeamCard } from './TeamCard';
+import { TemplateRow } from './TemplateRow';
+import { WeightRow } from './WeightRow';
 import { Card } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { RowList } from '../../../components/common/ListRow';
 import { buildOptions } from '../../../components/common/options';
+import { ConsiderationsLink } from '../../../components/considerations/ConsiderationsLink';
 import { getCaseDate } from '../../../domain/cases';
 import { formatDate } from '../../../domain/dates';
 import { formatTime } from '../../../domain/time';
@@ -12,9 +16,6 @@ import { ChartChoiceField } from '../fields/ChartChoiceField';
 import { ChartTextField } from '../fields/ChartTextField';
 import { ChartValueRow } from '../fields/ChartValueRow';
 import { FormStage } from '../FormStage';
-import { TeamCard } from './TeamCard';
-import { TemplateRow } from './TemplateRow';
-import { WeightRow } from './WeightRow';
 
 const ANESTHESIA_TYPES = ['general', 'deepSedation', 'moderateSedation'] as const;
 
@@ -25,6 +26,7 @@ export function GeneralStage() {
 
   return (
     <FormStage stage="general">
+      {chart.anesStart === null && <ConsiderationsLink scheduledCase={scheduledCase} />}
       <Card gap="xs">
         <DetailRow label={t('cases.dateOfBirth')} value={formatDate(patient.dob, 'longDate')} />
         <DetailRow label={t('cases.guardian')} value={patient.guardianName} />

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useChartContext } from '../chartContext';
+import { SubstancesCard } from './SubstancesCard';
+import { BillingCard } from '../../../components/billing/BillingCard';
 import { Card } from '../../../components/common/Card';
 import { buildOptions } from '../../../components/common/options';
 import { ChartChoiceField } from '../fields/ChartChoiceField';
@@ -13,8 +16,10 @@ const PAIN_OPTIONS = buildOptions(Array.from({ length: 11 }, (_, score) => score
 
 export function PostopStage() {
   const { t } = useTranslation();
+  const { chart, scheduledCase } = useChartContext();
   return (
     <FormStage stage="postop">
+      {chart.anesEnd !== null && <BillingCard scheduledCase={scheduledCase} />}
       <RecoveryScoresCard />
       <Card title={t('postop.recovery')}>
         <VitalTiles name="recoveryVitals" />
@@ -28,6 +33,7 @@ export function PostopStage() {
         <ChartTextField name="complications" multiline />
       </Card>
       <DischargeCard />
+      <SubstancesCard />
     </FormStage>
   );
 }

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { ConsiderationsLink } from '../../../components/considerations/ConsiderationsLink';
+import { useChartContext } from '../chartContext';
 import { AllergiesCard } from './AllergiesCard';
 import { ChecklistCard } from './ChecklistCard';
 import { ExamCard, PhysicalStatusCard } from './ExamCards';
@@ -16,10 +18,12 @@ import { WeightRow } from '../general/WeightRow';
 
 export function PreopStage() {
   const { t } = useTranslation();
+  const { scheduledCase } = useChartContext();
   const isChecklistEnabled = useOrganization().data?.preopChecklistEnabled;
 
   return (
     <FormStage stage="preop">
+      <ConsiderationsLink scheduledCase={scheduledCase} />
       <Card isList>
         <RowList>
           <ChartCheckRow name="historyReviewed" />

@@ -1,0 +1,5 @@
+from dev.seed.practice import Practice
+
+
+def seed_intakes(practice: Practice) -> None:
+    pass

@@ -1,0 +1,5 @@
+from dev.seed.practice import Practice
+
+
+def seed_rates(practice: Practice) -> None:
+    pass

@@ -1,0 +1,1 @@
+"""Deposits, overage, invoices and refunds."""

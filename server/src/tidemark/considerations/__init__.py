@@ -1,0 +1,1 @@
+"""Anesthesia considerations, drafted from the intake."""

@@ -1,0 +1,1 @@
+"""Health histories and signed consents from the kiosk."""

@@ -1,0 +1,1 @@
+"""Rates, and the price of a case."""

@@ -1,0 +1,3 @@
+from tidemark.auth.access import ProtectedRouter
+
+router = ProtectedRouter(tags=["superbills"])

@@ -1,0 +1,3 @@
+export function FilesCard(_props: { patientId: string; isOutlined?: boolean }) {
+  return null;
+}

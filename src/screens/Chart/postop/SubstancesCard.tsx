@@ -1,0 +1,3 @@
+export function SubstancesCard() {
+  return null;
+}

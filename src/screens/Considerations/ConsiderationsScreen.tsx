@@ -1,0 +1,3 @@
+export function ConsiderationsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProductionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConsentTextsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PaymentSettingsScreen() {
+  return null;
+}

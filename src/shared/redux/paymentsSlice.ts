@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const { reducer: paymentsReducer } = createSlice({
+  name: 'unconfirmedPayments',
+  initialState: {},
+  reducers: {},
+});
