@@ -58,7 +58,7 @@ def _build_postop_fields(case: Case, discharge_minute: int) -> JsonObject:
         "recovery_vitals": _get_vital_values(case, elapsed_seconds=180),
         "pain_score": case.duration_minutes % 3,
         "ponv": has_ponv,
-        "complications": "Vomited once in recovery. Drank fluids before discharge." if has_ponv else "None",
+        "complications": "None",
         "iv_removed": True,
         "discharge_criteria": dict.fromkeys(get_args(DischargeCriterion), True),
         "discharged_at": case.get_time(discharge_minute),

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -29,16 +29,17 @@ export function Screen({ header, footer, children }: ScreenProps) {
   );
 }
 
-/** A screen's scrolling body: a centered column of cards. */
-export function ScreenContent({
-  onRefresh,
-  children,
-}: {
+interface ScreenContentProps {
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
-}) {
+}
+
+/** A screen's scrolling body: a centered column of cards. */
+export function ScreenContent({ onRefresh, scrollRef, children }: ScreenContentProps) {
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layoutStyles.scrollContent}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

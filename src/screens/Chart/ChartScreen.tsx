@@ -3,7 +3,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChartContext, type ChartContextValue, type ChartSheet } from './chartContext';
+import {
+  ChartContext,
+  type ChartContextValue,
+  type ChartSection,
+  type ChartSheet,
+} from './chartContext';
 import { ChartHeader } from './ChartHeader';
 import { ChartSheets } from './ChartSheets';
 import { KitNotices } from './kit/KitNotices';
@@ -24,6 +29,7 @@ import { recentChartActions } from '../../shared/redux/recentChartSlice';
 export type ChartParams = {
   chartId: string;
   stage?: ChartStage;
+  section?: ChartSection;
   /** A sheet to open on arrival. */
   sheet?: ChartSheet;
 };
@@ -47,7 +53,10 @@ interface LoadedChartProps extends CaseChart {
 function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedChartProps) {
   const dispatch = useStoreDispatch();
   const editChart = useEditChart(chart);
-  const [stage, setStage] = useState(params.stage ?? getInitialStage(chart));
+  const [{ stage, section }, setPosition] = useState({
+    stage: params.stage ?? getInitialStage(chart),
+    section: params.section,
+  });
   const [sheet, setSheet] = useState<ChartSheet | null>(null);
 
   useEnsureChart(scheduledCase);
@@ -59,7 +68,7 @@ function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedCh
       isCaseCurrent(chart, scheduledCase, getCurrentTime()),
   );
   useEffect(() => {
-    setStage(currentStage => params.stage ?? currentStage);
+    setPosition(current => ({ stage: params.stage ?? current.stage, section: params.section }));
     setSheet(params.sheet ?? null);
   }, [params]);
   useEffect(() => {
@@ -73,7 +82,8 @@ function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedCh
     isReadOnly: chart.state === 'sent',
     editChart,
     updateFields: fields => editChart({ type: 'updateFields', fields }),
-    showStage: setStage,
+    linkedSection: section,
+    showStage: nextStage => setPosition({ stage: nextStage, section: undefined }),
     openSheet: setSheet,
     closeSheet: () => setSheet(null),
   };

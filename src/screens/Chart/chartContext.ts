@@ -22,9 +22,13 @@ export type ChartSheet =
   | { name: 'event'; eventId: string; isNew?: boolean }
   | { name: 'drug'; drugName: string };
 
+/** The cards that a link can scroll to. */
+export type ChartSection = 'fasting' | 'physicalStatus' | 'plan' | 'recoveryScores' | 'discharge';
+
 export interface ChartContextValue extends CaseChart {
   timezone: string;
   isReadOnly: boolean;
+  linkedSection: ChartSection | undefined;
   editChart: (...edits: ChartEdit[]) => void;
   updateFields: (fields: ChartFields) => void;
   showStage: (stage: ChartStage) => void;

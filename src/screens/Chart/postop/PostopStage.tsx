@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useChartContext } from '../chartContext';
+import { DischargeCard } from './DischargeCard';
+import { RecoveryScoresCard } from './RecoveryScoresCard';
 import { SubstancesCard } from './SubstancesCard';
 import { BillingCard } from '../../../components/billing/BillingCard';
 import { Card } from '../../../components/common/Card';
@@ -9,8 +11,7 @@ import { ChartChoiceField } from '../fields/ChartChoiceField';
 import { ChartTextField } from '../fields/ChartTextField';
 import { CopyMonitorButton, VitalTiles } from '../fields/VitalTiles';
 import { FormStage } from '../FormStage';
-import { DischargeCard } from './DischargeCard';
-import { RecoveryScoresCard } from './RecoveryScoresCard';
+import { SectionAnchor } from '../SectionAnchor';
 
 const PAIN_OPTIONS = buildOptions(Array.from({ length: 11 }, (_, score) => score));
 
@@ -20,7 +21,9 @@ export function PostopStage() {
   return (
     <FormStage stage="postop">
       {chart.anesEnd !== null && <BillingCard scheduledCase={scheduledCase} />}
-      <RecoveryScoresCard />
+      <SectionAnchor name="recoveryScores">
+        <RecoveryScoresCard />
+      </SectionAnchor>
       <Card title={t('postop.recovery')}>
         <VitalTiles name="recoveryVitals" />
         <CopyMonitorButton name="recoveryVitals" />
@@ -32,7 +35,9 @@ export function PostopStage() {
         />
         <ChartTextField name="complications" multiline />
       </Card>
-      <DischargeCard />
+      <SectionAnchor name="discharge">
+        <DischargeCard />
+      </SectionAnchor>
       <SubstancesCard />
     </FormStage>
   );

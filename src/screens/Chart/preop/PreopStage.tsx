@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConsiderationsLink } from '../../../components/considerations/ConsiderationsLink';
 import { useChartContext } from '../chartContext';
+import { SectionAnchor } from '../SectionAnchor';
 import { AllergiesCard } from './AllergiesCard';
 import { ChecklistCard } from './ChecklistCard';
 import { ExamCard, PhysicalStatusCard } from './ExamCards';
@@ -32,19 +33,25 @@ export function PreopStage() {
         </RowList>
       </Card>
       <AllergiesCard />
-      <FastingCard />
-      <PhysicalStatusCard />
+      <SectionAnchor name="fasting">
+        <FastingCard />
+      </SectionAnchor>
+      <SectionAnchor name="physicalStatus">
+        <PhysicalStatusCard />
+      </SectionAnchor>
       <Card title={t('chart.fields.baseline')}>
         <VitalTiles name="baseline" />
         <CopyMonitorButton name="baseline" />
         <ChartTextField name="baselineOmissionReason" />
       </Card>
       <ExamCard />
-      <Card title={t('preop.plan')}>
-        <ChartTextField name="medications" multiline />
-        <ChartTextField name="plan" multiline />
-        <ChartCheckRow name="consentConfirmed" />
-      </Card>
+      <SectionAnchor name="plan">
+        <Card title={t('preop.plan')}>
+          <ChartTextField name="medications" multiline />
+          <ChartTextField name="plan" multiline />
+          <ChartCheckRow name="consentConfirmed" />
+        </Card>
+      </SectionAnchor>
       {isChecklistEnabled && <ChecklistCard />}
     </FormStage>
   );

@@ -1,16 +1,15 @@
-from datetime import date, datetime
+from datetime import datetime
 
 from reportlab.platypus import Flowable
 
 from tidemark.charts.schemas.fields import Allergy
+from tidemark.pdf.ages import format_age
 from tidemark.pdf.formatting import format_date, format_duration, format_quantity, join_parts
 from tidemark.pdf.sections import build_section
 from tidemark.pdf.tables import LabeledValue, build_value_grid
 from tidemark.pdf.theme import ALERT_STYLE, STRONG_STYLE
 from tidemark.records.chart_record import ChartRecord
 from tidemark.records.labels import ANESTHESIA_TYPES
-
-MAX_AGE_IN_MONTHS = 23
 
 
 def build_general_section(record: ChartRecord) -> list[Flowable]:
@@ -48,7 +47,7 @@ def _build_patient_row(record: ChartRecord) -> list[LabeledValue]:
     weight = format_quantity(chart.weight_kg, "kg") if chart.weight_kg else None
     return [
         LabeledValue("Date of service", format_date(record.service_date), 2, STRONG_STYLE),
-        LabeledValue("Age", _format_age(patient.dob, record.service_date)),
+        LabeledValue("Age", format_age(patient.dob, record.service_date)),
         LabeledValue("Sex", patient.sex.capitalize()),
         LabeledValue("Weight", weight, style=STRONG_STYLE),
         LabeledValue("Height", format_quantity(chart.height_cm, "cm") if chart.height_cm else None),
@@ -84,12 +83,3 @@ def _format_zoned_time(record: ChartRecord, instant: datetime | None) -> str | N
     if instant is None:
         return None
     return f"{record.format_time(instant)} {instant.astimezone(record.zone):%Z}"
-
-
-def _format_age(dob: date, service_date: date) -> str | None:
-    if service_date < dob:
-        return None
-    months = (service_date.year - dob.year) * 12 + service_date.month - dob.month
-    if service_date.day < dob.day:
-        months -= 1
-    return f"{months} mo" if months <= MAX_AGE_IN_MONTHS else f"{months // 12} y"
