@@ -1,1 +1,1 @@
-"""Patient files."""
+"""A patient's photos and documents, encrypted at rest."""
