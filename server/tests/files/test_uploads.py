@@ -19,7 +19,9 @@ SIZE_LIMIT = 25 * 1024 * 1024
     ],
     ids=["jpeg", "png", "heic", "heic as a compatible brand", "pdf", "pdf after a byte order mark"],
 )
-def test_type_and_extension_come_from_the_content(provider, patient_id, content, expected_mime, expected_name):
+def test_type_and_extension_come_from_the_content(
+    provider, patient_id, content, expected_mime, expected_name
+):
     file = upload_file(provider, patient_id, "Scan.PDF", content).json()
 
     assert (file["mime"], file["name"]) == (expected_mime, expected_name)
