@@ -1,4 +1,6 @@
 import { createFakeBiometrics } from './biometrics';
+import { createFakeCamera } from './camera';
+import { createFakeDocumentPicker } from './documentPicker';
 import { createFakeFileTransfer } from './fileTransfer';
 import { createFakeIdentityProvider } from './identity';
 import { createFakeNotifier } from './notifier';
@@ -18,6 +20,7 @@ export function createFakePlatform(
     keyStorage: createStorage('keys'),
     secureStorage: createStorage('secure'),
     cacheStorage: createStorage('cache'),
+    intakeStorage: createStorage('intake'),
     biometrics: createFakeBiometrics(createStorage('biometrics')),
     identityProviders: {
       apple: createFakeIdentityProvider('apple'),
@@ -25,6 +28,8 @@ export function createFakePlatform(
     },
     notifier: createFakeNotifier(),
     files: createFakeFileTransfer(),
+    documentPicker: createFakeDocumentPicker(),
+    camera: createFakeCamera(),
     subscribeToNetwork(listener) {
       listener(isOnline);
       networkListeners.add(listener);

@@ -4,6 +4,16 @@ export interface LocalFile {
   mimeType: string;
 }
 
+export interface UploadableFile {
+  name: string;
+  /** In bytes, or null if the file's provider does not report it. */
+  size: number | null;
+  mimeType: string;
+  appendTo(form: FormData, fieldName: string): void;
+  /** Deletes the app's temporary copy, if there is one. */
+  release(): Promise<void>;
+}
+
 export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
@@ -22,5 +32,6 @@ export interface FileTransfer {
   downloadFile(request: DownloadRequest): Promise<DownloadResponse>;
   /** Opens the share sheet. Dismissing it is not an error. */
   shareFile(file: LocalFile): Promise<void>;
+  createUploadableFile(name: string, mimeType: string, base64: string): Promise<UploadableFile>;
   removeTemporaryFiles(): Promise<void>;
 }

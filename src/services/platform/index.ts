@@ -1,4 +1,6 @@
 import type { Biometrics } from './biometrics';
+import type { Camera } from './camera';
+import type { DocumentPicker } from './documentPicker';
 import type { FileTransfer } from './fileTransfer';
 import type { IdentityProvider, IdentityProviderName } from './identity';
 import type { Notifier } from './notifier';
@@ -14,10 +16,14 @@ export interface DevicePlatform {
   secureStorage: KeyValueStorage;
   /** Holds cached records, as ciphertext. */
   cacheStorage: CacheStorage;
+  /** Holds intake forms and their photos until they are uploaded, as ciphertext. */
+  intakeStorage: CacheStorage;
   biometrics: Biometrics;
   identityProviders: Record<IdentityProviderName, IdentityProvider>;
   notifier: Notifier;
   files: FileTransfer;
+  documentPicker: DocumentPicker;
+  camera: Camera;
   /** Calls `listener` now and on each change, and returns a function that unsubscribes. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
   /** Calls `listener` when the app enters or leaves the background. Returns a function that unsubscribes. */

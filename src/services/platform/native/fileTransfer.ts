@@ -3,6 +3,7 @@ import Share from 'react-native-share';
 import { v4 as generateId } from 'uuid';
 
 import type { FileTransfer } from '../fileTransfer';
+import { toUploadableFile } from './uploadableFile';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 const TEMPORARY_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
@@ -34,6 +35,14 @@ export const fileTransfer: FileTransfer = {
 
   async shareFile({ uri, mimeType }) {
     await Share.open({ url: uri, type: mimeType, failOnCancel: false });
+  },
+
+  async createUploadableFile(name, mimeType, base64) {
+    // React Native builds a multipart body only from files.
+    const directory = `${TEMPORARY_DIRECTORY}/${generateId()}`;
+    await BlobUtil.fs.mkdir(directory);
+    await BlobUtil.fs.writeFile(`${directory}/upload`, base64, 'base64');
+    return toUploadableFile({ uri: `file://${directory}/upload`, name, mimeType }, null);
   },
 
   async removeTemporaryFiles() {

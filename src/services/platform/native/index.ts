@@ -6,11 +6,13 @@ import { trigger } from 'react-native-haptic-feedback';
 
 import type { DevicePlatform } from '..';
 import { biometrics } from './biometrics';
+import { camera } from './camera';
+import { documentPicker } from './documentPicker';
 import { fileTransfer } from './fileTransfer';
 import { createForegroundServiceNotifier } from './foregroundServiceNotifier';
 import { appleIdentity, googleIdentity } from './identity';
 import { createLiveActivityNotifier } from './liveActivityNotifier';
-import { cacheStorage, keyStorage, secureStorage } from './storage';
+import { cacheStorage, intakeStorage, keyStorage, secureStorage } from './storage';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -22,11 +24,14 @@ export const nativePlatform: DevicePlatform = {
   keyStorage,
   secureStorage,
   cacheStorage,
+  intakeStorage,
   biometrics,
   identityProviders: { apple: appleIdentity, google: googleIdentity },
   notifier:
     Platform.OS === 'ios' ? createLiveActivityNotifier() : createForegroundServiceNotifier(),
   files: fileTransfer,
+  documentPicker,
+  camera,
   // isConnected is null until the first check, and requests should be attempted meanwhile.
   subscribeToNetwork: listener =>
     NetInfo.addEventListener(state => listener(state.isConnected !== false)),

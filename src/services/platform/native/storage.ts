@@ -5,6 +5,7 @@ import * as Keychain from 'react-native-keychain';
 import type { CacheStorage, KeyValueStorage } from '../storage';
 
 export const cacheStorage: CacheStorage = createAsyncStorage('cache');
+export const intakeStorage: CacheStorage = createAsyncStorage('intake');
 
 // EncryptedStorage.clear() is not exposed: on iOS it deletes every keychain item of the app.
 export const secureStorage: KeyValueStorage = {
