@@ -48,7 +48,7 @@ async def send_code(context: AppContext, request: EmailStartRequest) -> None:
 
 def verify_code(db: Session, settings: Settings, request: EmailVerifyRequest) -> SignInResponse:
     user = lock_active_user(db, request.email)
-    stored_code = _match_code(db, user, compute_keyed_hash(settings, f"code:{request.code}"))
+    stored_code = _match_code(db, user, _hash_code(settings, user, request.code))
     device_token = _derive_device_token(settings, stored_code, request.request_id or uuid4())
     if not stored_code.is_used:
         stored_code.is_used = True
@@ -72,11 +72,16 @@ def _create_code(db: Session, settings: Settings, request: EmailStartRequest) ->
     stored_code = EmailCode(
         user_id=user.id,
         request_id=request_id,
-        code_hash=compute_keyed_hash(settings, f"code:{code}"),
+        code_hash=_hash_code(settings, user, code),
         expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     )
     db.add(stored_code)
     return PendingDelivery(stored_code, _build_message(user, code))
+
+
+def _hash_code(settings: Settings, user: User, code: str) -> str:
+    """Include the address, so that correcting a mistyped one invalidates the codes sent to it."""
+    return compute_keyed_hash(settings, f"code:{user.email}:{code}")
 
 
 def _delete_code(db: Session, stored_code: EmailCode) -> None:

@@ -3,6 +3,8 @@ from uuid import UUID
 from fastapi import status
 
 from tidemark.accounts.schemas import UserResponse
+from tidemark.audit.models import AuditAction
+from tidemark.audit.service import record_event
 from tidemark.auth.access import Database, Manager, Member, ProtectedRouter
 from tidemark.core.context import Context
 from tidemark.staff import invitations, service
@@ -26,6 +28,7 @@ def create_staff_member(
     request: StaffCreateRequest, actor: Manager, db: Database, context: Context
 ) -> StaffMemberResponse:
     user = service.create_member(db, request)
+    record_event(db, actor, AuditAction.CREATE, "staffMember")
     invitations.send_first_invitation(db, context.adapters.mailer, actor.user, user.id)
     return service.describe_member(db, user)
 
@@ -35,6 +38,7 @@ def update_staff_member(
     user_id: UUID, request: StaffUpdateRequest, actor: Manager, db: Database, context: Context
 ) -> StaffMemberResponse:
     user = service.update_member(db, actor.user, user_id, request)
+    record_event(db, actor, AuditAction.UPDATE, "staffMember")
     if "email" in request.model_fields_set:
         invitations.send_first_invitation(db, context.adapters.mailer, actor.user, user_id)
     return service.describe_member(db, user)
