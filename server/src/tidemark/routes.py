@@ -23,6 +23,7 @@ from tidemark.payers import router as payers
 from tidemark.production import router as production
 from tidemark.rates import router as rates
 from tidemark.schedule import router as schedule
+from tidemark.sending import router as sending
 from tidemark.sign_in import router as sign_in
 from tidemark.staff import router as staff
 from tidemark.submissions import router as submissions
@@ -52,6 +53,7 @@ PROTECTED_ROUTERS: list[ProtectedRouter] = [
     production.router,
     rates.router,
     schedule.router,
+    sending.router,
     staff.router,
     submissions.router,
     substances.router,

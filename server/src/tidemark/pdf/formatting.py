@@ -44,6 +44,12 @@ def format_number(value: float) -> str:
     return f"{Decimal(f'{value:.12g}'):,f}"
 
 
+def format_money(cents: int) -> str:
+    """Return "$1,200.50" or "-$5.00"."""
+    dollars, fraction = divmod(abs(cents), 100)
+    return f"{'-' if cents < 0 else ''}${dollars:,}.{fraction:02}"
+
+
 def format_quantity(amount: float, unit: str) -> str:
     """Return "0.5 mg", "1 mg" or "2%"."""
     return f"{format_number(amount)}%" if unit == "%" else f"{format_number(amount)} {unit}"

@@ -1,1 +1,1 @@
-"""Rates, and the price of a case."""
+"""Rates by payer and age band, and the price of a case."""

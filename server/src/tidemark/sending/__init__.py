@@ -1,0 +1,1 @@
+"""Sends a chart and freezes its rate in one transaction."""
