@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "63aa60289a50"
-down_revision = "eef62e7eae9a"
+down_revision = "b1aac1ecf268"
 
 
 def upgrade() -> None:
