@@ -67,6 +67,10 @@ class CasePrice:
         time_charge_cents = self.time_charge_cents
         return None if time_charge_cents is None else max(time_charge_cents, self.minimum_cents)
 
+    @property
+    def is_raised_to_minimum(self) -> bool:
+        return self.amount_cents != self.time_charge_cents
+
 
 def price_cases(db: Session, appointments: Sequence[Appointment]) -> dict[UUID, CasePrice]:
     """Return a price for every appointment, by id, in a fixed number of queries."""

@@ -1,0 +1,81 @@
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, contains_eager
+
+from tidemark.accounts.models import User
+from tidemark.accounts.service import list_users
+from tidemark.appointments.date_ranges import build_date_range_filter
+from tidemark.appointments.models import Appointment, AppointmentStatus
+from tidemark.charts.models import Chart
+from tidemark.core.queries import get_record
+from tidemark.offices.models import Office
+from tidemark.production.errors import InvalidProductionRangeError
+from tidemark.production.schemas import ProductionFilter, ProductionLine, ProductionWorksheet
+from tidemark.production.totals import build_worksheet
+from tidemark.rates.pricing import CasePrice, count_units, price_cases
+
+MAX_DAY_COUNT = 366
+
+
+class ProductionCase(NamedTuple):
+    appointment: Appointment
+    provider_ids: list[UUID]
+
+
+def load_worksheet(db: Session, filters: ProductionFilter) -> ProductionWorksheet:
+    day_count = (filters.last_date - filters.first_date).days + 1
+    if not 1 <= day_count <= MAX_DAY_COUNT:
+        raise InvalidProductionRangeError(f"{day_count=} is not between 1 and {MAX_DAY_COUNT}")
+    cases = _list_cases(db, filters)
+    prices = price_cases(db, [case.appointment for case in cases])
+    user_names = {user.id: user.display_name for user in list_users(db)}
+    return build_worksheet([_build_line(case, prices[case.appointment.id], user_names) for case in cases])
+
+
+def _list_cases(db: Session, filters: ProductionFilter) -> list[ProductionCase]:
+    query = (
+        select(Appointment, Chart.fields["providerIds"])
+        .join(Appointment.patient)
+        .join(Appointment.office)
+        .outerjoin(Chart, Chart.id == Appointment.id)
+        .options(contains_eager(Appointment.patient), contains_eager(Appointment.office))
+        .where(build_date_range_filter(db, filters.first_date, filters.last_date))
+        .where(Appointment.status != AppointmentStatus.CANCELLED)
+    )
+    if filters.office_id is not None:
+        query = query.where(Appointment.office == get_record(db, Office, filters.office_id))
+    # The chart names who worked the case, which can differ from who was scheduled.
+    cases = [
+        ProductionCase(appointment, list(map(UUID, charted_ids)) if charted_ids else appointment.provider_ids)
+        for appointment, charted_ids in db.execute(query)
+    ]
+    if filters.provider_id is not None:
+        provider = get_record(db, User, filters.provider_id)
+        cases = [case for case in cases if provider.id in case.provider_ids]
+    # ORDER BY would copy each chart's JSON into MySQL's sort buffer, which a large one overflows.
+    return sorted(
+        cases,
+        key=lambda case: (case.appointment.local_date, case.appointment.scheduled_start, case.appointment.id),
+    )
+
+
+def _build_line(case: ProductionCase, price: CasePrice, user_names: dict[UUID, str]) -> ProductionLine:
+    appointment, rate, minutes = case.appointment, price.rate, price.minutes
+    return ProductionLine(
+        appointment_id=appointment.id,
+        date=appointment.local_date,
+        patient_id=appointment.patient_id,
+        patient_name=appointment.patient.name,
+        office_name=appointment.office.name,
+        provider_names=[user_names[user_id] for user_id in case.provider_ids],
+        payer_id=price.payer.id,
+        payer_name=price.payer.name,
+        age_band=price.age_band,
+        rate=rate,
+        minutes=minutes,
+        unit_count=None if rate is None or minutes is None else count_units(rate.unit, minutes),
+        amount_cents=price.amount_cents,
+        is_raised_to_minimum=price.is_raised_to_minimum,
+    )
