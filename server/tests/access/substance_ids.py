@@ -1,2 +1,7 @@
+from functools import cached_property
+
+
 class SubstanceIds:
-    pass
+    @cached_property
+    def witness_id(self):
+        return self.practice.add_user("anesAssistant").id

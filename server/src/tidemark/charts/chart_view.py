@@ -30,9 +30,6 @@ def build_chart_view(db: Session, chart: Chart) -> ChartResponse:
     fields = get_fields(chart)
     shifts = get_time_shifts(chart)
 
-    doses = _parse_entries(entries, EntryType.DRUG, ChartedDrugEntry)
-    for dose in doses:
-        _resolve_dose(dose, fields, shifts)
     events = _parse_entries(entries, EntryType.EVENT, ChartedEvent)
     for event in events:
         event.occurred_at = shift_time(event.occurred_at, shifts)
@@ -52,10 +49,20 @@ def build_chart_view(db: Session, chart: Chart) -> ChartResponse:
         sent_by_id=chart.sent_by_id,
         time_shifts=shifts,
         vital_readings=resolve_cells(monitor_columns, entries, shifts),
-        drug_entries=sorted(doses, key=lambda dose: (dose.start or PENDING_TIME, dose.id)),
+        drug_entries=resolve_doses(entries, fields, shifts),
         events=sorted(events, key=lambda event: (event.occurred_at, event.id)),
         recovery_scores=sorted(scores, key=lambda score: (score.scored_at, score.id)),
     )
+
+
+def resolve_doses(
+    entries: Sequence[ChartEntry], fields: ChartFields, shifts: Sequence[TimeShift]
+) -> list[ChartedDrugEntry]:
+    """Return the doses among one chart's `entries`, in time order."""
+    doses = _parse_entries(entries, EntryType.DRUG, ChartedDrugEntry)
+    for dose in doses:
+        _resolve_dose(dose, fields, shifts)
+    return sorted(doses, key=lambda dose: (dose.start or PENDING_TIME, dose.id))
 
 
 def _parse_entries(
