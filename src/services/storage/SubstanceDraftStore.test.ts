@@ -1,0 +1,35 @@
+import { SubstanceDraftStore } from './SubstanceDraftStore';
+import { createFakePlatform } from '../../../dev/fakes/platform';
+import { buildSubstanceLine } from '../../../test/fixtures/substances';
+import { createDraft } from '../../domain/substances/drafts';
+
+const buildDraft = (chartId: string) => createDraft(chartId, buildSubstanceLine());
+
+let platform;
+
+async function listStoredChartIds(userId = 'user-1') {
+  const store = new SubstanceDraftStore(platform, userId);
+  await new Promise<void>(resolve => store.subscribe(resolve));
+  return store.getDrafts().map(draft => draft.chartId);
+}
+
+beforeEach(async () => {
+  platform = createFakePlatform();
+  await new SubstanceDraftStore(platform, 'user-1').saveDraft(buildDraft('case-1'));
+});
+
+test('a draft survives a restart', async () => {
+  expect(await listStoredChartIds()).toEqual(['case-1']);
+});
+
+test('another user does not get the draft', async () => {
+  expect(await listStoredChartIds('user-2')).toEqual([]);
+});
+
+test('a write after a failed load keeps the stored drafts', async () => {
+  jest.spyOn(platform.secureStorage, 'getItem').mockRejectedValueOnce(new Error('Read failed'));
+
+  await new SubstanceDraftStore(platform, 'user-1').saveDraft(buildDraft('case-2'));
+
+  expect(await listStoredChartIds()).toEqual(['case-1', 'case-2']);
+});

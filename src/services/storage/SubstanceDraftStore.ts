@@ -1,0 +1,74 @@
+import { findDraft } from '../../domain/substances/drafts';
+import type { SubstanceDraft } from '../../domain/substances/types';
+import type { DevicePlatform } from '../platform';
+import { EncryptedStore } from './EncryptedStore';
+import { loadOrCreateKey } from './loadOrCreateKey';
+
+/** One user's unsaved log entries. Like the outbox, they outlive a restart and a sign-out. */
+export class SubstanceDraftStore {
+  private drafts: readonly SubstanceDraft[] = [];
+  private isLoaded = false;
+  private lastOperation: Promise<void>;
+  private readonly listeners = new Set<() => void>();
+  private readonly records: EncryptedStore;
+  private readonly recordName: string;
+
+  constructor(
+    private readonly platform: DevicePlatform,
+    userId: string,
+  ) {
+    this.recordName = `substanceDrafts.${userId}`;
+    this.records = new EncryptedStore(platform.secureStorage);
+    // The next write repeats a failed load, and reports its error.
+    this.lastOperation = this.loadDrafts().catch(() => {});
+  }
+
+  readonly getDrafts = (): readonly SubstanceDraft[] => this.drafts;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Replaces the draft of the same chart and drug. */
+  saveDraft(draft: SubstanceDraft): Promise<void> {
+    return this.writeDrafts([...this.listOtherDrafts(draft), draft]);
+  }
+
+  removeDraft(draft: SubstanceDraft): Promise<void> {
+    return this.writeDrafts(this.listOtherDrafts(draft));
+  }
+
+  private listOtherDrafts({ chartId, drug }: SubstanceDraft): SubstanceDraft[] {
+    const currentDraft = findDraft(this.drafts, chartId, drug.name);
+    return this.drafts.filter(draft => draft !== currentDraft);
+  }
+
+  private publishDrafts(drafts: readonly SubstanceDraft[]): void {
+    this.drafts = drafts;
+    this.listeners.forEach(listener => listener());
+  }
+
+  private writeDrafts(drafts: readonly SubstanceDraft[]): Promise<void> {
+    this.publishDrafts(drafts);
+    const writeRecord = async () => {
+      await this.loadDrafts();
+      await this.records.writeJson(this.recordName, this.drafts);
+    };
+    this.lastOperation = this.lastOperation.then(writeRecord, writeRecord);
+    return this.lastOperation;
+  }
+
+  private async loadDrafts(): Promise<void> {
+    if (this.isLoaded) {
+      return;
+    }
+    this.records.open(await loadOrCreateKey(this.platform.keyStorage, `${this.recordName}.key`));
+    const storedDrafts = (await this.records.readJson<SubstanceDraft[]>(this.recordName)) ?? [];
+    this.isLoaded = true;
+    this.publishDrafts([
+      ...storedDrafts.filter(({ chartId, drug }) => !findDraft(this.drafts, chartId, drug.name)),
+      ...this.drafts,
+    ]);
+  }
+}
