@@ -46,6 +46,14 @@ def test_zip_holds_only_this_patients_listed_files(practice, provider, patient_i
     assert download_zip(provider, patient_id) == {"Referral.pdf": PDF_CONTENT}
 
 
+def test_zip_declares_its_length(provider, patient_id):
+    upload_file(provider, patient_id)
+
+    response = provider.get(f"/patients/{patient_id}/files/zip")
+
+    assert int(response.headers["Content-Length"]) == len(response.content)
+
+
 def test_equal_names_stay_distinct_in_the_zip(provider, patient_id):
     upload_file(provider, patient_id, "scan.pdf", b"%PDF-older")
     upload_file(provider, patient_id, "Scan.pdf", b"%PDF-newer")

@@ -10,7 +10,7 @@ from tidemark.auth.access import Database, Member, ProtectedRouter
 from tidemark.core.context import Context
 from tidemark.core.downloads import build_download_headers, build_file_name
 from tidemark.core.queries import get_record
-from tidemark.core.zip_streams import ZipResponse, stream_zip
+from tidemark.core.zip_streams import ZipResponse
 from tidemark.files import service
 from tidemark.files.schemas import FileUploadRequest, PatientFileResponse
 from tidemark.files.upload_route import UploadRoute
@@ -81,7 +81,7 @@ def export_patient_files(patient_id: UUID, actor: Member, db: Database, context:
     patient = get_record(db, Patient, patient_id)
     records = service.list_files(db, patient.id)
     record_access(db, actor, AuditAction.EXPORT, "file", patient.id)
-    return ZipResponse(
-        stream_zip(service.read_file(context.files, record) for record in records),
-        headers=build_download_headers(build_file_name(f"Files {patient.name}", "zip")),
-    )
+    headers = build_download_headers(build_file_name(f"Files {patient.name}", "zip"))
+    # The app needs the length to show progress.
+    headers["Content-Length"] = str(service.measure_archive(context.files, records))
+    return ZipResponse(service.stream_archive(context.files, records), headers=headers)

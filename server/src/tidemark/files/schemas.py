@@ -15,7 +15,7 @@ UploadKind = Literal[FileKind.UPLOAD, FileKind.ID_CARD, FileKind.INSURANCE_CARD,
 class FileUploadRequest(ApiModel):
     id: UUID = Field(default_factory=uuid4)
     patient_id: UUID
-    kind: UploadKind = Field(default_factory=lambda: FileKind.UPLOAD)
+    kind: UploadKind = FileKind.UPLOAD
     file: UploadFile
 
 

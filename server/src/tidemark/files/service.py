@@ -1,5 +1,5 @@
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,6 +10,7 @@ from tidemark.core.clock import get_current_time
 from tidemark.core.downloads import ExportedFile, build_file_name
 from tidemark.core.errors import NotFoundError
 from tidemark.core.queries import get_record, insert_once
+from tidemark.core.zip_streams import stream_zip
 from tidemark.files.errors import FilePatientMismatchError, FileSignedError, FileTooLargeError
 from tidemark.files.file_types import detect_file_type
 from tidemark.files.models import FileKind, FileRecord
@@ -75,6 +76,15 @@ def list_files(db: Session, patient_id: UUID) -> Sequence[FileRecord]:
         .order_by(FileRecord.created_at.desc(), FileRecord.id)
     )
     return db.scalars(query).all()
+
+
+def stream_archive(storage: FileStorage, records: Sequence[FileRecord]) -> Iterator[bytes]:
+    return stream_zip(read_file(storage, record) for record in records)
+
+
+def measure_archive(storage: FileStorage, records: Sequence[FileRecord]) -> int:
+    """Build and discard the archive, so that it is never whole in memory or unencrypted on disk."""
+    return sum(len(chunk) for chunk in stream_archive(storage, records))
 
 
 def delete_file(db: Session, file_id: UUID) -> FileRecord:
