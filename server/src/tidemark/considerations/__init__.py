@@ -1,1 +1,1 @@
-"""Anesthesia considerations, drafted from the intake."""
+"""Anesthesia considerations: a rule-based draft, the provider's edits and their approval."""

@@ -1,0 +1,18 @@
+from http import HTTPStatus
+
+from tidemark.core.errors import DomainError
+
+
+class ConsiderationsChangedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "considerationsChanged"
+
+
+class MedicationUndecidedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "medicationUndecided"
+
+
+class DobChangedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "dobChanged"
