@@ -33,6 +33,8 @@ export function useFileExport() {
   return {
     exportFile: mutation.mutate,
     isExporting: mutation.isPending,
+    /** From 0 to 1. It stays 0 for a response of unknown length. */
+    fraction,
     /** "Preparing…" or "Downloading 40%" during an export. */
     progressText: mutation.isPending ? progressText : undefined,
   };

@@ -16,7 +16,7 @@ export interface DownloadSource {
 export function downloadFile(
   files: FileTransfer,
   source: DownloadSource,
-  onProgress: (fraction: number) => void,
+  onProgress: (fraction: number) => void = () => {},
 ): Promise<LocalFile> {
   return sendWithSession(async () => {
     const response = await files

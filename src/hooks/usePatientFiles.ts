@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { usePlatform } from './useRuntime';
+import { downloadFile } from '../services/api/downloads';
+import { getFileSource, getPatientFilesQuery } from '../services/api/files';
+
+export function usePatientFiles(patientId: string) {
+  return useQuery(getPatientFilesQuery(patientId));
+}
+
+/** Uses a temporary file, because a remote image would stay in the system's image cache. */
+export function useFilePreview(fileId: string) {
+  const { files } = usePlatform();
+  return useQuery({
+    queryKey: ['filePreview', fileId],
+    queryFn: () => downloadFile(files, getFileSource(fileId)),
+    staleTime: Infinity,
+    // Locking the app deletes temporary files, so the URI is not reused.
+    gcTime: 0,
+  });
+}
