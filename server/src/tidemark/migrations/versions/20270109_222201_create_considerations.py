@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "c648327736c3"
-down_revision = "63aa60289a50"
+down_revision = "f1104a95d500"
 
 
 def upgrade() -> None:
