@@ -124,3 +124,9 @@ def test_pdf_points_out_a_drug_that_was_never_logged(practice):
 
 def test_pdf_of_an_empty_range_says_so(provider):
     assert "No controlled substances" in extract_pdf_text(get_log(provider, PDF_PATH).content)
+
+
+def test_pdf_does_not_wrap_a_long_number(practice):
+    save_entry(create_case(practice), wasted=12345.678)
+
+    assert "12,345.678 mcg" in extract_pdf_text(get_log(practice.provider, PDF_PATH).content)

@@ -10,26 +10,31 @@ from tidemark.accounts.models import Organization, User
 from tidemark.core.clock import get_current_time
 from tidemark.core.queries import get_record
 from tidemark.pdf.document import DocumentInfo, render_document
-from tidemark.pdf.formatting import format_date, format_quantity, format_time, format_timestamp, join_parts
+from tidemark.pdf.fonts import BOLD_FONT, REGULAR_FONT
+from tidemark.pdf.formatting import format_date, format_number, format_time, format_timestamp, join_parts
 from tidemark.pdf.sections import NOTE_STYLE, build_section
 from tidemark.pdf.tables import Cell, Column, build_table
-from tidemark.pdf.text import build_paragraph
+from tidemark.pdf.text import build_paragraph, shrink_to_fit
 from tidemark.pdf.text_lines import StyledText
-from tidemark.pdf.theme import ALERT_STYLE, BODY_STYLE, CAPTION_STYLE, align_right
+from tidemark.pdf.theme import CAPTION_STYLE, CELL_PADDING, DANGER, align_right, create_style
 from tidemark.substances.balance import INFUSION_TOLERANCE_PERCENT
 from tidemark.substances.formatting import format_status, format_strength
 from tidemark.substances.schemas import SubstanceCase, SubstanceLine, SubstanceLogFilter
 
-AMOUNT_STYLE = align_right(BODY_STYLE)
+CELL_STYLE = create_style(REGULAR_FONT, 7)
+PROBLEM_STYLE = create_style(BOLD_FONT, 7, DANGER)
+AMOUNT_STYLE = align_right(CELL_STYLE)
+AMOUNT_WIDTH = 40
+# The widths are in points, because they add up to CONTENT_WIDTH.
 COLUMNS = (
-    Column("Date", 34),
-    Column("Patient and office", 88),
-    Column("Drug and strength", 66),
-    *(Column(title, 39, AMOUNT_STYLE) for title in ("Drawn", "Given", "Wasted", "Returned")),
-    Column("Given by", 48),
-    Column("Witness", 48),
-    Column("Status", 60),
-    Column("Recorded", 54, CAPTION_STYLE),
+    Column("Date", 32, CELL_STYLE),
+    Column("Patient and office", 80, CELL_STYLE),
+    Column("Drug, strength", 62, CELL_STYLE),
+    *(Column(title, AMOUNT_WIDTH, AMOUNT_STYLE) for title in ("Drawn", "Given", "Wasted", "Returned")),
+    Column("Given by", 53, CELL_STYLE),
+    Column("Witness", 47, CELL_STYLE),
+    Column("Status", 53, CELL_STYLE),
+    Column("Recorded", 53, CAPTION_STYLE),
 )
 BALANCE_NOTE = (
     "An entry adds up when drawn equals given plus wasted plus returned, "
@@ -90,12 +95,21 @@ def _build_row(case: SubstanceCase, line: SubstanceLine) -> list[Cell]:
         f"{case.date:%b} {case.date.day}\n{case.date.year}",
         f"{case.patient_name}\n{case.office_name}",
         f"{drug.name}\n{join_parts(f'C-{drug.schedule}', format_strength(drug), separator=', ')}",
-        *("—" if amount is None else format_quantity(amount, drug.unit) for amount in amounts),
+        *(_build_amount_cell(amount, drug.unit) for amount in amounts),
         "\n".join(case.provider_names),
         witness_name,
         StyledText(
             join_parts(format_status(line), note, separator="\n"),
-            ALERT_STYLE if line.problems else BODY_STYLE,
+            PROBLEM_STYLE if line.problems else CELL_STYLE,
         ),
         recording_details,
     ]
+
+
+def _build_amount_cell(amount: float | None, unit: str) -> Cell:
+    if amount is None:
+        return "—"
+    number = format_number(amount)
+    # A number that wraps reads as two numbers. One point of margin absorbs rounding.
+    style = shrink_to_fit(number, AMOUNT_STYLE, AMOUNT_WIDTH - 2 * CELL_PADDING - 1)
+    return StyledText(f"{number} {unit}", style)
