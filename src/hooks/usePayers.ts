@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getPayersQuery } from '../services/api/payers';
+import { useInvalidatingMutation } from './useInvalidatingMutation';
+import { createPayer, getPayersQuery, updatePayer } from '../services/api/payers';
+import { SCHEDULE_KEY } from '../services/api/schedule';
 
 export function usePayers() {
   return useQuery(getPayersQuery());
@@ -10,4 +12,12 @@ export function usePayers() {
 export function usePayerName(): (payerId: string | null) => string | undefined {
   const payers = usePayers().data ?? [];
   return payerId => payers.find(payer => (payerId ? payer.id === payerId : payer.isDefault))?.name;
+}
+
+export function useCreatePayer() {
+  return useInvalidatingMutation(createPayer, getPayersQuery().queryKey);
+}
+
+export function useUpdatePayer() {
+  return useInvalidatingMutation(updatePayer, getPayersQuery().queryKey, SCHEDULE_KEY);
 }

@@ -1,4 +1,5 @@
 import { ProductionScreen } from '../../screens/Production/ProductionScreen';
+import { PayerEditorScreen } from '../../screens/Settings/rates/PayerEditorScreen';
 import { RatesScreen } from '../../screens/Settings/rates/RatesScreen';
 import { AppStack, TAB_SCREEN_OPTIONS } from '../stack';
 
@@ -7,6 +8,7 @@ declare global {
     interface RootParamList {
       Production: undefined;
       Rates: undefined;
+      PayerEditor: { payerId?: string };
     }
   }
 }
@@ -15,5 +17,6 @@ export const productionScreens = (
   <AppStack.Group>
     <AppStack.Screen name="Production" component={ProductionScreen} options={TAB_SCREEN_OPTIONS} />
     <AppStack.Screen name="Rates" component={RatesScreen} />
+    <AppStack.Screen name="PayerEditor" component={PayerEditorScreen} />
   </AppStack.Group>
 );

@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './callApi';
+import type { Schemas } from '../../domain/types';
 
 export function getPayersQuery() {
   return queryOptions({
@@ -8,4 +9,12 @@ export function getPayersQuery() {
     queryFn: () => callApi('get', '/payers', {}),
     meta: { isPersisted: true },
   });
+}
+
+export function createPayer(body: Schemas['PayerCreateRequest']) {
+  return callApi('post', '/payers', { body });
+}
+
+export function updatePayer({ id, ...body }: Schemas['PayerUpdateRequest'] & { id: string }) {
+  return callApi('patch', '/payers/{payer_id}', { path: { payer_id: id }, body });
 }

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { SettingSheet, type SettingSheetProps } from './SettingSheet';
+import { formatMoney, parseMoney } from '../../domain/money';
+
+interface AmountSheetProps extends Omit<
+  SettingSheetProps,
+  'unit' | 'initialText' | 'findError' | 'onSave'
+> {
+  initialCents: number | undefined;
+  maxCents: number;
+  onSave: (cents: number) => Promise<unknown>;
+}
+
+export function AmountSheet({ initialCents, maxCents, onSave, ...sheetProps }: AmountSheetProps) {
+  const { t } = useTranslation();
+  const parseCents = (text: string) => parseMoney(text) ?? NaN;
+  const errorMessage = t('rates.invalidAmount', { maximum: formatMoney(maxCents) });
+  return (
+    <SettingSheet
+      {...sheetProps}
+      unit={t('rates.dollars')}
+      initialText={initialCents === undefined ? '' : formatMoney(initialCents)}
+      findError={text => (parseCents(text) <= maxCents ? undefined : errorMessage)}
+      onSave={text => onSave(parseCents(text))}
+    />
+  );
+}

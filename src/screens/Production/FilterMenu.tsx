@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState } from 'react';
+
+import { MenuButton } from '../../components/common/MenuButton';
+import type { Option } from '../../components/common/options';
+import { OptionSheet } from '../../components/common/OptionSheet';
+
+const NO_FILTER = '';
+
+interface FilterMenuProps {
+  label: string;
+  unfilteredLabel: string;
+  icon: LucideIcon;
+  options: Option<string>[];
+  selectedId: string | undefined;
+  onSelect: (id: string | undefined) => void;
+}
+
+export function FilterMenu({
+  label,
+  unfilteredLabel,
+  icon,
+  options,
+  selectedId,
+  onSelect,
+}: FilterMenuProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const valueText = options.find(option => option.value === selectedId)?.label ?? unfilteredLabel;
+  return (
+    <>
+      <MenuButton label={label} value={valueText} icon={icon} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={[{ value: NO_FILTER, label: unfilteredLabel }, ...options]}
+          selected={selectedId ?? NO_FILTER}
+          onSelect={id => onSelect(id === NO_FILTER ? undefined : id)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import Joi from 'joi';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import { Banner } from '../../../components/common/Banner';
+import { Card } from '../../../components/common/Card';
+import { ChipGroup } from '../../../components/common/ChipGroup';
+import { FormScreen } from '../../../components/common/FormScreen';
+import { buildOptions } from '../../../components/common/options';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import { getChangedFields } from '../../../domain/changes';
+import type { Payer } from '../../../domain/rates';
+import { normalizeText } from '../../../domain/text';
+import { createRuleSchema } from '../../../domain/validation';
+import { useCreatePayer, usePayers, useUpdatePayer } from '../../../hooks/usePayers';
+import { useScreenForm } from '../../../hooks/useScreenForm';
+import { ActionRow } from '../ActionRow';
+import { NameField } from '../contactFields';
+import { EditorLoader } from '../EditorLoader';
+import { RowGroup } from '../RowGroup';
+import { useRouteParams } from '../useRouteParams';
+
+const KINDS: Payer['kind'][] = ['insurance', 'selfPay'];
+
+export function PayerEditorScreen() {
+  const { t } = useTranslation();
+  const payerId = useRouteParams<'PayerEditor'>()?.payerId;
+  const title = t(payerId ? 'rates.payers.edit' : 'rates.payers.new');
+  return (
+    <EditorLoader title={title} query={usePayers()}>
+      {payers => (
+        <PayerForm title={title} payers={payers} payer={payers.find(({ id }) => id === payerId)} />
+      )}
+    </EditorLoader>
+  );
+}
+
+function PayerForm({ title, payers, payer }: { title: string; payers: Payer[]; payer?: Payer }) {
+  const { t } = useTranslation();
+  const createPayer = useCreatePayer();
+  const updatePayer = useUpdatePayer();
+  const [id] = useState(() => payer?.id ?? generateUuid());
+  const [initialValues] = useState({
+    name: payer?.name ?? '',
+    kind: payer?.kind ?? 'insurance',
+    canBillOverage: payer?.canBillOverage ?? false,
+  });
+
+  function findNameError(name: string) {
+    if (name.trim() === '') {
+      return t('rates.payers.nameRequired');
+    }
+    const isTaken = payers.some(
+      other => other.id !== id && normalizeText(other.name) === normalizeText(name),
+    );
+    return isTaken && t('rates.payers.nameTaken');
+  }
+
+  const form = useScreenForm({
+    initialValues,
+    schema: Joi.object({ name: createRuleSchema(findNameError) }),
+    successMessage: t('rates.payers.saved'),
+    async onSave(values) {
+      if (payer) {
+        return updatePayer.mutateAsync({ id, ...getChangedFields(initialValues, values) });
+      }
+      const created = await createPayer.mutateAsync({ id, ...values });
+      // A repeated create returns what the unconfirmed attempt stored, without later edits.
+      return createPayer.isError ? updatePayer.mutateAsync({ id, ...values }) : created;
+    },
+  });
+  const { kind, canBillOverage } = form.values;
+  const archiveAction = payer?.isArchived ? 'restore' : 'archive';
+
+  return (
+    <FormScreen title={title} form={form}>
+      <Card>
+        <NameField
+          name="name"
+          label={t('rates.payers.name')}
+          hint={payer?.isDefault ? t('rates.payers.defaultHint') : undefined}
+        />
+        {!payer?.isDefault && (
+          <ChipGroup
+            label={t('rates.payers.kind')}
+            hint={t(`rates.payers.kindHints.${kind}`)}
+            options={buildOptions(KINDS, value => t(`rates.payers.kinds.${value}`))}
+            selected={kind}
+            onSelect={value => form.setFieldValue('kind', value)}
+            isJustified
+          />
+        )}
+      </Card>
+      <RowGroup>
+        <SwitchRow
+          title={t('rates.payers.overage')}
+          subtitle={t('rates.payers.overageHint')}
+          isOn={canBillOverage}
+          onChange={isOn => form.setFieldValue('canBillOverage', isOn)}
+        />
+      </RowGroup>
+      {canBillOverage && kind === 'insurance' && (
+        <Banner
+          title={t('rates.payers.contractTitle')}
+          message={t('rates.payers.contractMessage')}
+        />
+      )}
+      {payer && !payer.isDefault && (
+        <RowGroup>
+          <ActionRow
+            icon={payer.isArchived ? ArchiveRestore : Archive}
+            title={t(`rates.payers.${archiveAction}.action`)}
+            subtitle={t(`rates.payers.${archiveAction}.description`)}
+            successMessage={t(`rates.payers.${archiveAction}.done`)}
+            onRun={() => updatePayer.mutateAsync({ id, isArchived: !payer.isArchived })}
+          />
+        </RowGroup>
+      )}
+    </FormScreen>
+  );
+}
