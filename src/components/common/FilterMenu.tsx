@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 
-import { MenuButton } from '../../components/common/MenuButton';
-import type { Option } from '../../components/common/options';
-import { OptionSheet } from '../../components/common/OptionSheet';
+import { MenuButton } from './MenuButton';
+import type { Option } from './options';
+import { OptionSheet } from './OptionSheet';
 
 const NO_FILTER = '';
 
