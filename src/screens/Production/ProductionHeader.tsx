@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportButton } from './ExportButton';
-import { FilterMenu } from './FilterMenu';
+import { FilterMenu } from '../../components/common/FilterMenu';
 import { DateRangeSheet } from '../../components/common/DateRangeSheet';
 import { Row } from '../../components/common/Layout';
 import { MenuButton } from '../../components/common/MenuButton';
