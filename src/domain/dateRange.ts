@@ -1,3 +1,5 @@
+import moment from 'moment-timezone';
+
 import {
   addDays,
   addMonths,
@@ -74,19 +76,22 @@ export function isRangeTooLong({ firstDate, lastDate }: DateRange): boolean {
   return lastDate >= addDays(firstDate, MAX_RANGE_DAYS);
 }
 
-/** "Tue, Jan 12", "Jan 3–9" or "Jan 3 – Feb 9". A year other than that of `today` is named. */
+function formatCompactDate(date: LocalDate): string {
+  return moment.utc(date).format('M/D/YY');
+}
+
+/** "Tue, Jan 12", "Jan 3–9", "Jan 3 – Feb 9", or "12/27/26–1/2/27" outside the year of `today`. */
 export function formatDateRange(range: DateRange, today: LocalDate): string {
   const { firstDate, lastDate } = range;
-  if (getYear(firstDate) !== getYear(lastDate)) {
-    return `${formatDate(firstDate, 'shortDate')} – ${formatDate(lastDate, 'shortDate')}`;
-  }
-  const isCurrentYear = getYear(lastDate) === getYear(today);
+  const isCurrentYear = [firstDate, lastDate].every(date => getYear(date) === getYear(today));
   if (isSingleDay(range)) {
     return formatDate(firstDate, isCurrentYear ? 'shortDay' : 'shortDate');
   }
+  if (!isCurrentYear) {
+    return `${formatCompactDate(firstDate)}–${formatCompactDate(lastDate)}`;
+  }
   const firstText = formatDate(firstDate, 'monthAndDay');
-  const text = isSameMonth(firstDate, lastDate)
+  return isSameMonth(firstDate, lastDate)
     ? `${firstText}–${formatDate(lastDate, 'dayOfMonth')}`
     : `${firstText} – ${formatDate(lastDate, 'monthAndDay')}`;
-  return isCurrentYear ? text : `${text}, ${getYear(lastDate)}`;
 }

@@ -65,7 +65,7 @@ export function DateRangeSheet({ value, onChange, onClose }: DateRangeSheetProps
         style={[
           styles.day,
           date === today && styles.today,
-          isInRange && styles.inRange,
+          isInRange && !isBoundary && styles.inRange,
           isBoundary && styles.boundary,
         ]}
       >
@@ -135,6 +135,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   today: { borderWidth: 1, borderColor: colors.primary },
-  inRange: { backgroundColor: colors.primaryTint },
+  inRange: { borderRadius: 0, backgroundColor: colors.primaryTint },
   boundary: { backgroundColor: colors.primary },
 });

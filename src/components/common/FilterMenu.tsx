@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MenuButton } from './MenuButton';
 import type { Option } from './options';
@@ -16,6 +17,7 @@ interface FilterMenuProps {
   onSelect: (id: string | undefined) => void;
 }
 
+/** Narrows a report to one record. Two of them fit in a row. */
 export function FilterMenu({
   label,
   unfilteredLabel,
@@ -28,7 +30,9 @@ export function FilterMenu({
   const valueText = options.find(option => option.value === selectedId)?.label ?? unfilteredLabel;
   return (
     <>
-      <MenuButton label={label} value={valueText} icon={icon} onPress={() => setIsOpen(true)} />
+      <View style={styles.button}>
+        <MenuButton label={label} value={valueText} icon={icon} onPress={() => setIsOpen(true)} />
+      </View>
       {isOpen && (
         <OptionSheet
           title={label}
@@ -41,3 +45,7 @@ export function FilterMenu({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, maxWidth: '49%' },
+});

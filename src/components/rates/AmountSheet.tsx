@@ -20,7 +20,7 @@ export function AmountSheet({ initialCents, maxCents, onSave, ...sheetProps }: A
     <SettingSheet
       {...sheetProps}
       unit={t('rates.dollars')}
-      initialText={initialCents === undefined ? '' : formatMoney(initialCents)}
+      initialText={initialCents === undefined ? '' : (initialCents / 100).toFixed(2)}
       findError={text => (parseCents(text) <= maxCents ? undefined : errorMessage)}
       onSave={text => onSave(parseCents(text))}
     />

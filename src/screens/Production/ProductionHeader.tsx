@@ -3,17 +3,18 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportButton } from './ExportButton';
-import { FilterMenu } from '../../components/common/FilterMenu';
 import { DateRangeSheet } from '../../components/common/DateRangeSheet';
+import { FilterMenu } from '../../components/common/FilterMenu';
 import { Row } from '../../components/common/Layout';
 import { MenuButton } from '../../components/common/MenuButton';
+import { ReportExportButton } from '../../components/common/ReportExportButton';
 import { TabHeader } from '../../components/common/ScreenHeader';
 import { formatDateRange } from '../../domain/dateRange';
 import type { ProductionFilter } from '../../domain/production';
 import { useOffices } from '../../hooks/useOffices';
 import { useStaff } from '../../hooks/useStaff';
 import { useToday } from '../../hooks/useToday';
+import { getProductionSource } from '../../services/api/production';
 
 interface ProductionHeaderProps {
   filter: ProductionFilter;
@@ -39,7 +40,11 @@ export function ProductionHeader({ filter, onChange }: ProductionHeaderProps) {
               value={rangeText}
               onPress={() => setIsPickingDates(true)}
             />
-            <ExportButton filter={filter} rangeText={rangeText} />
+            <ReportExportButton
+              title={t('production.export')}
+              subtitle={rangeText}
+              getSource={format => getProductionSource(filter, format)}
+            />
           </>
         }
       >

@@ -20,11 +20,11 @@ NUMBER_STYLE = theme.align_right(theme.BODY_STYLE)
 RATE_MISSING = StyledText("Rate missing", theme.align_right(theme.ALERT_STYLE))
 AMOUNT_COLUMN = Column("Amount", 1, theme.align_right(theme.STRONG_STYLE))
 LINE_COLUMNS = (
-    Column("Patient", 1.7, theme.STRONG_STYLE),
-    Column("Office and provider", 1.8),
-    Column("Payer", 1.1),
+    Column("Patient", 2.1, theme.STRONG_STYLE),
+    Column("Office and provider", 1.7),
+    Column("Payer", 1),
     Column("Age band", 0.9),
-    Column("Rate", 2.2),
+    Column("Rate", 2),
     AMOUNT_COLUMN,
 )
 
