@@ -35,10 +35,10 @@ def main(host: str, port: int, should_reset: bool, should_seed: bool) -> None:
         prepare_database(database_url, file_directory, should_reset=should_reset)
 
         settings = create_dev_settings(database_url)
-        adapters = create_dev_adapters(file_directory)
+        server_url = get_listener_url(listener)
+        adapters = create_dev_adapters(file_directory, server_url)
         kit_configs = seed_database(settings, adapters) if should_seed else []
 
-        server_url = get_listener_url(listener)
         config = uvicorn.Config(
             create_dev_app(settings, adapters, server_url, kit_configs),
             log_level="warning",

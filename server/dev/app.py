@@ -9,7 +9,9 @@ from dev.fakes.event_bus import InProcessEventBus
 from dev.fakes.identity_keys import FakeIdentityKeys
 from dev.fakes.kit import FakeKit, FakeKitConfig, FakeKitRegistry
 from dev.fakes.mailer import ConsoleMailer
-from dev.routes import fake_kits, identity_tokens, practices, sign_in_codes
+from dev.fakes.payment_gateway import FakePaymentGateway
+from dev.fakes.task_queue import create_eager_task_queue
+from dev.routes import fake_gateway, fake_kits, identity_tokens, practices, sign_in_codes
 from tidemark.adapters.file_storage import DirectoryFileStorage
 from tidemark.core.context import Adapters
 from tidemark.core.middleware import SERVER_TIME_HEADER
@@ -17,15 +19,24 @@ from tidemark.core.settings import Settings
 from tidemark.main import create_app
 
 LOCAL_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1)(:\d+)?"
-DEV_ROUTERS = [fake_kits.router, identity_tokens.router, practices.router, sign_in_codes.router]
+DEV_ROUTERS = [
+    fake_gateway.router,
+    fake_kits.router,
+    identity_tokens.router,
+    practices.router,
+    sign_in_codes.router,
+]
 
 
-def create_dev_adapters(file_directory: Path) -> Adapters:
+def create_dev_adapters(file_directory: Path, server_url: str = "") -> Adapters:
+    """Payment links point to `server_url`."""
     return Adapters(
         mailer=ConsoleMailer(),
         file_storage=DirectoryFileStorage(file_directory),
         event_bus=InProcessEventBus(),
         identity_keys=FakeIdentityKeys(),
+        task_queue=create_eager_task_queue(),
+        payment_gateway=FakePaymentGateway(server_url),
     )
 
 

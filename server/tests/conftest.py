@@ -7,6 +7,8 @@ from dev.databases import create_database, drop_database, get_database_url
 from dev.fakes.event_bus import InProcessEventBus
 from dev.fakes.identity_keys import FakeIdentityKeys
 from dev.fakes.mailer import FakeMailer
+from dev.fakes.payment_gateway import FakePaymentGateway
+from dev.fakes.task_queue import create_eager_task_queue
 from dev.settings import create_dev_settings
 from tests.support.chart_client import ChartClient
 from tests.support.kit_client import KitClient
@@ -40,6 +42,8 @@ def adapters(file_directory):
         file_storage=DirectoryFileStorage(file_directory),
         event_bus=InProcessEventBus(),
         identity_keys=FakeIdentityKeys(),
+        task_queue=create_eager_task_queue(),
+        payment_gateway=FakePaymentGateway(),
     )
 
 

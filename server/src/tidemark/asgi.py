@@ -3,9 +3,11 @@
 from fastapi import FastAPI
 
 from tidemark.adapters.file_storage import DirectoryFileStorage
+from tidemark.adapters.hyperswitch import HyperswitchGateway
 from tidemark.adapters.identity_keys import HttpIdentityKeys, IdentityProvider
 from tidemark.adapters.mailer import SmtpMailer
 from tidemark.adapters.redis_event_bus import RedisEventBus
+from tidemark.adapters.task_queue import create_task_queue
 from tidemark.core.context import Adapters
 from tidemark.core.log_redaction import install_log_redaction
 from tidemark.core.settings import ProductionSettings
@@ -18,6 +20,7 @@ KEY_SET_URLS = {
 
 
 def create_production_adapters(settings: ProductionSettings) -> Adapters:
+    gateway_url = settings.payment_gateway_url
     return Adapters(
         mailer=SmtpMailer(
             host=settings.smtp_host,
@@ -30,6 +33,8 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
         file_storage=DirectoryFileStorage(settings.file_directory),
         event_bus=RedisEventBus(settings.redis_url),
         identity_keys=HttpIdentityKeys(KEY_SET_URLS),
+        task_queue=create_task_queue(settings.redis_url),
+        payment_gateway=HyperswitchGateway(str(gateway_url)) if gateway_url else None,
     )
 
 

@@ -10,14 +10,18 @@ from tidemark.accounts import service as accounts
 from tidemark.accounts.models import Role
 from tidemark.accounts.schemas import EmailAddress
 from tidemark.adapters.file_storage import DirectoryFileStorage
+from tidemark.asgi import create_production_adapters
+from tidemark.core.context import AppContext
 from tidemark.core.database import create_database_engine, create_session_factory
 from tidemark.core.errors import DomainError
 from tidemark.core.key_rotation import KeyRotation
+from tidemark.core.log_redaction import install_log_redaction
 from tidemark.core.schemas import Name
 from tidemark.core.settings import DatabaseSettings, KeyRotationSettings, ProductionSettings
 from tidemark.metadata import load_metadata
 from tidemark.migrations.runner import upgrade_database
 from tidemark.openapi import build_openapi_document
+from tidemark.worker import run_worker
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -70,6 +74,21 @@ def serve_api(host: str, port: int) -> None:
         port=port,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
     )
+
+
+@main.command("worker")
+@click.option(
+    "--scheduler/--no-scheduler",
+    "has_scheduler",
+    default=True,
+    show_default=True,
+    help="Also start the periodic tasks. One scheduler is enough for any number of workers.",
+)
+def start_worker(has_scheduler: bool) -> None:
+    """Send billing emails, settle payments and purge expired rows."""
+    settings = load_settings(ProductionSettings)
+    install_log_redaction()
+    run_worker(AppContext(settings, create_production_adapters(settings)), has_scheduler=has_scheduler)
 
 
 @main.command("migrate")

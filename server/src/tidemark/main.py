@@ -10,6 +10,7 @@ from tidemark.core.problem_details import ProblemDetails, add_exception_handlers
 from tidemark.core.settings import Settings
 from tidemark.kits.frame_writer import FrameWriter
 from tidemark.routes import PROTECTED_ROUTERS, PUBLIC_ROUTERS
+from tidemark.worker import register_tasks
 
 
 @asynccontextmanager
@@ -44,4 +45,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.context = AppContext(settings, adapters)
     app.state.frame_writer = FrameWriter(app.state.context)
+    register_tasks(app.state.context)
     return app

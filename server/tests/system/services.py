@@ -3,6 +3,7 @@
 import getpass
 import os
 import shutil
+import signal
 import subprocess
 from email import message_from_bytes, policy
 
@@ -73,6 +74,18 @@ class ServerProcess(ManagedProcess):
 
     def build_command(self):
         return [SCRIPT_DIRECTORY / "tidemark", "serve", "--host", "127.0.0.1", "--port", self.port]
+
+
+class WorkerProcess(ManagedProcess):
+    def build_command(self):
+        return [SCRIPT_DIRECTORY / "tidemark", "worker"]
+
+    def is_ready(self):
+        return " ready." in self.read_log()
+
+    def stop_process(self, signal_number=signal.SIGTERM):
+        """SIGKILL would orphan the scheduler's child process."""
+        return super().stop_process(signal_number)
 
 
 class SmtpRecorder:

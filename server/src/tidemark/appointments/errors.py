@@ -8,6 +8,11 @@ class AppointmentHasChartError(DomainError):
     code = "appointmentHasChart"
 
 
+class AppointmentHasPaymentError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "appointmentHasPayment"
+
+
 class AppointmentNotDeletableError(DomainError):
     status = HTTPStatus.CONFLICT
     code = "appointmentNotDeletable"

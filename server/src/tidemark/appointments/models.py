@@ -42,6 +42,7 @@ class Appointment(OrganizationOwned, Versioned, Base):
     deposit_covers_min: Mapped[int]
     has_chart: Mapped[bool] = mapped_column(default=False)
     has_payment: Mapped[bool] = mapped_column(default=False)
+    payment_method_ref: Mapped[UUID | None] = mapped_column(doc="The payment that saved the payer's card.")
     deleted_at: Mapped[datetime | None]
 
     patient: Mapped[Patient] = relationship()

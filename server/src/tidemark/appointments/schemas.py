@@ -65,4 +65,9 @@ class AppointmentResponse(ApiModel):
     payer_id: UUID | None
     deposit_cents: int
     deposit_covers_min: int
+    payment_method_ref: UUID | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="Present once a payer has saved a card. Only the server sets it.",
+    )
     is_deletable: bool

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from tidemark.accounts.models import Role, User
 from tidemark.appointments.errors import (
     AppointmentHasChartError,
+    AppointmentHasPaymentError,
     AppointmentNotDeletableError,
     OfficeArchivedError,
     PayerArchivedError,
@@ -50,10 +51,8 @@ def update_appointment(
     _check_references(
         db, {name: value for name, value in changes.items() if getattr(appointment, name) != value}
     )
-    if appointment.has_chart and changes.get("patient_id", appointment.patient_id) != appointment.patient_id:
-        raise AppointmentHasChartError(
-            f"Appointment with id={appointment_id} has a chart; patient_id is fixed"
-        )
+    if changes.get("patient_id", appointment.patient_id) != appointment.patient_id:
+        _check_patient_changeable(appointment)
     if changes.get("status", appointment.status) is not AppointmentStatus.CANCELLED:
         changes["cancel_reason"] = None
     apply_changes(appointment, changes, request.version)
@@ -74,6 +73,17 @@ def advance_status(db: Session, appointment_id: UUID, status: AppointmentStatus)
     appointment = lock_appointment(db, appointment_id)
     if appointment.status not in (AppointmentStatus.COMPLETED, AppointmentStatus.CANCELLED):
         apply_changes(appointment, {"status": status}, expected_version=None)
+
+
+def _check_patient_changeable(appointment: Appointment) -> None:
+    if appointment.has_chart:
+        raise AppointmentHasChartError(
+            f"Appointment with id={appointment.id} has a chart; patient_id is fixed"
+        )
+    if appointment.has_payment:
+        raise AppointmentHasPaymentError(
+            f"Appointment with id={appointment.id} has a payment; patient_id is fixed"
+        )
 
 
 def _reject_deleted(appointment: Appointment) -> Appointment:

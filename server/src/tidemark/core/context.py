@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from typing import Annotated, TypeVar
 
 import anyio
+from celery import Celery
 from fastapi import Depends
 from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from sqlalchemy.orm import Session
@@ -12,6 +13,7 @@ from tidemark.adapters.event_bus import EventBus
 from tidemark.adapters.file_storage import EncryptedFileStorage, FileStorage
 from tidemark.adapters.identity_keys import IdentityKeys
 from tidemark.adapters.mailer import Mailer
+from tidemark.adapters.payment_gateway import PaymentGateway
 from tidemark.core.database import REQUEST_CONNECTION_LIMIT, create_database_engine, create_session_factory
 from tidemark.core.encrypted_columns import attach_cipher
 from tidemark.core.encryption import create_cipher
@@ -27,6 +29,8 @@ class Adapters:
     file_storage: FileStorage
     event_bus: EventBus
     identity_keys: IdentityKeys
+    task_queue: Celery
+    payment_gateway: PaymentGateway | None
 
 
 class AppContext:

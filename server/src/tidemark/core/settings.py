@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from cryptography.fernet import Fernet
-from pydantic import AfterValidator, BeforeValidator, DirectoryPath, Field, PositiveInt, SecretStr
+from pydantic import AfterValidator, BeforeValidator, DirectoryPath, Field, HttpUrl, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -65,3 +65,5 @@ class ProductionSettings(Settings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_sender: str
+    # The operator's Hyperswitch server. Without it, there are no card payments.
+    payment_gateway_url: Annotated[HttpUrl | None, BeforeValidator(lambda value: value or None)] = None
