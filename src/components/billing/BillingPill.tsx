@@ -1,5 +1,18 @@
+import { BillingStatusPill } from './BillingStatusPill';
 import type { ScheduledCase } from '../../domain/types';
+import { useBillingTotals } from '../../hooks/useBilling';
+import { usePermission } from '../../hooks/useCurrentUser';
 
-export function BillingPill(_props: { scheduledCase: ScheduledCase }) {
-  return null;
+interface BillingPillProps {
+  scheduledCase: ScheduledCase;
+}
+
+/** Renders nothing for assistants, who see no money. */
+export function BillingPill(props: BillingPillProps) {
+  return usePermission('managePractice') ? <DayTotalsPill {...props} /> : null;
+}
+
+function DayTotalsPill({ scheduledCase }: BillingPillProps) {
+  const totals = useBillingTotals(scheduledCase);
+  return totals ? <BillingStatusPill appointmentId={scheduledCase.id} totals={totals} /> : null;
 }
