@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "962571e36eaf"
-down_revision = "63aa60289a50"
+down_revision = "c648327736c3"
 
 
 def upgrade() -> None:
