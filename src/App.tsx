@@ -66,7 +66,7 @@ function RuntimeRoot({
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={runtime.queryClient}>
-          <ErrorBoundary>
+          <ErrorBoundary onError={() => runtime.kiosk.close()}>
             <SessionGate signInFooter={signInFooter} signOutReason={signOutReason} />
           </ErrorBoundary>
         </QueryClientProvider>

@@ -6,7 +6,7 @@ import type { ScheduledCase } from '../domain/types';
 import { getCaseExpiry, useActiveCase } from '../hooks/useActiveCase';
 import { useCaseCard } from '../hooks/useCaseCard';
 import { useChart, useChartStream } from '../hooks/useChart';
-import { usePlatform, useRuntime } from '../hooks/useRuntime';
+import { useRuntime } from '../hooks/useRuntime';
 import { useStoreSelector } from '../hooks/useStore';
 import { SCHEDULE_KEY } from '../services/api/schedule';
 
@@ -48,11 +48,19 @@ function getVisibleChartId(navigation: RootNavigation): unknown {
 }
 
 function useOpenChartOnCardPress(navigation: RootNavigation, activeChartId?: string): void {
-  const { notifier } = usePlatform();
+  const { platform, kiosk } = useRuntime();
   const isUnlocked = useStoreSelector(state => state.session.status === 'unlocked');
   const [pressedChartId, setPressedChartId] = useState<string | null>(null);
 
-  useEffect(() => notifier.onMessage(message => setPressedChartId(message.chartId)), [notifier]);
+  useEffect(
+    () =>
+      platform.notifier.onMessage(message => {
+        // A patient who has the device must get the lock, not the chart.
+        kiosk.close();
+        setPressedChartId(message.chartId);
+      }),
+    [kiosk, platform],
+  );
 
   useEffect(() => {
     if (!isUnlocked || pressedChartId !== activeChartId) {

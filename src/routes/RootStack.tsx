@@ -3,6 +3,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import type { ReactNode } from 'react';
 
 import { ActiveCaseTasks } from './ActiveCaseTasks';
+import { useIntakePreload, useIntakeRefusalToast } from '../hooks/useIntake';
 import { useOfflinePreload } from '../hooks/useOfflinePreload';
 import { useRuntime } from '../hooks/useRuntime';
 import { billingScreens } from './areas/billing';
@@ -26,6 +27,8 @@ function renderScreenLayout({ children }: { children: ReactNode }) {
 /** Work that runs on every screen. It is a component so that its updates re-render nothing else. */
 function BackgroundTasks() {
   useOfflinePreload();
+  useIntakePreload();
+  useIntakeRefusalToast();
   return null;
 }
 

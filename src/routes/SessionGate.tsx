@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RootStack } from './RootStack';
+import { SignedInContent } from './SignedInContent';
 import { ConfirmationProvider } from '../components/common/ConfirmationProvider';
 import { Stack } from '../components/common/Layout';
 import { Logo } from '../components/common/Logo';
-import { ToastProvider } from '../components/common/ToastProvider';
 import { useRuntime } from '../hooks/useRuntime';
 import { useStoreSelector } from '../hooks/useStore';
+import { KioskExitNotice } from '../screens/Kiosk/KioskExitNotice';
 import { LockScreen } from '../screens/Lock/LockScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import type { SignOutReason } from '../services/session/SessionManager';
@@ -44,11 +44,7 @@ export function SessionGate({ signInFooter, signOutReason }: SessionGateProps) {
           aria-hidden={status !== 'unlocked'}
           onStartShouldSetResponderCapture={recordTouch}
         >
-          <ConfirmationProvider isHidden={status !== 'unlocked' || isInBackground}>
-            <ToastProvider>
-              <RootStack />
-            </ToastProvider>
-          </ConfirmationProvider>
+          <SignedInContent isCovered={status !== 'unlocked' || isInBackground} />
         </Stack>
       )}
       {/* On resuming, the system draws the last frame before the lock can render. */}
@@ -59,6 +55,7 @@ export function SessionGate({ signInFooter, signOutReason }: SessionGateProps) {
       )}
       {status === 'locked' && (
         <View style={StyleSheet.absoluteFill}>
+          <KioskExitNotice />
           <ConfirmationProvider>
             <LockScreen />
           </ConfirmationProvider>

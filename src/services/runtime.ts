@@ -3,6 +3,8 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import type { DevicePlatform } from './platform';
 import { configureHttpClient } from '../network/httpClient';
 import { createQueryClient, createQueryPersister } from '../network/queryClient';
+import { IntakeQueue } from './intake/IntakeQueue';
+import { Kiosk } from './intake/Kiosk';
 import { AutoLock } from './session/AutoLock';
 import { SessionManager, type SignOutReason } from './session/SessionManager';
 import { UserData } from './session/UserData';
@@ -16,6 +18,8 @@ export interface Runtime {
   store: AppStore;
   queryClient: QueryClient;
   outbox: Outbox;
+  intakeQueue: IntakeQueue;
+  kiosk: Kiosk;
   session: SessionManager;
   autoLock: AutoLock;
   /** Connects the services to the device and the server, and returns a function that stops them. */
@@ -32,7 +36,16 @@ export function createRuntime(
   const persister = createQueryPersister(cache);
   const queryClient = createQueryClient(persister);
   const outbox = new Outbox(store, queryClient, persister);
-  const userData = new UserData({ platform, store, cache, queryClient, persister, outbox });
+  const intakeQueue = new IntakeQueue(platform, store, queryClient);
+  const userData = new UserData({
+    platform,
+    store,
+    cache,
+    queryClient,
+    persister,
+    outbox,
+    intakeQueue,
+  });
   const session = new SessionManager(platform, store, userData, onSessionEnded);
   const autoLock = new AutoLock(platform, store, session);
 
@@ -41,6 +54,8 @@ export function createRuntime(
     store,
     queryClient,
     outbox,
+    intakeQueue,
+    kiosk: new Kiosk(store, session),
     session,
     autoLock,
     start() {

@@ -36,7 +36,11 @@ HISTORIES_BY_NAME: dict[str, JsonObject] = {
     MAYA.name: HEALTHY,
     ELI.name: HEALTHY | {"conditions": [{"key": "anesthesiaProblems", "follow_ups": ["ponv"]}]},
     GRACE.name: {
-        "conditions": [{"key": "sleepApnea", "follow_ups": ["apneaDiagnosed", "usesCpap"]}],
+        "conditions": [
+            {"key": "sleepApnea", "follow_ups": ["apneaDiagnosed", "usesCpap"]},
+            {"key": "heartDisease", "follow_ups": ["highBloodPressure"]},
+            {"key": "diabetes", "follow_ups": ["usesInsulin"]},
+        ],
         "medications": [
             {"name": "Metoprolol", "dose": "50 mg daily", "last_taken": "today"},
             {"name": "Lisinopril", "dose": "10 mg daily", "last_taken": "yesterday"},
@@ -51,7 +55,9 @@ HISTORIES_BY_NAME: dict[str, JsonObject] = {
 def seed_intakes(practice: Practice) -> None:
     db = practice.db
     is_near_today = build_date_range_filter(db, practice.today - ONE_DAY, practice.today + ONE_DAY)
-    query = select(Appointment).join(Appointment.office).where(is_near_today, Appointment.deleted_at.is_(None))
+    query = (
+        select(Appointment).join(Appointment.office).where(is_near_today, Appointment.deleted_at.is_(None))
+    )
     appointments = db.scalars(query).all()
     ids_with_intake = find_ids_with_intake(db, appointments)
     for appointment in appointments:
@@ -88,7 +94,9 @@ def _seed_intake(practice: Practice, appointment: Appointment) -> None:
 
 
 def _build_answers(patient: Patient) -> JsonObject:
-    history = HISTORIES_BY_NAME.get(patient.name) or Random(patient.name).choice([HEALTHY, HEALTHY, ASTHMATIC])
+    history = HISTORIES_BY_NAME.get(patient.name) or Random(patient.name).choice(
+        [HEALTHY, HEALTHY, ASTHMATIC]
+    )
     excluded_keys = AGE_SPECIFIC_CONDITIONS | {condition["key"] for condition in history["conditions"]}
     return history | {
         "signer": {

@@ -25,7 +25,9 @@ def test_intake_does_not_cover_an_appointment_that_changed_its_patient(practice,
     appointment = practice.create_appointment(patientId=patient["id"])
     post_intake(practice, patient, appointmentId=appointment["id"])
 
-    practice.provider.patch(f"/appointments/{appointment['id']}", {"patientId": practice.create_patient()["id"]})
+    practice.provider.patch(
+        f"/appointments/{appointment['id']}", {"patientId": practice.create_patient()["id"]}
+    )
 
     assert has_intake(practice, appointment) is False
 
@@ -37,7 +39,9 @@ def test_intake_does_not_cover_an_appointment_that_changed_its_patient(practice,
 def test_intake_without_an_appointment_covers_the_next_30_days(practice, patient, local_date, expected):
     post_intake(practice, patient, submittedAt="2025-01-10T12:00:00Z")
 
-    appointment = practice.create_appointment(patientId=patient["id"], scheduledStart=f"{local_date}T09:00:00Z")
+    appointment = practice.create_appointment(
+        patientId=patient["id"], scheduledStart=f"{local_date}T09:00:00Z"
+    )
 
     assert has_intake(practice, appointment) is expected
 

@@ -13,6 +13,7 @@ def complete_chart(chart):
     chart.set_cell("hr", "10:00", value=90)
     chart.update_fields(
         asaClass=1,
+        consentConfirmed=True,
         lastSolidsAt=build_time("01:00"),
         lastLiquidsAt=build_time("06:00"),
         dischargedAt=build_time("10:30"),

@@ -6,12 +6,21 @@ import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { t } from '../../translations';
 
+interface ErrorBoundaryProps {
+  onError?: () => void;
+  children: ReactNode;
+}
+
 /** Replaces a tree that failed to render. The outbox lives outside the tree, so it keeps syncing. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    this.props.onError?.();
   }
 
   render() {

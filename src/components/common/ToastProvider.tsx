@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,33 +18,30 @@ const LONG_DURATION_MS = 7000;
 // Clears a screen's footer or tab bar.
 const BOTTOM_OFFSET = 84;
 
-export function ToastProvider({ children }: { children: ReactNode }) {
+interface ToastProviderProps {
+  /** Holds a toast back, unannounced, while someone other than staff may have the device. */
+  isHidden?: boolean;
+  children: ReactNode;
+}
+
+export function ToastProvider({ isHidden, children }: ToastProviderProps) {
   const { triggerHaptic } = usePlatform();
   const [toast, setToast] = useState<ToastOptions | null>(null);
 
-  const showToast = useCallback(
-    (options: ToastOptions | null) => {
-      if (options) {
-        triggerHaptic(options.isError ? 'error' : 'success');
-        AccessibilityInfo.announceForAccessibility(options.message);
-      }
-      setToast(options);
-    },
-    [triggerHaptic],
-  );
-
   useEffect(() => {
-    if (toast) {
+    if (toast && !isHidden) {
+      triggerHaptic(toast.isError ? 'error' : 'success');
+      AccessibilityInfo.announceForAccessibility(toast.message);
       const durationMs = toast.isError || toast.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
       const timer = setTimeout(() => setToast(null), durationMs);
       return () => clearTimeout(timer);
     }
-  }, [toast]);
+  }, [isHidden, toast, triggerHaptic]);
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={setToast}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      {toast && !isHidden && <Toast {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }

@@ -1,3 +1,7 @@
+import {
+  type ConsentTextEditorParams,
+  ConsentTextEditorScreen,
+} from '../../screens/Settings/consents/ConsentTextEditorScreen';
 import { ConsentTextsScreen } from '../../screens/Settings/consents/ConsentTextsScreen';
 import { AppStack } from '../stack';
 
@@ -5,6 +9,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       ConsentTexts: undefined;
+      ConsentTextEditor: ConsentTextEditorParams;
     }
   }
 }
@@ -12,5 +17,6 @@ declare global {
 export const intakeScreens = (
   <AppStack.Group>
     <AppStack.Screen name="ConsentTexts" component={ConsentTextsScreen} />
+    <AppStack.Screen name="ConsentTextEditor" component={ConsentTextEditorScreen} />
   </AppStack.Group>
 );

@@ -16,6 +16,7 @@ const DESTINATIONS: Record<
   defaultValues: { stage: 'intraop' },
   undeliveredReadings: { stage: 'intraop', sheet: { name: 'kit' } },
   throatPackNotRemoved: { stage: 'intraop', sheet: { name: 'eventPicker' } },
+  noConsent: { stage: 'preop' },
   noAsaClass: { stage: 'preop' },
   noFasting: { stage: 'preop' },
   noRecoveryScore: { stage: 'postop' },

@@ -182,9 +182,10 @@ export class SessionManager implements Authenticator {
 
   private async openSession({ deviceToken, cacheKey }: DeviceSecret): Promise<void> {
     const { user } = this.getSession();
-    await this.userData.open(user.id, cacheKey);
+    await this.userData.open(user, cacheKey);
     this.deviceToken = deviceToken;
     this.store.dispatch(sessionActions.unlocked(user));
+    this.userData.resumeUploads();
   }
 
   private discardUnneededDeviceToken(): void {

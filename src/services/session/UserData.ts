@@ -2,8 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type Persistor, persistStore } from 'redux-persist';
 
 import { MINUTE_MS } from '../../domain/time';
+import type { User } from '../../domain/types';
 import type { QueryPersister } from '../../network/queryClient';
 import type { AppStore } from '../../shared/redux/store';
+import type { IntakeQueue } from '../intake/IntakeQueue';
 import type { DevicePlatform } from '../platform';
 import type { EncryptedCache } from '../storage/EncryptedCache';
 import { OutboxStore } from '../storage/OutboxStore';
@@ -18,6 +20,7 @@ interface UserDataParts {
   queryClient: QueryClient;
   persister: QueryPersister;
   outbox: Outbox;
+  intakeQueue: IntakeQueue;
 }
 
 /** Opens and closes everything that the device stores for the signed-in user. */
@@ -27,14 +30,15 @@ export class UserData {
 
   constructor(private readonly parts: UserDataParts) {}
 
-  async open(userId: string, cacheKey: string): Promise<void> {
-    const { platform, store, cache, persister, outbox } = this.parts;
+  async open(user: User, cacheKey: string): Promise<void> {
+    const { platform, store, cache, persister, outbox, intakeQueue } = this.parts;
     if (this.persistor !== null) {
       void outbox.flushEntries();
       return;
     }
     cache.open(cacheKey);
-    await outbox.open(new OutboxStore(platform, userId));
+    await outbox.open(new OutboxStore(platform, user.id));
+    await intakeQueue.open(user.orgId);
     await new Promise<void>(resolve => {
       this.persistor = persistStore(store, null, resolve);
     });
@@ -45,17 +49,23 @@ export class UserData {
     );
   }
 
+  /** Call it after an unlock, when an expired session can be renewed. */
+  resumeUploads(): void {
+    void this.parts.intakeQueue.flushIntakes();
+  }
+
   close(): void {
     clearTimeout(this.cleanupTimer);
     this.persistor?.pause();
     // A queued write would otherwise run after the cache has closed.
     void this.persistor?.flush();
     this.parts.outbox.close();
+    this.parts.intakeQueue.close();
     this.parts.cache.close();
     this.parts.queryClient.clear();
   }
 
-  /** Deletes the cache and temporary files. Outboxes stay, for their users' next sign-in. */
+  /** Deletes the cache and temporary files. Outboxes and intakes stay, for the next sign-in. */
   async wipeCache(): Promise<void> {
     await this.parts.platform.cacheStorage.clear();
     await this.parts.platform.files.removeTemporaryFiles();

@@ -1,7 +1,8 @@
 import type { OutboxEntry } from '../../domain/outbox';
 import type { DevicePlatform } from '../platform';
-import { generateKey } from './cipher';
 import { EncryptedStore } from './EncryptedStore';
+import { loadOrCreateKey } from './persistentKey';
+import { WriteQueue } from './WriteQueue';
 
 /** Secure storage cannot list its keys, so this record bounds the sequence numbers in use. */
 interface SequenceRange {
@@ -17,7 +18,7 @@ interface SequenceRange {
 export class OutboxStore {
   private range: SequenceRange = { first: 0, next: 0 };
   private readonly storedNumbers = new Set<number>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writes = new WriteQueue();
   private readonly records: EncryptedStore;
   private readonly prefix: string;
 
@@ -30,7 +31,7 @@ export class OutboxStore {
   }
 
   async loadEntries(): Promise<OutboxEntry[]> {
-    this.records.open(await this.loadOrCreateKey());
+    this.records.open(await loadOrCreateKey(this.platform.keyStorage, `${this.prefix}.key`));
     this.range = (await this.records.readJson<SequenceRange>(`${this.prefix}.range`)) ?? this.range;
     const { first, next } = this.range;
     const records = await Promise.all(
@@ -49,7 +50,7 @@ export class OutboxStore {
   }
 
   saveEntries(entries: readonly OutboxEntry[]): Promise<void> {
-    return this.enqueueWrite(async () => {
+    return this.writes.enqueueWrite(async () => {
       // The range goes first: a number without a record is skipped, but a record outside the range is lost.
       await this.records.writeJson(`${this.prefix}.range`, this.range);
       for (const entry of entries) {
@@ -59,7 +60,7 @@ export class OutboxStore {
   }
 
   removeEntries(entries: readonly OutboxEntry[]): Promise<void> {
-    return this.enqueueWrite(async () => {
+    return this.writes.enqueueWrite(async () => {
       for (const { sequenceNumber } of entries) {
         await this.records.removeItem(`${this.prefix}.${sequenceNumber}`);
         this.storedNumbers.delete(sequenceNumber);
@@ -67,22 +68,5 @@ export class OutboxStore {
       this.range.first = Math.min(this.range.next, ...this.storedNumbers);
       await this.records.writeJson(`${this.prefix}.range`, this.range);
     });
-  }
-
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(write, write);
-    this.lastWrite = result;
-    return result;
-  }
-
-  private async loadOrCreateKey(): Promise<string> {
-    const keyName = `${this.prefix}.key`;
-    const storedKey = await this.platform.keyStorage.getItem(keyName);
-    if (storedKey !== null) {
-      return storedKey;
-    }
-    const key = generateKey();
-    await this.platform.keyStorage.setItem(keyName, key);
-    return key;
   }
 }

@@ -3,6 +3,7 @@ import { persistReducer, type Storage } from 'redux-persist';
 
 import { calendarReducer } from './calendarSlice';
 import { chartStreamReducer } from './chartStreamSlice';
+import { intakeReducer } from './intakeSlice';
 import { outboxReducer } from './outboxSlice';
 import { paymentsReducer } from './paymentsSlice';
 import { recentChartReducer } from './recentChartSlice';
@@ -26,6 +27,7 @@ export function createAppStore(storage: Storage) {
   const rootReducer = combineReducers({
     session: sessionReducer,
     outbox: outboxReducer,
+    intake: intakeReducer,
     chartStreams: chartStreamReducer,
     calendar: persistSlice('calendar', calendarReducer, ['providerId']),
     recentChart: persistSlice('recentChart', recentChartReducer),

@@ -30,7 +30,7 @@ class IntakeForm(OrganizationOwned, Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     patient_id: Mapped[UUID] = mapped_column(ForeignKey("patients.id"))
-    # No foreign key: a form signed offline must arrive whatever has happened to its appointment.
+    # Null for forms that were started from the patient's page.
     appointment_id: Mapped[UUID | None]
     answers: Mapped[JsonObject] = mapped_column(EncryptedJson)
     language: Mapped[IntakeLanguage]

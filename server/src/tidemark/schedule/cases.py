@@ -8,6 +8,7 @@ from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart
 from tidemark.charts.schemas.chart import ChartSummary
 from tidemark.core.errors import NotFoundError
+from tidemark.intake.service import find_ids_with_intake
 from tidemark.schedule.schemas import OverlapRequest, ScheduledCase, VisitSummary
 from tidemark.schedule.visits import load_past_visits
 
@@ -26,7 +27,11 @@ def list_cases(db: Session, *conditions: ColumnElement[bool]) -> list[ScheduledC
         .order_by(Appointment.scheduled_start, Appointment.id)
     ).all()
     visits = load_past_visits(db, {appointment.patient_id for appointment, _chart in rows})
-    return [_build_case(appointment, chart, visits[appointment.patient_id]) for appointment, chart in rows]
+    ids_with_intake = find_ids_with_intake(db, [appointment for appointment, _chart in rows])
+    cases = [_build_case(appointment, chart, visits[appointment.patient_id]) for appointment, chart in rows]
+    for case in cases:
+        case.has_intake = case.id in ids_with_intake
+    return cases
 
 
 def get_case(db: Session, appointment_id: UUID) -> ScheduledCase:

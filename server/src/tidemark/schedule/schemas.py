@@ -45,6 +45,7 @@ class ScheduledCase(LastVisitFields, AppointmentResponse):
     patient: PatientResponse
     office: OfficeResponse
     chart: ChartSummary | None = None
+    has_intake: bool = Field(default=False, description="Whether the forms for this visit are signed.")
     outcome: str | None = Field(default=None, description="The outcome of this case, once it has one.")
 
 

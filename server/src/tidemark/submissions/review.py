@@ -6,10 +6,13 @@ from datetime import datetime
 
 from sqlalchemy.orm import Session
 
+from tidemark.appointments.models import Appointment
 from tidemark.charts.chart_view import build_chart_view
 from tidemark.charts.models import Chart
 from tidemark.charts.schemas.chart import ChartResponse
 from tidemark.charts.vitals import COLUMN_DURATION, floor_to_column
+from tidemark.core.queries import get_record
+from tidemark.intake.service import find_ids_with_intake
 from tidemark.kits.delivery import has_undelivered_readings
 from tidemark.submissions.schemas import ChartReview, FindingCode, ReviewFinding
 
@@ -36,6 +39,7 @@ WARNING_RULES: dict[FindingCode, Rule] = {
     "vitalsGap": lambda context: _find_empty_columns(context.chart),
     "defaultValues": lambda context: _find_default_columns(context.chart),
     "undeliveredReadings": lambda context: has_undelivered_readings(context.db, context.chart_row),
+    "noConsent": lambda context: not _has_consent(context),
     "noAsaClass": lambda context: not context.chart.asa_class,
     "noFasting": lambda context: not context.chart.last_solids_at or not context.chart.last_liquids_at,
     "noRecoveryScore": lambda context: not context.chart.recovery_scores,
@@ -58,6 +62,12 @@ def _apply_rules(rules: Mapping[FindingCode, Rule], context: ReviewContext) -> l
         for code, rule in rules.items()
         if (result := rule(context))
     ]
+
+
+def _has_consent(context: ReviewContext) -> bool:
+    """A consent is signed in the kiosk, or on paper and then confirmed in Pre-op."""
+    appointment = get_record(context.db, Appointment, context.chart.id)
+    return context.chart.consent_confirmed or bool(find_ids_with_intake(context.db, [appointment]))
 
 
 def _is_throat_pack_in(chart: ChartResponse) -> bool:

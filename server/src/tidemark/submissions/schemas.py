@@ -18,6 +18,7 @@ FindingCode = Literal[
     "defaultValues",
     "undeliveredReadings",
     "throatPackNotRemoved",
+    "noConsent",
     "noAsaClass",
     "noFasting",
     "noRecoveryScore",

@@ -1,0 +1,63 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
+import { useStoreSelector } from './useStore';
+import { useToast } from './useToast';
+import { useToday } from './useToday';
+import { listCases } from '../domain/cases';
+import { findLocalIntake } from '../domain/intake/status';
+import type { LocalIntake } from '../domain/intake/types';
+import { MINUTE_MS } from '../domain/time';
+import {
+  getConsentTextsQuery,
+  getPatientIntakeQuery,
+  saveConsentText,
+} from '../services/api/intake';
+import { getDayScheduleQuery } from '../services/api/schedule';
+
+const refetchInterval = 10 * MINUTE_MS;
+
+export function useConsentTexts() {
+  return useQuery(getConsentTextsQuery());
+}
+
+export function useSaveConsentText() {
+  return useInvalidatingMutation(saveConsentText, getConsentTextsQuery().queryKey);
+}
+
+export function usePatientIntake(patientId: string) {
+  return useQuery(getPatientIntakeQuery(patientId));
+}
+
+/** Returns the patient's draft, or signed intake, that is still on this device. */
+export function useLocalIntake(patientId: string): LocalIntake | undefined {
+  return useStoreSelector(state => findLocalIntake(state.intake.localIntakes, patientId));
+}
+
+/** Keeps what the kiosk needs for today's patients in the offline cache. */
+export function useIntakePreload(): void {
+  const schedule = useQuery(getDayScheduleQuery(useToday())).data;
+  const patientIds = new Set(schedule ? listCases(schedule).map(item => item.patientId) : []);
+
+  useQuery({ ...getConsentTextsQuery(), refetchInterval });
+  useQueries({
+    queries: [...patientIds].map(id => ({ ...getPatientIntakeQuery(id), refetchInterval })),
+  });
+}
+
+/** Reports a refused intake on any screen, because its patient may not be on the visible day. */
+export function useIntakeRefusalToast(): void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const name = useStoreSelector(
+    state => state.intake.localIntakes.find(intake => intake.refusalCode !== null)?.patient.name,
+  );
+
+  useEffect(() => {
+    if (name !== undefined) {
+      showToast({ message: t('intake.refusedToast', { name }), isError: true });
+    }
+  }, [name, showToast, t]);
+}
