@@ -16,7 +16,7 @@ const CARD_URL = `data:image/svg+xml,${encodeURIComponent(CARD_SVG)}`;
 
 function Viewfinder({ ref }: ViewfinderProps) {
   useImperativeHandle(ref, () => ({ capturePhoto: () => encodePhoto(CARD_URL) }));
-  return <Image source={{ uri: CARD_URL }} style={StyleSheet.absoluteFill} />;
+  return <Image source={{ uri: CARD_URL }} resizeMode="contain" style={StyleSheet.absoluteFill} />;
 }
 
 /** A camera that points at a sample card. `setAccessGranted` controls its permission. */

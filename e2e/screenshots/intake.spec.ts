@@ -65,7 +65,9 @@ test('intake status for staff', async ({ app, practice }) => {
   const kiosk = new KioskDriver(app);
 
   async function saveCard(status: string, screenshotName: string) {
-    await app.getText(status).evaluate(pill => pill.scrollIntoView({ block: 'start' }));
+    await app.getText(status).waitFor();
+    const title = app.page.getByRole('heading', { name: 'Intake', exact: true });
+    await title.locator('../..').scrollIntoViewIfNeeded();
     await app.saveScreenshot(screenshotName);
   }
 

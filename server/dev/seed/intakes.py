@@ -38,9 +38,8 @@ HISTORIES_BY_NAME: dict[str, JsonObject] = {
     GRACE.name: {
         "conditions": [
             {"key": "sleepApnea", "follow_ups": ["apneaDiagnosed", "usesCpap"]},
-            {"key": "heartDisease", "follow_ups": ["highBloodPressure"]},
-            {"key": "diabetes", "follow_ups": ["usesInsulin"]},
         ],
+        "denied_conditions": ["recentIllness", "asthma", "anesthesiaProblems", "malignantHyperthermia"],
         "medications": [
             {"name": "Metoprolol", "dose": "50 mg daily", "last_taken": "today"},
             {"name": "Lisinopril", "dose": "10 mg daily", "last_taken": "yesterday"},
@@ -98,7 +97,7 @@ def _build_answers(patient: Patient) -> JsonObject:
         [HEALTHY, HEALTHY, ASTHMATIC]
     )
     excluded_keys = AGE_SPECIFIC_CONDITIONS | {condition["key"] for condition in history["conditions"]}
-    return history | {
+    return {
         "signer": {
             "name": patient.guardian_name or patient.name,
             "relationship": "parent" if patient.guardian_name else "self",
@@ -106,7 +105,7 @@ def _build_answers(patient: Patient) -> JsonObject:
         "details": patient,
         "denied_conditions": [key for key in CONDITION_LABELS if key not in excluded_keys],
         "allergies": [{"substance": name, "reaction": "Rash or hives"} for name in patient.allergies],
-    }
+    } | history
 
 
 def _generate_stroke(random: Random) -> list[JsonObject]:

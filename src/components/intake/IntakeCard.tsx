@@ -27,6 +27,8 @@ export function IntakeCard({ patient, scheduledCase, isOutlined }: IntakeCardPro
   const signedIntake = localIntake?.submission ?? data?.latest;
   const status = getIntakeStatus(localIntake, scheduledCase?.hasIntake ?? !!data?.latest);
   const isStatusKnown = !!(localIntake ?? scheduledCase ?? data);
+  // A case's considerations show the uploaded answers, and both dates of birth if they differ.
+  const isInConsiderations = status === 'complete' && scheduledCase !== undefined;
 
   return (
     <Card
@@ -60,9 +62,9 @@ export function IntakeCard({ patient, scheduledCase, isOutlined }: IntakeCardPro
           <IntakeDiscrepancies
             patient={patient}
             answers={signedIntake.answers}
-            isUploaded={status === 'complete'}
+            isDobHidden={isInConsiderations || (status === 'complete' && patient.dobConfirmed)}
           />
-          <IntakeSummary intake={signedIntake} />
+          <IntakeSummary intake={signedIntake} areAnswersHidden={isInConsiderations} />
         </>
       )}
       {localIntake ? (

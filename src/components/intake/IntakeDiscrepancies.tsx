@@ -10,12 +10,11 @@ import { Banner } from '../common/Banner';
 interface IntakeDiscrepanciesProps {
   patient: Patient;
   answers: IntakeAnswers;
-  /** Until the upload, the record's confirmation predates the answers. */
-  isUploaded: boolean;
+  isDobHidden: boolean;
 }
 
 /** Shows where the answers contradict the patient's record, which they do not overwrite. */
-export function IntakeDiscrepancies({ patient, answers, isUploaded }: IntakeDiscrepanciesProps) {
+export function IntakeDiscrepancies({ patient, answers, isDobHidden }: IntakeDiscrepanciesProps) {
   const { t } = useTranslation();
   const { dob, name } = answers.details;
   const reportedAllergies = answers.allergies.map(({ substance }) => normalizeText(substance));
@@ -25,7 +24,7 @@ export function IntakeDiscrepancies({ patient, answers, isUploaded }: IntakeDisc
 
   return (
     <>
-      {dob !== patient.dob && !(isUploaded && patient.dobConfirmed) && (
+      {dob !== patient.dob && !isDobHidden && (
         <Banner
           icon={IdCard}
           title={t('intake.dobDiffers')}

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDate, getLocalDate } from '../../domain/dates';
-import type { SignedIntake } from '../../domain/intake/types';
+import type { IntakeAnswers, SignedIntake } from '../../domain/intake/types';
 import { formatTime } from '../../domain/time';
 import { DetailRow } from '../common/DetailRow';
 import { Stack } from '../common/Layout';
 
-export function IntakeSummary({ intake }: { intake: SignedIntake }) {
+interface IntakeSummaryProps {
+  intake: SignedIntake;
+  areAnswersHidden: boolean;
+}
+
+export function IntakeSummary({ intake, areAnswersHidden }: IntakeSummaryProps) {
   const { t } = useTranslation();
   const { answers, submittedAt, timezone } = intake;
   const date = formatDate(getLocalDate(submittedAt, timezone), 'shortDate');
   const relationship = t(`intake.relationships.${answers.signer.relationship}`);
-  const joinItems = (items: string[]) => items.join('\n') || t('intake.noneReported');
 
   return (
     <Stack gap="sm">
@@ -20,6 +24,17 @@ export function IntakeSummary({ intake }: { intake: SignedIntake }) {
         label={t('intake.signedAt')}
         value={`${date}, ${formatTime(submittedAt, timezone)}`}
       />
+      {!areAnswersHidden && <AnswerRows answers={answers} />}
+    </Stack>
+  );
+}
+
+function AnswerRows({ answers }: { answers: IntakeAnswers }) {
+  const { t } = useTranslation();
+  const joinItems = (items: string[]) => items.join('\n') || t('intake.noneReported');
+
+  return (
+    <>
       <DetailRow
         label={t('intake.allergies')}
         value={joinItems(
@@ -37,6 +52,6 @@ export function IntakeSummary({ intake }: { intake: SignedIntake }) {
         value={joinItems(answers.conditions.map(({ key }) => t(`intake.conditions.${key}`)))}
       />
       <DetailRow label={t('intake.notes')} value={answers.notes} />
-    </Stack>
+    </>
   );
 }

@@ -7,6 +7,8 @@ import { inputStyles } from '../../../components/common/TextField';
 import { Touchable } from '../../../components/common/Touchable';
 import { colors } from '../../../styles/colors';
 
+const MAX_SINGLE_ROW_COUNT = 3;
+
 interface AnswerButtonsProps<Value extends OptionValue> {
   label: string;
   options: Option<Value>[];
@@ -14,7 +16,7 @@ interface AnswerButtonsProps<Value extends OptionValue> {
   onSelect: (value: Value) => void;
 }
 
-/** A single choice in the kiosk's large type. The buttons share each row's width. */
+/** A single choice in the kiosk's large type. A longer list of options has two columns. */
 export function AnswerButtons<Value extends OptionValue>(props: AnswerButtonsProps<Value>) {
   const { label, options, selected, onSelect } = props;
   return (
@@ -25,7 +27,7 @@ export function AnswerButtons<Value extends OptionValue>(props: AnswerButtonsPro
           role="radio"
           aria-checked={option.value === selected}
           onPress={() => onSelect(option.value)}
-          style={[inputStyles.box, styles.button, option.value === selected && styles.selected]}
+          style={[inputStyles.box, styles.button, options.length > MAX_SINGLE_ROW_COUNT && styles.halfWidth, option.value === selected && styles.selected]}
         >
           <AppText variant="strong" color={option.value === selected ? 'inverse' : 'text'}>
             {option.label}
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  halfWidth: { minWidth: '45%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

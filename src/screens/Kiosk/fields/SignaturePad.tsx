@@ -54,21 +54,21 @@ export function SignaturePad({ label, strokes, onChange }: SignaturePadProps) {
     setPoints([...points.current, toSignaturePoint(touch, padWidth.current)]);
   }
 
-  const gesture = usePanGesture({
-    runOnJS: true,
-    // Activates before the scroll view can take a vertical stroke.
-    minDistance: 0,
-    onBegin: addPoint,
-    onUpdate: addPoint,
-    onFinalize: finishStroke,
-  });
-
   function finishStroke() {
     if (points.current.length > 0) {
       onChange([...strokes, points.current]);
       setPoints([]);
     }
   }
+
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    // Activates before the scroll view can take a vertical stroke.
+    minDistance: 0,
+    onBegin: addPoint,
+    onUpdate: addPoint,
+    onFinalize: finishStroke,
+  });
 
   return (
     <GestureDetector gesture={gesture}>

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { CheckRow } from '../../../components/common/CheckRow';
+import { FieldError } from '../../../components/common/Field';
 import { Divider, Row, Stack } from '../../../components/common/Layout';
 import { toggleItem } from '../../../domain/collections';
 import { getSignerName, listConsents } from '../../../domain/intake/drafts';
 import { Panel } from '../fields/Panel';
-import { Question } from '../fields/Question';
+import { Question, useFieldError } from '../fields/Question';
 import { SignaturePad } from '../fields/SignaturePad';
 import { useKiosk } from '../kioskContext';
 
@@ -16,6 +17,7 @@ export function ConsentsStep() {
   const { t } = useTranslation();
   const { intake, values, setValues } = useKiosk();
   const { acceptedConsents, relationship } = values;
+  const signatureError = useFieldError('signature');
 
   return (
     <>
@@ -36,12 +38,15 @@ export function ConsentsStep() {
         name="signature"
         label={t('kiosk.consents.sign')}
         hint={t('kiosk.consents.signHint')}
+ // Above the pad, the error would move the pad when it disappears after the first stroke.
+ isErrorHidden
       >
         <SignaturePad
           label={t('kiosk.consents.pad')}
           strokes={values.signature}
           onChange={signature => setValues({ signature })}
         />
+        {!!signatureError && <FieldError message={signatureError} />}
         <Row>
           <Stack fill>
             <AppText variant="strong">{getSignerName(values)}</AppText>
