@@ -34,7 +34,10 @@ test.beforeEach(async ({ practice }) => {
   await practice.createAppointment({ patientId: patient.id });
 });
 
-test('signed forms lead to approved considerations and a ZIP whose files open', async ({ app, practice }) => {
+test('signed forms lead to approved considerations and a ZIP whose files open', async ({
+  app,
+  practice,
+}) => {
   await startIntake(app, practice.members.provider.user.email);
 
   await new KioskDriver(app).completeForms(patient.dob);
@@ -54,7 +57,10 @@ test('signed forms lead to approved considerations and a ZIP whose files open', 
   ]);
 });
 
-test('with the camera denied, a parent who reads Spanish picks a photo', async ({ app, practice }) => {
+test('with the camera denied, a parent who reads Spanish picks a photo', async ({
+  app,
+  practice,
+}) => {
   const kiosk = new KioskDriver(app, 'es');
   await startIntake(app, practice.members.officeStaff.user.email);
   await runOnDevice(app, 'camera.setAccessGranted(false)');
@@ -62,7 +68,10 @@ test('with the camera denied, a parent who reads Spanish picks a photo', async (
 
   await kiosk.completeForms(patient.dob, async () => {
     const buffer = await app.page.screenshot();
-    const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), kiosk.requestPhoto()]);
+    const [chooser] = await Promise.all([
+      app.page.waitForEvent('filechooser'),
+      kiosk.requestPhoto(),
+    ]);
     await chooser.setFiles({ name: 'card.png', mimeType: 'image/png', buffer });
   });
   await app.pressButtons('Unlock');

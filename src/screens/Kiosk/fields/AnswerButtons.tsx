@@ -27,7 +27,12 @@ export function AnswerButtons<Value extends OptionValue>(props: AnswerButtonsPro
           role="radio"
           aria-checked={option.value === selected}
           onPress={() => onSelect(option.value)}
-          style={[inputStyles.box, styles.button, options.length > MAX_SINGLE_ROW_COUNT && styles.halfWidth, option.value === selected && styles.selected]}
+          style={[
+            inputStyles.box,
+            styles.button,
+            options.length > MAX_SINGLE_ROW_COUNT && styles.halfWidth,
+            option.value === selected && styles.selected,
+          ]}
         >
           <AppText variant="strong" color={option.value === selected ? 'inverse' : 'text'}>
             {option.label}

@@ -38,8 +38,8 @@ export function ConsentsStep() {
         name="signature"
         label={t('kiosk.consents.sign')}
         hint={t('kiosk.consents.signHint')}
- // Above the pad, the error would move the pad when it disappears after the first stroke.
- isErrorHidden
+        // Above the pad, the error would move the pad when it disappears after the first stroke.
+        isErrorHidden
       >
         <SignaturePad
           label={t('kiosk.consents.pad')}
