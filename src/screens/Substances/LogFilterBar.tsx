@@ -1,15 +1,17 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DateRangeSheet } from '../../components/common/DateRangeSheet';
-import { layoutStyles, Row } from '../../components/common/Layout';
+import { FilterMenu } from '../../components/common/FilterMenu';
+import { layoutStyles } from '../../components/common/Layout';
 import { MenuButton } from '../../components/common/MenuButton';
-import { OptionSheet } from '../../components/common/OptionSheet';
 import { formatDateRange } from '../../domain/dateRange';
 import type { SubstanceLogFilter } from '../../domain/substances/types';
 import { useStaff } from '../../hooks/useStaff';
 import { useToday } from '../../hooks/useToday';
+import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 
 interface LogFilterBarProps {
@@ -20,47 +22,44 @@ interface LogFilterBarProps {
 export function LogFilterBar({ filter, onChange }: LogFilterBarProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const [openSheet, setOpenSheet] = useState<'dates' | 'provider' | null>(null);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   // Deactivated providers are listed too, because their cases stay in the log.
   const providers = (useStaff().data ?? []).filter(user => user.role === 'provider');
-  const selectedProvider = providers.find(user => user.id === filter.providerId);
-  const closeSheet = () => setOpenSheet(null);
 
   return (
-    <Row style={[layoutStyles.centeredColumn, styles.bar]}>
-      <MenuButton
-        label={t('substances.log.dates')}
-        value={formatDateRange(filter, today)}
-        onPress={() => setOpenSheet('dates')}
-      />
-      <MenuButton
-        label={t('substances.log.provider')}
-        value={selectedProvider?.displayName ?? t('substances.log.allProviders')}
-        onPress={() => setOpenSheet('provider')}
-      />
-      {openSheet === 'dates' && (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={layoutStyles.centeredColumn}
+        contentContainerStyle={styles.content}
+      >
+        <MenuButton
+          label={t('production.dates.title')}
+          value={formatDateRange(filter, today)}
+          onPress={() => setIsDateSheetOpen(true)}
+        />
+        <FilterMenu
+          label={t('calendar.provider')}
+          unfilteredLabel={t('calendar.allProviders')}
+          icon={UserRound}
+          options={providers.map(user => ({ value: user.id, label: user.displayName }))}
+          selectedId={filter.providerId}
+          onSelect={providerId => onChange({ ...filter, providerId })}
+        />
+      </ScrollView>
+      {isDateSheetOpen && (
         <DateRangeSheet
           value={filter}
           onChange={range => onChange({ ...filter, ...range })}
-          onClose={closeSheet}
+          onClose={() => setIsDateSheetOpen(false)}
         />
       )}
-      {openSheet === 'provider' && (
-        <OptionSheet
-          title={t('substances.log.provider')}
-          options={[
-            { value: '', label: t('substances.log.allProviders') },
-            ...providers.map(user => ({ value: user.id, label: user.displayName })),
-          ]}
-          selected={filter.providerId ?? ''}
-          onSelect={providerId => onChange({ ...filter, providerId: providerId || undefined })}
-          onClose={closeSheet}
-        />
-      )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexWrap: 'wrap', paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
