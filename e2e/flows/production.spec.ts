@@ -54,3 +54,15 @@ test('an edited insurance minimum reaches the worksheet and its CSV', async ({ a
 
   expect(file.content.toString()).toContain('800.00,"Raised to minimum"');
 });
+
+test('a charted line leads to its superbill', async ({ app, practice }) => {
+  await setRate(practice);
+  await chartCaseTimes(practice, 'Noah Bennett', 75);
+  await app.signIn(practice.members.officeStaff.user.email);
+  await app.openTab('Production');
+
+  await app.pressButtons(/^Noah Bennett/);
+  const file = await app.receiveSharedFile(/superbill/i);
+
+  expect(file.name).toMatch(/^Superbill [\d-]+ Noah Bennett\.pdf$/);
+});

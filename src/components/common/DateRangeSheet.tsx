@@ -98,7 +98,7 @@ export function DateRangeSheet({ value, onChange, onClose }: DateRangeSheetProps
     >
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        persistentScrollbar
         style={styles.presets}
         contentContainerStyle={styles.presetsContent}
       >
@@ -125,8 +125,8 @@ export function DateRangeSheet({ value, onChange, onClose }: DateRangeSheetProps
 }
 
 const styles = StyleSheet.create({
-  presets: { marginHorizontal: -spacing.lg },
-  presetsContent: { paddingHorizontal: spacing.lg },
+  presets: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
+  presetsContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   grid: { minHeight: MAX_WEEK_COUNT * (sizes.touchTarget + spacing.xs) + spacing.xl },
   day: {
     height: sizes.touchTarget,

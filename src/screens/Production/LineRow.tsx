@@ -38,6 +38,13 @@ export function LineRow({ line }: { line: ProductionLine }) {
     </Row>
   );
 
+  if (isCharted) {
+    return (
+      <Touchable onPress={() => navigation.navigate('Billing', { appointmentId })}>
+        {content}
+      </Touchable>
+    );
+  }
   if (hasChartLink) {
     return (
       <Touchable onPress={() => navigation.navigate('Chart', { chartId: appointmentId })}>
