@@ -42,7 +42,7 @@ export function useFileUpload(patientId: string) {
       const shouldRetry = await requestConfirmation({
         title: t('files.uploadUnconfirmed', { name }),
         message: getErrorMessage(error),
-        confirmLabel: t('common.retry'),
+        confirmLabel: t('files.retry'),
       });
       if (shouldRetry) {
         await sendFile(file, id);
