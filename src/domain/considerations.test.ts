@@ -2,7 +2,13 @@ import { type ConsiderationBullet, listAlerts, type SectionKey } from './conside
 import { buildConsiderations, buildMedication } from '../../test/fixtures/considerations';
 
 function buildSection(key: SectionKey, text: string, isCritical: boolean) {
-  const bullet: ConsiderationBullet = { key: text, section: key, text, isCritical, origin: 'draft' };
+  const bullet: ConsiderationBullet = {
+    key: text,
+    section: key,
+    text,
+    isCritical,
+    origin: 'draft',
+  };
   return { key, bullets: [bullet] };
 }
 

@@ -6,6 +6,8 @@ import { BulletSections } from './BulletSections';
 import { ConsiderationsLink } from './ConsiderationsLink';
 import { DobBanner } from './DobBanner';
 import { MedicationTable } from './MedicationTable';
+import { getCaseDate } from '../../domain/cases';
+import { formatDate } from '../../domain/dates';
 import type { ScheduledCase } from '../../domain/types';
 import { useConsiderations } from '../../hooks/useConsiderations';
 import { usePermission } from '../../hooks/useCurrentUser';
@@ -47,7 +49,7 @@ function FullCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
       </Card>
     );
   }
-  const { status, intakeId, sections, meds, approval } = query.data;
+  const { status, intakeId, intakeSignedOn, sections, meds, approval } = query.data;
   return (
     <Card
       title={t('considerations.title')}
@@ -61,6 +63,11 @@ function FullCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
             {intakeId === null && (
               <AppText variant="detail" color="muted">
                 {t('considerations.noIntakeMessage')}
+              </AppText>
+            )}
+            {intakeSignedOn !== null && intakeSignedOn < getCaseDate(scheduledCase) && (
+              <AppText variant="detail" color="muted">
+                {t('considerations.fromIntake', { date: formatDate(intakeSignedOn, 'shortDate') })}
               </AppText>
             )}
             <BulletSections sections={sections} />

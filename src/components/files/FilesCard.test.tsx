@@ -23,7 +23,9 @@ test('a file over 25 MB is refused without being sent', async () => {
 
   await pressButton('Add file');
 
-  expect(await screen.findByText("Couldn't add Scan.pdf. A file can be up to 25 MB.")).toBeVisible();
+  expect(
+    await screen.findByText("Couldn't add Scan.pdf. A file can be up to 25 MB."),
+  ).toBeVisible();
   expect(api.listRequests('POST /files')).toEqual([]);
 });
 
