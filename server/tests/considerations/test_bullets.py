@@ -12,7 +12,7 @@ CONDITION_CASES = {
         "airway",
         "Recent cold, cough or fever: had a fever, wet cough, still sick (as of Jan 10, 2025)",
     ),
-    "asthma": ("airway", "Asthma: rescue inhaler every week, needed hospital care"),
+    "asthma": ("airway", "Asthma: rescue inhaler every week, ER or hospital in the last year"),
     "sleepApnea": ("airway", "Sleep apnea: pauses in breathing, uses CPAP, large tonsils"),
     "prematureBirth": ("airway", "Born premature: NICU stay, breathing support as a newborn"),
     "reflux": ("airway", "Reflux"),
@@ -23,7 +23,7 @@ CONDITION_CASES = {
         "Heart or blood pressure condition: congenital defect, hypertension, heart attack or stent, "
         "pacemaker or defibrillator, chest pain or fainting",
     ),
-    "seizures": ("medical", "Seizures: had one recently"),
+    "seizures": ("medical", "Seizures: one in the last 6 months"),
     "diabetes": ("medical", "Diabetes: uses insulin, insulin pump"),
     "bleeding": ("medical", "Bleeding problem"),
     "kidneyOrLiverDisease": ("medical", "Kidney or liver disease: on dialysis"),

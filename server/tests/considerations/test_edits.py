@@ -27,7 +27,7 @@ def test_changed_answer_appears_beside_the_edit_of_the_old_answer(visit):
 
     visit.submit_intake("09:00", conditions=[{"key": "asthma", "followUps": ["asthmaHospitalVisit"]}])
 
-    assert visit.list_texts("airway") == ["Asthma: needed hospital care", "Mild asthma"]
+    assert visit.list_texts("airway") == ["Asthma: ER or hospital in the last year", "Mild asthma"]
 
 
 def test_removed_bullet_is_listed_separately(visit):
