@@ -14,6 +14,7 @@ from tests.access.samples import (
     list_id_locations,
     list_path_parameters,
 )
+from tests.support.files import PDF_CONTENT
 from tests.support.kit_client import KitClient
 from tests.support.practice import generate_id
 from tests.support.responses import receive_close_frame
@@ -45,9 +46,10 @@ def send_request(client, rule, token, request):
             close_code, reason = receive_close_frame(socket)
         return close_code - CLOSE_CODE_BASE, reason
     headers = {"Authorization": f"Bearer {token}"} if token else {}
-    response = client.request(
-        rule.method, path, headers=headers, params=request.get("query"), json=request.get("body")
-    )
+    body = request.get("body")
+    is_multipart = body is not None and body.pop("file", None) is not None
+    content = {"data": body, "files": {"file": PDF_CONTENT}} if is_multipart else {"json": body}
+    response = client.request(rule.method, path, headers=headers, params=request.get("query"), **content)
     return response.status_code, response.text
 
 
