@@ -102,3 +102,8 @@ def kit(practice):
 def connected_kit(kit, chart):
     kit.connect_chart(chart, started_at="09:58").raise_for_status()
     return kit
+
+
+@pytest.fixture
+def run_task(app, adapters):
+    return lambda name, *arguments: adapters.task_queue.tasks[name].delay(*arguments)

@@ -19,8 +19,3 @@ def card_case(case, gateway):
     gateway.pay_link(case.create_deposit_link())
     case.get_billing()
     return case
-
-
-@pytest.fixture
-def run_task(app, adapters):
-    return lambda name, *arguments: adapters.task_queue.tasks[name].delay(*arguments)

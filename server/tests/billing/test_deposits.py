@@ -1,6 +1,9 @@
+import pytest
+
 from tests.support.concurrency import run_concurrently
 from tests.support.practice import generate_id
 from tests.support.responses import get_problem
+from tidemark.adapters.payment_gateway import GatewayResult, GatewayStatus
 
 
 def test_office_staff_record_a_check(case, practice):
@@ -74,6 +77,16 @@ def test_cash_is_refused_when_the_link_was_just_paid(case, gateway):
 def test_cash_is_refused_until_the_link_is_confirmed_unpaid(case, gateway):
     case.create_deposit_link()
     gateway.set_outcome("timeoutBeforeCharge")
+
+    assert get_problem(case.pay_deposit("cash")) == (409, "linkNotCancelled")
+
+
+@pytest.mark.parametrize(
+    "result",
+    [GatewayResult(GatewayStatus.PROCESSING), GatewayResult(GatewayStatus.DECLINED, can_payer_retry=True)],
+)
+def test_cash_is_refused_while_the_link_may_still_succeed(case, gateway, result):
+    gateway.set_result(case.create_deposit_link(), result)
 
     assert get_problem(case.pay_deposit("cash")) == (409, "linkNotCancelled")
 

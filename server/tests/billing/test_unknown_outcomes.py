@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.billing_client import BillingClient
 from tests.support.responses import get_problem
+from tidemark.adapters.payment_gateway import GatewayResult, GatewayStatus
 from tidemark.billing import settlement
 from tidemark.core.clock import get_current_time
 
@@ -89,6 +90,15 @@ def test_payment_stays_unknown_until_the_gateway_answers(
     clock.shift(timedelta(minutes=10))
 
     assert card_case.get_last_payment()["state"] == "unknown"
+
+
+def test_charge_that_awaits_the_cardholder_is_cancelled(card_case, charge_during_outage, gateway, clock):
+    payment = charge_during_outage("timeoutBeforeCharge")
+    gateway.set_result(payment, GatewayResult(GatewayStatus.AWAITING_PAYER))
+
+    clock.shift(timedelta(minutes=3))
+
+    assert card_case.get_last_payment()["failure"] == "declined"
 
 
 def test_charge_is_never_sent_after_the_send_deadline(card_case, gateway, monkeypatch):

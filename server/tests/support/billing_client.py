@@ -21,6 +21,9 @@ class GatewayClient:
     def set_outcome(self, outcome):
         self.fake.outcomes_by_api_key[self.api_key] = FakeOutcome(outcome)
 
+    def set_result(self, payment, result):
+        self.fake.results[UUID(payment["id"])] = result
+
     def pay_link(self, link, has_consent=True):
         return self.fake.pay_link(UUID(link["id"]), has_consent=has_consent)
 
