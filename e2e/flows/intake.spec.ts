@@ -92,6 +92,7 @@ test('forms signed offline survive a restart and upload later', async ({ app, pr
   await new KioskDriver(app).completeForms(patient.dob);
   await app.restartApp();
   await expect(app.getText('Intake waiting to upload')).toBeVisible();
+  await expect(app.getText('New allergy: Amoxicillin')).toBeVisible();
   await app.setOffline(false);
 
   await expect(app.getText('Allergy: Amoxicillin')).toBeVisible();

@@ -4,9 +4,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { getIntakeStatus, type IntakeStatus } from '../../domain/intake/status';
+import { normalizeText } from '../../domain/text';
 import type { ScheduledCase } from '../../domain/types';
 import { useLocalIntake } from '../../hooks/useIntake';
 import type { Tone } from '../../styles/colors';
@@ -23,12 +25,30 @@ export const STATUS_APPEARANCES: Record<IntakeStatus, { tone: Tone; icon: Lucide
 /** Renders nothing when the case's intake needs no action. */
 export function IntakePill({ scheduledCase }: { scheduledCase: ScheduledCase }) {
   const { t } = useTranslation();
-  const status = getIntakeStatus(useLocalIntake(scheduledCase.patientId), scheduledCase.hasIntake);
+  const localIntake = useLocalIntake(scheduledCase.patientId);
+  const status = getIntakeStatus(localIntake, scheduledCase.hasIntake);
   const isCaseClosed = ['completed', 'cancelled'].includes(scheduledCase.status);
   const isUnsigned = status === 'needed' || status === 'draft';
 
   if (status === 'complete' || (isCaseClosed && isUnsigned)) {
     return null;
   }
-  return <Pill label={t(`intake.pill.${status}`)} {...STATUS_APPEARANCES[status]} />;
+  // The patient's record gets these only with the upload, which may follow the case.
+  const recordedAllergies = scheduledCase.patient.allergies.map(normalizeText);
+  const newAllergies = (localIntake?.submission?.answers.allergies ?? [])
+    .map(({ substance }) => substance)
+    .filter(substance => !recordedAllergies.includes(normalizeText(substance)));
+
+  return (
+    <>
+      <Pill label={t(`intake.pill.${status}`)} {...STATUS_APPEARANCES[status]} />
+      {newAllergies.length > 0 && (
+        <Pill
+          tone="danger"
+          icon={TriangleAlert}
+          label={t('intake.newAllergies', { allergies: newAllergies.join(', ') })}
+        />
+      )}
+    </>
+  );
 }

@@ -34,7 +34,11 @@ export function AnswerButtons<Value extends OptionValue>(props: AnswerButtonsPro
             option.value === selected && styles.selected,
           ]}
         >
-          <AppText variant="strong" color={option.value === selected ? 'inverse' : 'text'}>
+          <AppText
+            variant="strong"
+            align="center"
+            color={option.value === selected ? 'inverse' : 'text'}
+          >
             {option.label}
           </AppText>
         </Touchable>
@@ -51,6 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { flexBasis: '45%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });
