@@ -31,6 +31,8 @@ export async function createFinishedCase(
     anesStart,
     anesEnd: getCaseTime(20),
     asaClass: 1,
+    consentConfirmed: true,
+    anesthesiaType: 'general',
     lastSolidsAt: getCaseTime(-720),
     lastLiquidsAt: getCaseTime(-180),
     dischargedAt: getCaseTime(45),

@@ -12,6 +12,7 @@ def complete_chart(chart):
     chart.set_times("10:00", "10:05")
     chart.set_cell("hr", "10:00", value=90)
     chart.update_fields(
+        anesthesiaType="general",
         asaClass=1,
         consentConfirmed=True,
         lastSolidsAt=build_time("01:00"),
@@ -81,6 +82,7 @@ def test_unconfirmed_template_dose_is_a_blocker(complete_chart):
 @pytest.mark.parametrize(
     ("field_name", "expected_code"),
     [
+        ("anesthesiaType", "noAnesthesiaType"),
         ("asaClass", "noAsaClass"),
         ("lastSolidsAt", "noFasting"),
         ("lastLiquidsAt", "noFasting"),

@@ -59,7 +59,7 @@ def test_provider_filter_follows_the_charted_team(practice):
 
 @pytest.mark.parametrize("last_date", ["2025-01-09", "2026-01-11"])
 def test_reversed_or_oversized_range_is_refused(provider, last_date):
-    assert get_problem(get_log(provider, lastDate=last_date)) == (422, "invalidLogRange")
+    assert get_problem(get_log(provider, lastDate=last_date)) == (422, "invalidDateRange")
 
 
 def test_query_count_does_not_grow_with_cases(practice):

@@ -23,7 +23,8 @@ export type ChartSheet =
   | { name: 'drug'; drugName: string };
 
 /** The cards that a link can scroll to. */
-export type ChartSection = 'fasting' | 'physicalStatus' | 'plan' | 'recoveryScores' | 'discharge';
+export type ChartSection =
+  'case' | 'fasting' | 'physicalStatus' | 'plan' | 'recoveryScores' | 'discharge';
 
 export interface ChartContextValue extends CaseChart {
   timezone: string;

@@ -16,11 +16,12 @@ const DESTINATIONS: Record<
   defaultValues: { stage: 'intraop' },
   undeliveredReadings: { stage: 'intraop', sheet: { name: 'kit' } },
   throatPackNotRemoved: { stage: 'intraop', sheet: { name: 'eventPicker' } },
-  noConsent: { stage: 'preop' },
-  noAsaClass: { stage: 'preop' },
-  noFasting: { stage: 'preop' },
-  noRecoveryScore: { stage: 'postop' },
-  noDischarge: { stage: 'postop' },
+  noConsent: { stage: 'preop', section: 'plan' },
+  noAnesthesiaType: { stage: 'general', section: 'case' },
+  noAsaClass: { stage: 'preop', section: 'physicalStatus' },
+  noFasting: { stage: 'preop', section: 'fasting' },
+  noRecoveryScore: { stage: 'postop', section: 'recoveryScores' },
+  noDischarge: { stage: 'postop', section: 'discharge' },
 };
 
 /** Returns a function that opens the place where a finding is corrected. */

@@ -4,12 +4,18 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, and_, false, or_, select
 from sqlalchemy.orm import Session
 
+from tidemark.appointments.errors import InvalidDateRangeError
 from tidemark.appointments.models import Appointment
 from tidemark.offices.models import Office
+
+MAX_DAY_COUNT = 366
 
 
 def build_date_range_filter(db: Session, first_date: date, last_date: date) -> ColumnElement[bool]:
     """Match the undeleted appointments on these office-local dates. The query must join `Office`."""
+    day_count = (last_date - first_date).days + 1
+    if not 1 <= day_count <= MAX_DAY_COUNT:
+        raise InvalidDateRangeError(f"{day_count=} is not between 1 and {MAX_DAY_COUNT}")
     conditions = [
         and_(
             Office.timezone == timezone,

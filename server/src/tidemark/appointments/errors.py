@@ -26,3 +26,8 @@ class OfficeArchivedError(DomainError):
 class PayerArchivedError(DomainError):
     status = HTTPStatus.CONFLICT
     code = "payerArchived"
+
+
+class InvalidDateRangeError(DomainError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalidDateRange"

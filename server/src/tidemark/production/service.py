@@ -11,12 +11,9 @@ from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart
 from tidemark.core.queries import get_record
 from tidemark.offices.models import Office
-from tidemark.production.errors import InvalidProductionRangeError
 from tidemark.production.schemas import ProductionFilter, ProductionLine, ProductionWorksheet
 from tidemark.production.totals import build_worksheet
 from tidemark.rates.pricing import CasePrice, count_units, price_cases
-
-MAX_DAY_COUNT = 366
 
 
 class ProductionCase(NamedTuple):
@@ -25,9 +22,6 @@ class ProductionCase(NamedTuple):
 
 
 def load_worksheet(db: Session, filters: ProductionFilter) -> ProductionWorksheet:
-    day_count = (filters.last_date - filters.first_date).days + 1
-    if not 1 <= day_count <= MAX_DAY_COUNT:
-        raise InvalidProductionRangeError(f"{day_count=} is not between 1 and {MAX_DAY_COUNT}")
     cases = _list_cases(db, filters)
     prices = price_cases(db, [case.appointment for case in cases])
     user_names = {user.id: user.display_name for user in list_users(db)}

@@ -40,6 +40,7 @@ WARNING_RULES: dict[FindingCode, Rule] = {
     "defaultValues": lambda context: _find_default_columns(context.chart),
     "undeliveredReadings": lambda context: has_undelivered_readings(context.db, context.chart_row),
     "noConsent": lambda context: not _has_consent(context),
+    "noAnesthesiaType": lambda context: not context.chart.anesthesia_type,
     "noAsaClass": lambda context: not context.chart.asa_class,
     "noFasting": lambda context: not context.chart.last_solids_at or not context.chart.last_liquids_at,
     "noRecoveryScore": lambda context: not context.chart.recovery_scores,

@@ -19,6 +19,7 @@ FindingCode = Literal[
     "undeliveredReadings",
     "throatPackNotRemoved",
     "noConsent",
+    "noAnesthesiaType",
     "noAsaClass",
     "noFasting",
     "noRecoveryScore",

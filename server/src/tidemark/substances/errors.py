@@ -11,8 +11,3 @@ class WitnessIsRecorderError(DomainError):
 class DrugNotControlledError(DomainError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "drugNotControlled"
-
-
-class InvalidLogRangeError(DomainError):
-    status = HTTPStatus.UNPROCESSABLE_ENTITY
-    code = "invalidLogRange"

@@ -11,17 +11,12 @@ from tidemark.charts.field_updates import get_fields
 from tidemark.charts.models import Chart
 from tidemark.core.queries import get_record
 from tidemark.substances.drug_history import DrugHistory
-from tidemark.substances.errors import InvalidLogRangeError
 from tidemark.substances.lines import ChartedCase, load_lines
 from tidemark.substances.schemas import SubstanceCase, SubstanceLogFilter
-
-MAX_DAY_COUNT = 366
 
 
 def list_log_cases(db: Session, log_filter: SubstanceLogFilter) -> list[SubstanceCase]:
     """Return the cases that have a line, in time order. A cancelled case can have drugs drawn for it."""
-    if not 0 <= (log_filter.last_date - log_filter.first_date).days < MAX_DAY_COUNT:
-        raise InvalidLogRangeError(f"firstDate to lastDate must span 1 to {MAX_DAY_COUNT} days")
     cases = _load_cases(db, log_filter)
     if log_filter.provider_id is not None:
         provider = get_record(db, User, log_filter.provider_id)

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SectionAnchor } from '../SectionAnchor';
 import { TeamCard } from './TeamCard';
 import { TemplateRow } from './TemplateRow';
 import { WeightRow } from './WeightRow';
@@ -53,16 +54,18 @@ export function GeneralStage() {
         </RowList>
       </Card>
       <TeamCard />
-      <Card title={t('chart.case')}>
-        <ChartTextField name="procedure" />
-        <ChartTextField name="dentist" autoCapitalize="words" />
-        <ChartChoiceField
-          name="anesthesiaType"
-          options={buildOptions(ANESTHESIA_TYPES, type => t(`chart.anesthesiaTypes.${type}`))}
-          isJustified
-        />
-        <ChartTextField name="notes" multiline />
-      </Card>
+      <SectionAnchor name="case">
+        <Card title={t('chart.case')}>
+          <ChartTextField name="procedure" />
+          <ChartTextField name="dentist" autoCapitalize="words" />
+          <ChartChoiceField
+            name="anesthesiaType"
+            options={buildOptions(ANESTHESIA_TYPES, type => t(`chart.anesthesiaTypes.${type}`))}
+            isJustified
+          />
+          <ChartTextField name="notes" multiline />
+        </Card>
+      </SectionAnchor>
     </FormStage>
   );
 }
