@@ -5,15 +5,11 @@ from collections.abc import Iterator
 from datetime import datetime
 from typing import NamedTuple
 
-import hl7
-
 from tidemark_kit.codes import SOURCES_BY_CODE, convert_to_chart_unit
 from tidemark_kit.errors import MalformedMessageError
-from tidemark_kit.hl7_message import get_field, list_components, parse_message, parse_time
+from tidemark_kit.hl7_message import Segment, get_field, list_components, parse_message, parse_time
 from tidemark_kit.readings import CUFF_KINDS, Reading
 
-# Parsing dominates the cost of decoding, and most OBX segments have none of these codes.
-RELEVANT_SEGMENT_PATTERN = re.compile("|".join(["^(MSH|PID|OBR)", *SOURCES_BY_CODE]).encode())
 OBSERVATION_MESSAGE_TYPES = (["ORU", "R01"], ["ORU"])
 NON_VITAL_REQUEST_PATTERN = re.compile("ALARM|WAVE")
 SCALAR_VALUE_TYPES = {"NM", "ST", ""}
@@ -41,7 +37,7 @@ class Observation(NamedTuple):
 
 def decode_message(payload: bytes) -> DecodedMessage:
     """Raise `MalformedMessageError` for an unusable message. One unusable observation is only a warning."""
-    message = parse_message(payload, lambda segment: RELEVANT_SEGMENT_PATTERN.search(segment.upper()))
+    message = parse_message(payload)
     sent_at = parse_time(message[0], 7)
     if sent_at is None:
         raise MalformedMessageError("MSH-7 is empty, so the age of the readings is unknown")
@@ -68,7 +64,7 @@ def decode_message(payload: bytes) -> DecodedMessage:
     return DecodedMessage(sent_at, readings, warnings)
 
 
-def _find_vital_segments(message: hl7.Message) -> Iterator[tuple[str, hl7.Segment, hl7.Segment | None]]:
+def _find_vital_segments(message: list[Segment]) -> Iterator[tuple[str, Segment, Segment | None]]:
     """Yield the code, the OBX segment and the preceding OBR segment of each vital sign."""
     if list_components(message[0], 9)[:2] not in OBSERVATION_MESSAGE_TYPES:
         return
@@ -87,7 +83,7 @@ def _find_vital_segments(message: hl7.Message) -> Iterator[tuple[str, hl7.Segmen
                     yield code, segment, request
 
 
-def _parse_value(segment: hl7.Segment, kind: str) -> float | None:
+def _parse_value(segment: Segment, kind: str) -> float | None:
     """Return the value in the chart's unit, or None if the monitor marks it as invalid or simulated."""
     components = list_components(segment, 5)
     if (
@@ -104,7 +100,7 @@ def _parse_value(segment: hl7.Segment, kind: str) -> float | None:
     return convert_to_chart_unit(kind, value, unit=next(filter(None, list_components(segment, 6)), ""))
 
 
-def _parse_observation_time(segment: hl7.Segment, request: hl7.Segment | None, sent_at: datetime) -> datetime:
+def _parse_observation_time(segment: Segment, request: Segment | None, sent_at: datetime) -> datetime:
     time = parse_time(segment, 14) or (parse_time(request, 7) if request else None) or sent_at
     return time if time.tzinfo else time.replace(tzinfo=sent_at.tzinfo)
 

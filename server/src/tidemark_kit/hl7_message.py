@@ -1,8 +1,8 @@
 """Parses HL7 v2 messages and their fields, and builds acknowledgments."""
 
 import re
-from collections.abc import Callable
 from datetime import datetime
+from typing import NamedTuple
 
 import hl7
 
@@ -19,38 +19,48 @@ TIME_PATTERN = re.compile(r"[12]\d{11}([0-5]\d(\.\d{1,6})?)?([+-](0\d|1[0-4])[0-
 UNSEPARATED_FRACTION_PATTERN = re.compile(r"^(\d{14})(?=\d)")
 
 
-def parse_message(payload: bytes, segment_filter: Callable[[bytes], object] = bool) -> hl7.Message:
-    """Parse the header and the segments that pass `segment_filter`."""
+class Segment(NamedTuple):
+    """`fields` is indexed by field number. `component_separator` also matches between repetitions."""
+
+    fields: list[str]
+    component_separator: re.Pattern[str]
+
+
+def parse_message(payload: bytes) -> list[Segment]:
+    """Split into fields only. `hl7.parse` builds an object for every component, which dominates decoding."""
     if len(payload) > MAX_MESSAGE_BYTES:
         raise MalformedMessageError(f"the message exceeds the limit of {MAX_MESSAGE_BYTES} bytes")
-    match = HEADER_PATTERN.match(payload.lstrip())
-    if match is None or len(set(match[1])) != DELIMITER_COUNT:
+    delimiters = _find_delimiters(payload)
+    if delimiters is None:
         raise MalformedMessageError("the message does not begin with a valid MSH segment")
-    header, *segments = (line.strip() for line in payload.lstrip().splitlines())
-    return hl7.parse(b"\r".join([header, *filter(segment_filter, segments)]), encoding=ENCODING)
+    field, component, repetition, _escape, subcomponent = delimiters
+    component_separator = re.compile(f"[{re.escape(component + repetition + subcomponent)}]")
+    return [
+        Segment(_split_fields(line.strip().decode(ENCODING), field), component_separator)
+        for line in payload.lstrip().splitlines()
+    ]
 
 
 def build_acknowledgment(payload: bytes, code: str) -> bytes:
     """Read only the header of `payload`, so that the refusal of a message also carries its MSH-10."""
-    try:
-        header = parse_message(re.split(rb"[\r\n]", payload.lstrip(), maxsplit=1)[0])
-    except MalformedMessageError:
-        header = parse_message(EMPTY_HEADER)
-    return str(header.create_ack(code)).encode(ENCODING)
+    header = re.split(rb"[\r\n]", payload.lstrip(), maxsplit=1)[0]
+    if len(header) > MAX_MESSAGE_BYTES or _find_delimiters(header) is None:
+        header = EMPTY_HEADER
+    return str(hl7.parse(header, encoding=ENCODING).create_ack(code)).encode(ENCODING)
 
 
-def list_components(segment: hl7.Segment, field_number: int) -> list[str]:
+def list_components(segment: Segment, field_number: int) -> list[str]:
     """Return the components of every repetition of a field, in upper case. An absent field is `[""]`."""
-    text = str(segment[field_number]) if field_number < len(segment) else ""
-    return [part.strip().upper() for part in re.split(f"[{re.escape(segment.separators)}]", text)]
+    text = segment.fields[field_number] if field_number < len(segment.fields) else ""
+    return [part.strip() for part in segment.component_separator.split(text.upper())]
 
 
-def get_field(segment: hl7.Segment, field_number: int) -> str:
+def get_field(segment: Segment, field_number: int) -> str:
     """Return the first component of a field. Field 0 is the segment's name."""
     return list_components(segment, field_number)[0]
 
 
-def parse_time(segment: hl7.Segment, field_number: int) -> datetime | None:
+def parse_time(segment: Segment, field_number: int) -> datetime | None:
     """Return None for an empty field, and a naive time for one with no offset."""
     text = UNSEPARATED_FRACTION_PATTERN.sub(r"\1.", get_field(segment, field_number))
     try:
@@ -63,3 +73,13 @@ def parse_time(segment: hl7.Segment, field_number: int) -> datetime | None:
             f"{get_field(segment, 0)}-{field_number} is not a time in the format YYYYMMDDHHMM[SS][+ZZZZ]"
         ) from None
     return time
+
+
+def _find_delimiters(payload: bytes) -> str | None:
+    match = HEADER_PATTERN.match(payload.lstrip())
+    return match[1].decode(ENCODING) if match and len(set(match[1])) == DELIMITER_COUNT else None
+
+
+def _split_fields(line: str, separator: str) -> list[str]:
+    # MSH-1 is the field separator itself.
+    return ["MSH", separator, *line[4:].split(separator)] if line.startswith("MSH") else line.split(separator)
