@@ -96,7 +96,7 @@ async def relay_channel(
             with subscriptions.open_subscription(get_access_channel(actor.user.id)) as access_changes:
                 for message in initial_messages:
                     await websocket.send_text(message.model_dump_json())
-                await _wait_for_first_task(
+                await wait_for_first_task(
                     asyncio.create_task(_forward_messages(subscription, websocket)),
                     asyncio.create_task(_wait_for_disconnect(websocket)),
                     asyncio.create_task(_monitor_access(context, access_changes, check_access)),
@@ -125,7 +125,7 @@ async def _monitor_access(
         await context.run_transaction(check_access)
 
 
-async def _wait_for_first_task(*tasks: asyncio.Task[None]) -> None:
+async def wait_for_first_task(*tasks: asyncio.Task[None]) -> None:
     """Cancel the other tasks when one finishes, and raise its exception if it has one."""
     try:
         finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)

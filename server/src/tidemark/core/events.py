@@ -8,7 +8,11 @@ from tidemark.adapters.event_bus import Event, EventBus
 
 
 def publish_after_commit(db: Session, channel: str, message: BaseModel) -> None:
-    db.info.setdefault("pending_events", []).append(Event(channel, message.model_dump_json()))
+    publish_json_after_commit(db, channel, [message.model_dump_json()])
+
+
+def publish_json_after_commit(db: Session, channel: str, messages: list[str]) -> None:
+    db.info.setdefault("pending_events", []).extend(Event(channel, message) for message in messages)
 
 
 def attach_event_bus(session_factory: sessionmaker[Session], event_bus: EventBus) -> None:

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy.dialects.mysql import Insert, insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -41,6 +42,12 @@ def insert_once(db: Session, record: ModelT, record_id: PrimaryKey) -> ModelT:
             raise
         return get_record(db, type(record), record_id)
     return record
+
+
+def build_upsert(model: type[Base], *updated_columns: str) -> Insert:
+    """Return an INSERT that sets only `updated_columns` in a row that exists."""
+    statement = insert(model)
+    return statement.on_duplicate_key_update({name: statement.inserted[name] for name in updated_columns})
 
 
 def apply_changes(record: Versioned, changes: Mapping[str, object], expected_version: int | None) -> None:

@@ -1,5 +1,6 @@
 import asyncio
 from collections import deque
+from collections.abc import Sequence
 from functools import partial
 
 from tidemark.auth.errors import UnauthenticatedError
@@ -8,7 +9,7 @@ from tidemark.kits.ingest import ReceivedFrame, ingest_frames
 
 MAX_BATCH_READINGS = 5000
 
-QueuedFrame = tuple[ReceivedFrame, asyncio.Future[bool]]
+QueuedFrame = tuple[ReceivedFrame, asyncio.Future[None]]
 
 
 class FrameWriter:
@@ -19,27 +20,35 @@ class FrameWriter:
         self._queue: deque[QueuedFrame] = deque()
         self._task: asyncio.Task[None] | None = None
 
-    async def write_frame(self, frame: ReceivedFrame) -> None:
-        """Return after the frame has been committed."""
-        result: asyncio.Future[bool] = asyncio.Future()
+    def submit_frame(self, frame: ReceivedFrame) -> asyncio.Future[None]:
+        """Return a future that resolves after the frame has been committed."""
+        result: asyncio.Future[None] = asyncio.Future()
         self._queue.append((frame, result))
         if self._task is None or self._task.done():
             self._task = asyncio.create_task(self._drain_queue())
-        # Shielded, so that the writer never sets a result on a cancelled future.
-        if not await asyncio.shield(result):
-            raise UnauthenticatedError(f"The token of kit_id={frame.kit_id} is revoked")
+        return result
 
     async def _drain_queue(self) -> None:
         while batch := self._take_batch():
             frames, results = zip(*batch, strict=True)
-            try:
-                accepted_flags = await self._context.run_transaction(partial(ingest_frames, frames=frames))
-            except Exception as error:
-                for result in results:
+            for result, error in zip(results, await self._commit_frames(frames), strict=True):
+                if result.cancelled():
+                    continue
+                if error is None:
+                    result.set_result(None)
+                else:
                     result.set_exception(error)
-            else:
-                for result, is_accepted in zip(results, accepted_flags, strict=True):
-                    result.set_result(is_accepted)
+
+    async def _commit_frames(self, frames: Sequence[ReceivedFrame]) -> list[Exception | None]:
+        """Return each frame's error, or None for a frame that was stored."""
+        try:
+            accepted_flags = await self._context.run_transaction(partial(ingest_frames, frames=frames))
+        except Exception as error:
+            return [error] * len(frames)
+        return [
+            None if is_accepted else UnauthenticatedError(f"The token of kit_id={frame.kit_id} is revoked")
+            for frame, is_accepted in zip(frames, accepted_flags, strict=True)
+        ]
 
     def _take_batch(self) -> list[QueuedFrame]:
         batch: list[QueuedFrame] = []

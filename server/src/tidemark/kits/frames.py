@@ -1,11 +1,9 @@
 """The messages of the ingest socket, and which of their readings are charted."""
 
-from collections.abc import Iterable
-from contextlib import suppress
 from datetime import datetime, timedelta
-from typing import Any
+from typing import Annotated
 
-from pydantic import Field, ValidationError
+from pydantic import Field
 
 from tidemark.charts.monitor_cells import Measurement
 from tidemark.charts.vitals import VitalKind, is_plausible
@@ -27,8 +25,10 @@ class Reading(ApiModel):
 
 class Frame(ApiModel):
     sequence_number: int
-    # Validated one by one, so that a malformed reading does not fail its frame.
-    readings: list[Any] = Field(max_length=MAX_FRAME_READINGS)
+    # A malformed reading stays a plain object, so that it does not fail its frame.
+    readings: list[Annotated[Reading | object, Field(union_mode="left_to_right")]] = Field(
+        max_length=MAX_FRAME_READINGS
+    )
     # The oldest reading that is still in the kit's buffer after this frame.
     oldest_buffered_at: Instant | None = None
 
@@ -40,7 +40,9 @@ class FrameAcknowledgment(ApiModel):
 
 def select_measurements(frame: Frame, now: datetime) -> list[Measurement]:
     """Return the frame's readings in time order, without held, implausible and future ones."""
-    readings = sorted(_parse_readings(frame.readings), key=lambda reading: reading.measured_at)
+    readings = [item for item in frame.readings if isinstance(item, Reading)]
+    readings.sort(key=lambda reading: reading.measured_at)
+    latest_time = now + MAX_CLOCK_SKEW
     # An aborted cuff cycle can report one plausible number, such as the 238 of 2047/238.
     failed_cuff_times = {
         reading.measured_at
@@ -54,14 +56,6 @@ def select_measurements(frame: Frame, now: datetime) -> list[Measurement]:
         for reading in readings
         if not reading.held
         and is_plausible(reading.kind, reading.value)
-        and reading.measured_at <= now + MAX_CLOCK_SKEW
+        and reading.measured_at <= latest_time
         and not (reading.kind in PRESSURE_KINDS and reading.measured_at in failed_cuff_times)
     ]
-
-
-def _parse_readings(items: Iterable[object]) -> list[Reading]:
-    readings = []
-    for item in items:
-        with suppress(ValidationError):
-            readings.append(Reading.model_validate(item))
-    return readings

@@ -13,6 +13,11 @@ from tidemark.core.models import JsonObject
 from tidemark.kits.models import KitReading
 
 KIND_COLUMNS = {kind.value: KitReading.__table__.c[kind.value] for kind in VitalKind}
+EMPTY_VALUES = dict.fromkeys(KIND_COLUMNS)
+INSERT_READINGS = insert(KitReading)
+UPSERT_READINGS = INSERT_READINGS.on_duplicate_key_update(
+    {name: func.coalesce(INSERT_READINGS.inserted[name], column) for name, column in KIND_COLUMNS.items()}
+)
 
 
 def store_measurements(db: Session, measurements_by_kit: Mapping[str, Sequence[Measurement]]) -> None:
@@ -21,15 +26,10 @@ def store_measurements(db: Session, measurements_by_kit: Mapping[str, Sequence[M
         for measured_at, kind, value in measurements:
             key = (kit_id, measured_at)
             if key not in rows:
-                rows[key] = {"kit_id": kit_id, "measured_at": measured_at, **dict.fromkeys(KIND_COLUMNS)}
-            rows[key][kind.value] = value
-    if not rows:
-        return
-    statement = insert(KitReading)
-    upsert = statement.on_duplicate_key_update(
-        {name: func.coalesce(statement.inserted[name], column) for name, column in KIND_COLUMNS.items()}
-    )
-    db.connection().execute(upsert, list(rows.values()))
+                rows[key] = {"kit_id": kit_id, "measured_at": measured_at, **EMPTY_VALUES}
+            rows[key][kind] = value
+    if rows:
+        db.connection().execute(UPSERT_READINGS, list(rows.values()))
 
 
 def load_measurements(db: Session, kit_id: str, start: datetime, end: datetime | None) -> list[Measurement]:

@@ -16,7 +16,7 @@ from tidemark.core.context import Context
 from tidemark.core.queries import get_record
 from tidemark.core.schemas import Instant
 from tidemark.kits import reassignment, service, sessions, trends
-from tidemark.kits.ingest import get_kit_channel
+from tidemark.kits.frame_writer import FrameWriter
 from tidemark.kits.ingest_socket import serve_ingest_socket
 from tidemark.kits.models import Kit, KitSession
 from tidemark.kits.schemas import (
@@ -34,6 +34,7 @@ from tidemark.kits.schemas import (
     KitTrend,
     KitUpdateRequest,
 )
+from tidemark.kits.stream import get_kit_channel
 
 router = ProtectedRouter(prefix="/kits", tags=["kits"])
 
@@ -130,7 +131,8 @@ def save_kit_session(
 
 @router.websocket("/{kit_id}/ingest")
 async def ingest_readings(websocket: WebSocket, kit_id: KitId, context: Context) -> None:
-    await serve_ingest_socket(websocket, context, kit_id)
+    frame_writer: FrameWriter = websocket.app.state.frame_writer
+    await serve_ingest_socket(websocket, context, kit_id, frame_writer.submit_frame)
 
 
 @router.websocket("/{kit_id}/stream")

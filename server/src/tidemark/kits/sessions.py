@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, event, or_, select
+from sqlalchemy import BindParameter, ColumnElement, event, or_, select
 from sqlalchemy.orm import Session, object_session
 
 from tidemark.auth.sessions import Actor
@@ -34,7 +34,7 @@ def build_interval(started_at: datetime, ended_at: datetime | None) -> Interval:
     return Interval(start, max(start, clamp_to_now(ended_at)) if ended_at else None)
 
 
-def build_released_after_filter(instant: datetime) -> ColumnElement[bool]:
+def build_released_after_filter(instant: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     return or_(KitSession.released_at.is_(None), KitSession.released_at > instant)
 
 
