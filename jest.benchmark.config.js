@@ -1,0 +1,6 @@
+module.exports = {
+  ...require('./jest.config'),
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.benchmark.ts'],
+  testTimeout: 300_000,
+};
