@@ -1,13 +1,15 @@
 """Summarizes monitor readings into a chart's columns. Callers hold the lock of each chart."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
+from itertools import groupby
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import delete, select, tuple_
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import bindparam, delete, select, tuple_
 from sqlalchemy.orm import Session
 
 from tidemark.charts.models import Chart, MonitorColumn
@@ -17,9 +19,15 @@ from tidemark.charts.stream import publish_cells, publish_version
 from tidemark.charts.time_shifts import get_time_shifts, shift_time
 from tidemark.charts.vitals import VitalKind, floor_to_column
 from tidemark.core.models import JsonObject
+from tidemark.core.queries import build_upsert
 
 Summaries = dict[VitalKind, MonitorSummary]
 SUMMARIES_ADAPTER = TypeAdapter(Summaries)
+
+SELECT_COLUMNS = select(MonitorColumn.chart_id, MonitorColumn.column_start, MonitorColumn.summaries).where(
+    tuple_(MonitorColumn.chart_id, MonitorColumn.column_start).in_(bindparam("keys"))
+)
+UPSERT_COLUMNS = build_upsert(MonitorColumn, "summaries")
 
 
 class Measurement(NamedTuple):
@@ -44,15 +52,13 @@ def merge_summaries(stored: MonitorSummary | None, received: MonitorSummary) -> 
 def build_shifted_cells(
     column: datetime, summaries: Summaries, shifts: Sequence[TimeShift]
 ) -> list[MonitorCell]:
-    offset = shift_time(column, shifts) - column
-    return [
-        MonitorCell(
-            column=column + offset,
-            kind=kind,
-            monitor=summary.model_copy(update={"measured_at": summary.measured_at + offset}),
-        )
-        for kind, summary in summaries.items()
-    ]
+    if offset := shift_time(column, shifts) - column:
+        column += offset
+        summaries = {
+            kind: summary.model_copy(update={"measured_at": summary.measured_at + offset})
+            for kind, summary in summaries.items()
+        }
+    return [MonitorCell(column=column, kind=kind, monitor=summary) for kind, summary in summaries.items()]
 
 
 def add_measurements(db: Session, measurements_by_chart: Mapping[Chart, Sequence[Measurement]]) -> None:
@@ -84,10 +90,12 @@ def replace_measurements(db: Session, chart: Chart, measurements: Iterable[Measu
 
 
 def _summarize_by_column(measurements: Iterable[Measurement]) -> dict[datetime, Summaries]:
-    groups: dict[tuple[datetime, VitalKind], list[Measurement]] = {}
-    for measurement in sorted(measurements, key=lambda item: item.measured_at):
-        key = (floor_to_column(measurement.measured_at), measurement.kind)
-        groups.setdefault(key, []).append(measurement)
+    get_time = attrgetter("measured_at")
+    groups: defaultdict[tuple[datetime, VitalKind], list[Measurement]] = defaultdict(list)
+    for measured_at, simultaneous in groupby(sorted(measurements, key=get_time), get_time):
+        column = floor_to_column(measured_at)
+        for measurement in simultaneous:
+            groups[column, measurement.kind].append(measurement)
 
     columns: dict[datetime, Summaries] = {}
     for (column, kind), group in groups.items():
@@ -99,13 +107,10 @@ def _summarize_by_column(measurements: Iterable[Measurement]) -> dict[datetime, 
 
 
 def _load_columns(db: Session, keys: list[tuple[UUID, datetime]]) -> dict[tuple[UUID, datetime], Summaries]:
-    rows = db.execute(
-        select(MonitorColumn.chart_id, MonitorColumn.column_start, MonitorColumn.summaries).where(
-            tuple_(MonitorColumn.chart_id, MonitorColumn.column_start).in_(keys)
-        )
-    )
+    rows = db.execute(SELECT_COLUMNS, {"keys": keys}).all()
     return {
-        (row.chart_id, row.column_start): SUMMARIES_ADAPTER.validate_python(row.summaries) for row in rows
+        (chart_id, column): SUMMARIES_ADAPTER.validate_python(summaries)
+        for chart_id, column, summaries in rows
     }
 
 
@@ -120,7 +125,4 @@ def _build_row(chart: Chart, column: datetime, summaries: Summaries) -> JsonObje
 
 def _upsert_rows(db: Session, rows: list[JsonObject]) -> None:
     if rows:
-        statement = insert(MonitorColumn)
-        db.connection().execute(
-            statement.on_duplicate_key_update(summaries=statement.inserted.summaries), rows
-        )
+        db.connection().execute(UPSERT_COLUMNS, rows)
