@@ -12,8 +12,6 @@ import {
 import type { Chart } from '../src/domain/chart/types';
 import { toIsoString } from '../src/domain/time';
 
-export const GRID_SIZE = { width: 390, height: 560 };
-
 const NORMAL_VALUES = { hr: 90, sbp: 95, dbp: 55, spo2: 99, etco2: 40, rr: 18, temp: 36.5 };
 
 /** Returns a running case whose `columnCount` columns, up to the current one, are full of readings. */
@@ -43,7 +41,7 @@ export async function renderChart(chart: Chart, patient = buildPatient()) {
   await renderSignedInApp();
   await pressButton(/^Return to the chart/);
   fireEvent(await screen.findByTestId('vitals-grid'), 'layout', {
-    nativeEvent: { layout: GRID_SIZE },
+    nativeEvent: { layout: { width: 390, height: 560 } },
   });
   return api;
 }

@@ -33,7 +33,7 @@ def parse_message(payload: bytes) -> list[Segment]:
     delimiters = _find_delimiters(payload)
     if delimiters is None:
         raise MalformedMessageError("the message does not begin with a valid MSH segment")
-    field, component, repetition, _escape, subcomponent = delimiters
+    field, component, repetition, _escape, subcomponent = list(delimiters)
     component_separator = re.compile(f"[{re.escape(component + repetition + subcomponent)}]")
     return [
         Segment(_split_fields(line.strip().decode(ENCODING), field), component_separator)
