@@ -1,6 +1,4 @@
-import { errorCodes, pick, types } from '@react-native-documents/picker';
-import { toByteArray } from 'base64-js';
-import BlobUtil from 'react-native-blob-util';
+import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import { Images } from 'react-native-nitro-image';
 
 import type { DocumentPicker } from '../documentPicker';
@@ -38,18 +36,18 @@ export const documentPicker: DocumentPicker = {
     if (document === null) {
       return null;
     }
+    // Only Android's content resolver can read a picked `content:` URI, and the decoder needs a path.
+    const [copy] = await keepLocalCopy({
+      files: [{ uri: document.uri, fileName: 'photo.jpg' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+    }
     try {
-      const content = toByteArray(await BlobUtil.fs.readFile(getFilePath(document.uri), 'base64'));
-      // The native decoders take the size and format from `buffer`.
-      const image = await Images.loadFromEncodedImageDataAsync({
-        buffer: new Uint8Array(content).buffer,
-        width: 0,
-        height: 0,
-        imageFormat: 'jpg',
-      });
-      return await encodePhoto(image);
+      return await encodePhoto(await Images.loadFromFileAsync(getFilePath(copy.localUri)));
     } finally {
-      await removeLocalCopy(document.uri);
+      await removeLocalCopy(copy.localUri);
     }
   },
 };

@@ -4,9 +4,8 @@ import type { LocalFile, UploadableFile } from '../fileTransfer';
 
 const FILE_SCHEME = 'file://';
 
-/** Returns the path of a `file:` URI. Blob-util takes Android's `content:` URIs as they are. */
-export function getFilePath(uri: string): string {
-  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
+export function getFilePath(fileUri: string): string {
+  return decodeURIComponent(fileUri.slice(FILE_SCHEME.length));
 }
 
 /** A `file:` URI is the app's own copy. A `content:` URI is the user's original, which stays. */
