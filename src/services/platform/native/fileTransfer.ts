@@ -2,24 +2,36 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { v4 as generateId } from 'uuid';
 
-import type { FileTransfer } from '../fileTransfer';
+import type { DownloadRequest, FileTransfer } from '../fileTransfer';
 import { toUploadableFile } from './uploadableFile';
 
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+const IDLE_TIMEOUT_MS = 120_000;
 const TEMPORARY_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
 
+async function fetchToFile({ url, headers, onProgress }: DownloadRequest, path: string) {
+  const task = BlobUtil.config({ path, timeout: IDLE_TIMEOUT_MS }).fetch('GET', url, headers);
+  // On Android, `timeout` covers only connecting, so a stalled response would never settle.
+  const startIdleTimer = () => setTimeout(() => task.cancel(), IDLE_TIMEOUT_MS);
+  let idleTimer = startIdleTimer();
+  try {
+    return await task.progress((receivedBytes, totalBytes) => {
+      clearTimeout(idleTimer);
+      idleTimer = startIdleTimer();
+      if (totalBytes > 0) {
+        onProgress(receivedBytes / totalBytes);
+      }
+    });
+  } finally {
+    clearTimeout(idleTimer);
+  }
+}
+
 export const fileTransfer: FileTransfer = {
-  async downloadFile({ url, headers, onProgress }) {
+  async downloadFile(request) {
     const directory = `${TEMPORARY_DIRECTORY}/${generateId()}`;
     const path = `${directory}/response`;
     await BlobUtil.fs.mkdir(directory);
-    const response = await BlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS })
-      .fetch('GET', url, headers)
-      .progress((receivedBytes, totalBytes) => {
-        if (totalBytes > 0) {
-          onProgress(receivedBytes / totalBytes);
-        }
-      });
+    const response = await fetchToFile(request, path);
     const responseHeaders = Object.entries<string>(response.info().headers);
     return {
       status: response.info().status,
