@@ -127,3 +127,9 @@ def test_list_omits_signatures(provider, patient_id):
     upload_file(provider, patient_id, "Signature.png", PNG_CONTENT, kind="signature")
 
     assert list_file_names(provider, patient_id) == ["ID.png"]
+
+
+def test_percent_encoded_name_from_a_phone_is_decoded(provider, patient_id):
+    response = upload_file(provider, patient_id, "Jos%C3%A9%20lab%20results.pdf", PDF_CONTENT)
+
+    assert response.json()["name"] == "José lab results.pdf"

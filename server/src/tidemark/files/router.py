@@ -1,5 +1,6 @@
 from http import HTTPStatus
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import Form, Response
@@ -43,7 +44,8 @@ def upload_file(
         context.files,
         file_id=request.id,
         patient_id=request.patient_id,
-        name=request.file.filename or "",
+        # React Native percent-encodes a part's file name.
+        name=unquote(request.file.filename or ""),
         content=request.file.file.read(),
         kind=request.kind,
     )
