@@ -1,7 +1,8 @@
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import Connection, Delete, Engine, Table, Update, create_engine, event, literal
-from sqlalchemy.orm import ORMExecuteState, Session, sessionmaker, with_loader_criteria
+from sqlalchemy.orm import LoaderCriteriaOption, ORMExecuteState, Session, sessionmaker, with_loader_criteria
 
 from tidemark.core.models import UUID_TYPE, OrganizationOwned
 
@@ -47,11 +48,14 @@ def _protect_append_only_tables(_connection: Connection, statement: object, *_ar
 def _filter_by_organization(state: ORMExecuteState) -> None:
     if "org_id" not in state.session.info or not (state.is_select or state.is_update or state.is_delete):
         return
+    state.statement = state.statement.options(_build_organization_criteria(state.session.info["org_id"]))
+
+
+@lru_cache(maxsize=1024)
+def _build_organization_criteria(org_id: UUID) -> LoaderCriteriaOption:
     # A bare UUID in the lambda would be bound as MariaDB's native type, which matches no row.
-    org_id = literal(state.session.info["org_id"], UUID_TYPE)
-    state.statement = state.statement.options(
-        with_loader_criteria(OrganizationOwned, lambda model: model.org_id == org_id, include_aliases=True)
-    )
+    bound_id = literal(org_id, UUID_TYPE)
+    return with_loader_criteria(OrganizationOwned, lambda model: model.org_id == bound_id, include_aliases=True)
 
 
 def _stamp_organization(db: Session, record: object) -> None:
