@@ -69,6 +69,18 @@ def test_pages_split_equal_names_without_loss(practice, provider, monkeypatch):
     assert (len(patient_ids), len(set(patient_ids)), last_page["nextCursor"]) == (3, 3, None)
 
 
+def test_matches_of_one_word_are_paged_by_name(practice, provider, monkeypatch):
+    monkeypatch.setattr(search, "PAGE_SIZE", 2)
+    practice.create_patient(name="Tom Toledo")
+    practice.create_patient(name="Ana Tovar")
+
+    first_page = search_patients(provider, "to")
+    last_page = search_patients(provider, "to", cursor=first_page["nextCursor"])
+
+    names = [patient["name"] for patient in first_page["items"] + last_page["items"]]
+    assert names == ["Ana Tovar", "Maya Torres", "Tom Toledo"]
+
+
 def test_more_than_ten_terms_are_refused(provider):
     assert list_invalid_fields(provider.post("/patients/search", {"text": "a b c d e f g h i j k"})) == [
         "text"

@@ -42,3 +42,14 @@ class PatientSearchToken(OrganizationOwned, Base):
 
     patient_id: Mapped[UUID] = mapped_column(ForeignKey("patients.id"), primary_key=True)
     token: Mapped[str] = mapped_column(create_binary_string(MAX_TOKEN_LENGTH), primary_key=True)
+
+
+class PatientNamePrefix(OrganizationOwned, Base):
+    """Keeps each prefix's patients in name order, so a page of them needs no sort of all its matches."""
+
+    __tablename__ = "patient_name_prefixes"
+    __table_args__ = (Index(None, "org_id", "prefix", "name"), TABLE_OPTIONS)
+
+    patient_id: Mapped[UUID] = mapped_column(ForeignKey("patients.id"), primary_key=True)
+    prefix: Mapped[str] = mapped_column(create_binary_string(MAX_TOKEN_LENGTH), primary_key=True)
+    name: Mapped[str] = mapped_column(String(120))

@@ -4,6 +4,7 @@ import calendar
 import re
 import unicodedata
 from datetime import date
+from itertools import accumulate
 
 MAX_TOKEN_LENGTH = 40
 # A North American number with its area code, without it, and its last four digits.
@@ -27,14 +28,16 @@ DATE_PATTERNS = (
 
 
 def list_patient_tokens(name: str, dob: date, phone: str) -> set[str]:
-    tokens = {f"{dob:%m%d%Y}", f"{dob:%m%d%y}", f"{dob:%Y%m%d}"}
-    for word in _normalize_text(name).split():
-        tokens |= _join_suffixes(ALPHANUMERIC_RUN.findall(word))
+    tokens = {f"{dob:%m%d%Y}", f"{dob:%m%d%y}", f"{dob:%Y%m%d}", *_list_name_tokens(name)}
     if digit_groups := re.findall(r"\d+", phone):
         digits = "".join(digit_groups)
         tokens |= _join_suffixes(digit_groups)
         tokens |= {digits[-length:] for length in PHONE_SUFFIX_LENGTHS} | {f"1{digits[-10:]}"}
     return {token[:MAX_TOKEN_LENGTH] for token in tokens}
+
+
+def list_name_prefixes(name: str) -> set[str]:
+    return {prefix for token in _list_name_tokens(name) for prefix in accumulate(token[:MAX_TOKEN_LENGTH])}
 
 
 def list_search_terms(text: str) -> set[str]:
@@ -49,6 +52,11 @@ def is_same_name(first_name: str, second_name: str) -> bool:
     first_parts = ALPHANUMERIC_RUN.findall(_normalize_text(first_name))
     second_parts = ALPHANUMERIC_RUN.findall(_normalize_text(second_name))
     return sorted(first_parts) == sorted(second_parts) or "".join(first_parts) == "".join(second_parts)
+
+
+def _list_name_tokens(name: str) -> set[str]:
+    words = _normalize_text(name).split()
+    return {token for word in words for token in _join_suffixes(ALPHANUMERIC_RUN.findall(word))}
 
 
 def _normalize_text(text: str) -> str:
