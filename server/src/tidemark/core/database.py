@@ -55,7 +55,9 @@ def _filter_by_organization(state: ORMExecuteState) -> None:
 def _build_organization_criteria(org_id: UUID) -> LoaderCriteriaOption:
     # A bare UUID in the lambda would be bound as MariaDB's native type, which matches no row.
     bound_id = literal(org_id, UUID_TYPE)
-    return with_loader_criteria(OrganizationOwned, lambda model: model.org_id == bound_id, include_aliases=True)
+    return with_loader_criteria(
+        OrganizationOwned, lambda model: model.org_id == bound_id, include_aliases=True
+    )
 
 
 def _stamp_organization(db: Session, record: object) -> None:

@@ -11,6 +11,7 @@ from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart
 from tidemark.core.queries import get_record
 from tidemark.offices.models import Office
+from tidemark.patients.models import Patient
 from tidemark.production.schemas import ProductionFilter, ProductionLine, ProductionWorksheet
 from tidemark.production.totals import build_worksheet
 from tidemark.rates.pricing import CasePrice, count_units, price_cases
@@ -34,7 +35,10 @@ def _list_cases(db: Session, filters: ProductionFilter) -> list[ProductionCase]:
         .join(Appointment.patient)
         .join(Appointment.office)
         .outerjoin(Chart, Chart.id == Appointment.id)
-        .options(contains_eager(Appointment.patient), contains_eager(Appointment.office))
+        .options(
+            contains_eager(Appointment.patient).load_only(Patient.name),
+            contains_eager(Appointment.office).load_only(Office.name, Office.timezone),
+        )
         .where(build_date_range_filter(db, filters.first_date, filters.last_date))
         .where(Appointment.status != AppointmentStatus.CANCELLED)
     )

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, false, func, or_, select
-from sqlalchemy.orm import Session, contains_eager
+from sqlalchemy.orm import Session, contains_eager, load_only
 
 from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart
@@ -23,6 +23,7 @@ def list_cases(db: Session, *conditions: ColumnElement[bool]) -> list[ScheduledC
         .join(Appointment.office)
         .outerjoin(Chart, Chart.id == Appointment.id)
         .options(contains_eager(Appointment.patient), contains_eager(Appointment.office))
+        .options(load_only(Chart.state, Chart.version, Chart.anes_start, Chart.anes_end))
         .where(Appointment.deleted_at.is_(None), *conditions)
         .order_by(Appointment.scheduled_start, Appointment.id)
     ).all()
