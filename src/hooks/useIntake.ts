@@ -7,8 +7,9 @@ import { useStoreSelector } from './useStore';
 import { useToast } from './useToast';
 import { useToday } from './useToday';
 import { listCases } from '../domain/cases';
-import { findLocalIntake } from '../domain/intake/status';
-import type { LocalIntake } from '../domain/intake/types';
+import type { Allergy } from '../domain/chart/allergies';
+import { compareSignedIntakes, findLocalIntake, listSubmissions } from '../domain/intake/status';
+import type { LocalIntake, SignedIntake } from '../domain/intake/types';
 import { MINUTE_MS } from '../domain/time';
 import {
   getConsentTextsQuery,
@@ -34,6 +35,24 @@ export function usePatientIntake(patientId: string) {
 /** Returns the patient's draft, or signed intake, that is still on this device. */
 export function useLocalIntake(patientId: string): LocalIntake | undefined {
   return useStoreSelector(state => findLocalIntake(state.intake.localIntakes, patientId));
+}
+
+/** Returns the patient's signed intakes that this device has not uploaded, oldest first. */
+function useUnsyncedIntakes(patientId: string): SignedIntake[] {
+  const localIntakes = useStoreSelector(state => state.intake.localIntakes);
+  return listSubmissions(localIntakes).filter(submission => submission.patientId === patientId);
+}
+
+/** The patient's record gets these allergies only with the upload, which may follow the case. */
+export function useUnsyncedAllergies(patientId: string): Allergy[] {
+  return useUnsyncedIntakes(patientId).flatMap(intake => intake.answers.allergies);
+}
+
+/** Returns the patient's most recently signed intake, whether or not it is uploaded. */
+export function useLatestIntake(patientId: string): SignedIntake | undefined {
+  const uploadedIntake = usePatientIntake(patientId).data?.latest;
+  const intakes = useUnsyncedIntakes(patientId).concat(uploadedIntake ?? []);
+  return intakes.sort(compareSignedIntakes).pop();
 }
 
 /** Keeps what the kiosk needs for today's patients in the offline cache. */

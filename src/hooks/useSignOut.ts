@@ -6,12 +6,26 @@ import { useConfirmation } from './useConfirmation';
 import { useUnsyncedCount } from './useOutbox';
 import { useRuntime } from './useRuntime';
 import { useStoreSelector } from './useStore';
+import { useSubstanceDrafts } from './useSubstanceDrafts';
+import { listSubmissions } from '../domain/intake/status';
+
+/** Describes the work that only this device has. Returns an empty string if there is none. */
+function useUnsyncedWarning(): string {
+  const { t } = useTranslation();
+  const changeCount = useUnsyncedCount() + useSubstanceDrafts().drafts.length;
+  const intakeCount = useStoreSelector(state => listSubmissions(state.intake.localIntakes).length);
+  const sentences = [
+    changeCount > 0 && t('signIn.signOut.unsynced', { count: changeCount }),
+    intakeCount > 0 && t('signIn.signOut.unsyncedIntakes', { count: intakeCount }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
 
 export function useSignOut() {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const requestConfirmation = useConfirmation();
-  const count = useUnsyncedCount();
+  const warning = useUnsyncedWarning();
   // The outbox is not loaded before the first unlock.
   const isCountKnown = useStoreSelector(state => state.session.user !== null);
   const signOut = useMutation({ mutationFn: () => session.signOut() });
@@ -23,9 +37,9 @@ export function useSignOut() {
     const isConfirmed = await requestConfirmation({
       icon: LogOut,
       title: t('signIn.signOut.title'),
-      message: count > 0 ? t('signIn.signOut.unsynced', { count }) : defaultMessage,
+      message: warning || defaultMessage,
       confirmLabel: t('signIn.signOut.action'),
-      isDestructive: count > 0,
+      isDestructive: warning !== '',
     });
     if (isConfirmed) {
       signOut.mutate();

@@ -54,7 +54,7 @@ export function useSendSubstanceDraft() {
   }, SUBSTANCES_QUERY_KEY);
 }
 
-/** While mounted, sends the drafts whose save did not reach the server. Repeating a save is safe. */
+/** Sends the drafts whose save did not reach the server. Repeating a save is safe. */
 export function useSubstanceDraftSync(): void {
   const isOnline = useIsOnline();
   const { drafts } = useSubstanceDrafts();

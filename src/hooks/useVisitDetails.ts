@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePermission } from './useCurrentUser';
 import { usePayerName } from './usePayers';
 import { useStaffNames } from './useStaff';
 import { getCaseDate } from '../domain/cases';
@@ -13,6 +14,7 @@ export function useVisitDetails(): (scheduledCase: ScheduledCase) => Detail[] {
   const { t } = useTranslation();
   const getStaffNames = useStaffNames();
   const getPayerName = usePayerName();
+  const canSeeDeposit = usePermission('managePractice');
 
   return function listVisitDetails(scheduledCase) {
     const { depositCents, depositCoversMin } = scheduledCase;
@@ -29,7 +31,7 @@ export function useVisitDetails(): (scheduledCase: ScheduledCase) => Detail[] {
       { label: t('cases.providers'), value: getStaffNames(...scheduledCase.providerIds) },
       { label: t('cases.assistants'), value: getStaffNames(...scheduledCase.anesAssistantIds) },
       { label: t('cases.payer'), value: getPayerName(scheduledCase.payerId) },
-      { label: t('cases.deposit'), value: depositCents > 0 ? deposit : null },
+      { label: t('cases.deposit'), value: canSeeDeposit && depositCents > 0 ? deposit : null },
     ];
   };
 }

@@ -6,6 +6,7 @@ import { ActiveCaseTasks } from './ActiveCaseTasks';
 import { useIntakePreload, useIntakeRefusalToast } from '../hooks/useIntake';
 import { useOfflinePreload } from '../hooks/useOfflinePreload';
 import { useRuntime } from '../hooks/useRuntime';
+import { useSubstanceDraftSync } from '../hooks/useSubstances';
 import { billingScreens } from './areas/billing';
 import { chartScreens } from './areas/chart';
 import { considerationScreens } from './areas/considerations';
@@ -29,6 +30,7 @@ function BackgroundTasks() {
   useOfflinePreload();
   useIntakePreload();
   useIntakeRefusalToast();
+  useSubstanceDraftSync();
   return null;
 }
 

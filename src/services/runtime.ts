@@ -9,6 +9,7 @@ import { AutoLock } from './session/AutoLock';
 import { SessionManager, type SignOutReason } from './session/SessionManager';
 import { UserData } from './session/UserData';
 import { EncryptedCache } from './storage/EncryptedCache';
+import { SubstanceDraftStore } from './storage/SubstanceDraftStore';
 import { Outbox } from './sync/Outbox';
 import { type AppStore, createAppStore } from '../shared/redux/store';
 
@@ -19,6 +20,7 @@ export interface Runtime {
   queryClient: QueryClient;
   outbox: Outbox;
   intakeQueue: IntakeQueue;
+  substanceDrafts: SubstanceDraftStore;
   kiosk: Kiosk;
   session: SessionManager;
   autoLock: AutoLock;
@@ -37,6 +39,7 @@ export function createRuntime(
   const queryClient = createQueryClient(persister);
   const outbox = new Outbox(store, queryClient, persister);
   const intakeQueue = new IntakeQueue(platform, store, queryClient);
+  const substanceDrafts = new SubstanceDraftStore(platform);
   const userData = new UserData({
     platform,
     store,
@@ -45,6 +48,7 @@ export function createRuntime(
     persister,
     outbox,
     intakeQueue,
+    substanceDrafts,
   });
   const session = new SessionManager(platform, store, userData, onSessionEnded);
   const autoLock = new AutoLock(platform, store, session);
@@ -55,6 +59,7 @@ export function createRuntime(
     queryClient,
     outbox,
     intakeQueue,
+    substanceDrafts,
     kiosk: new Kiosk(store, session),
     session,
     autoLock,

@@ -8,11 +8,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { getIntakeStatus, type IntakeStatus } from '../../domain/intake/status';
-import { normalizeText } from '../../domain/text';
 import type { ScheduledCase } from '../../domain/types';
-import { useLocalIntake } from '../../hooks/useIntake';
+import { useLocalIntake, useUnsyncedAllergies } from '../../hooks/useIntake';
 import type { Tone } from '../../styles/colors';
 import { Pill } from '../common/Pill';
+import { includesAllergy, listAllergyNames } from '../../domain/chart/allergies';
 
 export const STATUS_APPEARANCES: Record<IntakeStatus, { tone: Tone; icon: LucideIcon }> = {
   needed: { tone: 'warning', icon: ClipboardList },
@@ -26,6 +26,7 @@ export const STATUS_APPEARANCES: Record<IntakeStatus, { tone: Tone; icon: Lucide
 export function IntakePill({ scheduledCase }: { scheduledCase: ScheduledCase }) {
   const { t } = useTranslation();
   const localIntake = useLocalIntake(scheduledCase.patientId);
+  const unsyncedAllergies = useUnsyncedAllergies(scheduledCase.patientId);
   const status = getIntakeStatus(localIntake, scheduledCase.hasIntake);
   const isCaseClosed = ['completed', 'cancelled'].includes(scheduledCase.status);
   const isUnsigned = status === 'needed' || status === 'draft';
@@ -33,11 +34,9 @@ export function IntakePill({ scheduledCase }: { scheduledCase: ScheduledCase }) 
   if (status === 'complete' || (isCaseClosed && isUnsigned)) {
     return null;
   }
-  // The patient's record gets these only with the upload, which may follow the case.
-  const recordedAllergies = scheduledCase.patient.allergies.map(normalizeText);
-  const newAllergies = (localIntake?.submission?.answers.allergies ?? [])
-    .map(({ substance }) => substance)
-    .filter(substance => !recordedAllergies.includes(normalizeText(substance)));
+  const newAllergies = listAllergyNames(
+    unsyncedAllergies.filter(allergy => !includesAllergy(scheduledCase.patient.allergies, allergy)),
+  );
 
   return (
     <>
@@ -46,7 +45,7 @@ export function IntakePill({ scheduledCase }: { scheduledCase: ScheduledCase }) 
         <Pill
           tone="danger"
           icon={TriangleAlert}
-          label={t('intake.newAllergies', { allergies: newAllergies.join(', ') })}
+          label={t('intake.newAllergies', { allergies: [...new Set(newAllergies)].join(', ') })}
         />
       )}
     </>

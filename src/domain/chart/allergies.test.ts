@@ -1,4 +1,4 @@
-import { findMatchingAllergies, listAllergyNames } from './allergies';
+import { findMatchingAllergies, listAllergies } from './allergies';
 import { buildChart, buildPatient } from '../../../test/fixtures';
 
 const cefazolin = { name: 'Cefazolin', allergyTerms: ['penicillin', 'beta lactam'] };
@@ -18,6 +18,16 @@ test('a term inside another word does not match', () => {
 
 test("none known on the chart does not hide an allergy in the patient's record", () => {
   expect(
-    listAllergyNames(buildPatient({ allergies: ['latex'] }), buildChart({ allergies: [] })),
-  ).toEqual(['latex']);
+    listAllergies(buildPatient({ allergies: ['latex'] }), buildChart({ allergies: [] }), []),
+  ).toEqual([{ substance: 'latex', reaction: '' }]);
+});
+
+test("the chart's reaction replaces the intake's", () => {
+  const chart = buildChart({ allergies: [{ substance: 'Latex', reaction: 'Anaphylaxis' }] });
+
+  expect(
+    listAllergies(buildPatient({ allergies: [] }), chart, [
+      { substance: 'latex', reaction: 'Rash' },
+    ]),
+  ).toEqual([{ substance: 'Latex', reaction: 'Anaphylaxis' }]);
 });

@@ -4,17 +4,25 @@ import type { Chart, Drug } from './types';
 
 export type Allergy = NonNullable<Chart['allergies']>[number];
 
-/** Combines the patient's record with the chart, so an allergy listed in either is never hidden. */
-export function listAllergies(patient: Patient, chart: Chart): Allergy[] {
+/** Combines the patient's record, an intake and the chart, so an allergy in any is never hidden. */
+export function listAllergies(
+  patient: Patient,
+  chart: Chart,
+  intakeAllergies: readonly Allergy[],
+): Allergy[] {
   const recordedAllergies = patient.allergies.map(substance => ({ substance, reaction: '' }));
-  const allergies = [...recordedAllergies, ...(chart.allergies ?? [])];
+  const allergies = [...recordedAllergies, ...intakeAllergies, ...(chart.allergies ?? [])];
   return [
     ...new Map(allergies.map(allergy => [normalizeText(allergy.substance), allergy])).values(),
   ];
 }
 
-export function listAllergyNames(patient: Patient, chart: Chart): string[] {
-  return listAllergies(patient, chart).map(allergy => allergy.substance);
+export function listAllergyNames(allergies: readonly Allergy[]): string[] {
+  return allergies.map(allergy => allergy.substance);
+}
+
+export function includesAllergy(names: readonly string[], { substance }: Allergy): boolean {
+  return names.map(normalizeText).includes(normalizeText(substance));
 }
 
 function joinWords(text: string): string {

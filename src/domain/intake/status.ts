@@ -1,4 +1,5 @@
-import type { LocalIntake } from './types';
+import { toMilliseconds } from '../time';
+import type { IntakeSubmission, LocalIntake, SignedIntake } from './types';
 
 export type IntakeStatus = 'needed' | 'draft' | 'pending' | 'refused' | 'complete';
 
@@ -20,6 +21,15 @@ export function findLocalIntake(
   return LOCAL_STATUSES.flatMap(status =>
     ownIntakes.filter(intake => getLocalStatus(intake) === status),
   )[0];
+}
+
+export function compareSignedIntakes(first: SignedIntake, second: SignedIntake): number {
+  return toMilliseconds(first.submittedAt) - toMilliseconds(second.submittedAt);
+}
+
+/** Returns the submissions of the pending and refused `intakes`, oldest first. */
+export function listSubmissions(intakes: LocalIntake[]): IntakeSubmission[] {
+  return intakes.flatMap(intake => intake.submission ?? []).sort(compareSignedIntakes);
 }
 
 export function getIntakeStatus(

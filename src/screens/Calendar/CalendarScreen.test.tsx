@@ -57,3 +57,16 @@ test("office staff get the last visit's summary instead of its chart", async () 
 
   expect(await screen.findByText('Crowns')).toBeVisible();
 });
+
+test.each([
+  ['officeStaff', true],
+  ['anesAssistant', false],
+] as const)('for role=%s, the drawer shows the deposit: %s', async (role, expected) => {
+  createPracticeApi({ user: buildUser({ role }), cases: [buildCase({ depositCents: 75_000 })] });
+  await renderSignedInApp();
+
+  await pressButton(/Maya Torres/);
+  await screen.findByText('Procedure');
+
+  expect(screen.queryByText(/\$750/) !== null).toBe(expected);
+});

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { useChartContext } from './chartContext';
 import { StageTabs } from './StageTabs';
+import { useAllergyNames } from './useAllergyNames';
 import { AllergyPill } from '../../components/case/AllergyPill';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { Row, Stack } from '../../components/common/Layout';
 import { BackButton, HeaderSurface } from '../../components/common/ScreenHeader';
 import { formatAgeAtVisit, formatWeight } from '../../domain/cases';
-import { listAllergyNames } from '../../domain/chart/allergies';
 import { isCaseCurrent } from '../../domain/chart/caseTimes';
 import type { ChartStage } from '../../domain/chart/types';
 import { joinDetails } from '../../domain/text';
@@ -25,6 +25,7 @@ export function ChartHeader({ stage }: { stage: ChartStage }) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const { scheduledCase, chart, openSheet } = useChartContext();
+  const allergyNames = useAllergyNames();
   const { patient } = scheduledCase;
 
   return (
@@ -50,7 +51,7 @@ export function ChartHeader({ stage }: { stage: ChartStage }) {
                   formatWeight(chart.weightKg ?? patient.weightKg),
                 )}
               </AppText>
-              <AllergyPill allergies={listAllergyNames(patient, chart)} />
+              <AllergyPill allergies={allergyNames} />
             </Row>
           </Stack>
           <ElapsedTime />

@@ -10,7 +10,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { formatDateRange } from '../../domain/dateRange';
 import { addDays } from '../../domain/dates';
 import type { SubstanceLogFilter } from '../../domain/substances/types';
-import { useSubstanceDraftSync, useSubstanceLog } from '../../hooks/useSubstances';
+import { useSubstanceLog } from '../../hooks/useSubstances';
 import { useToday } from '../../hooks/useToday';
 import { getSubstanceLogSource } from '../../services/api/substances';
 
@@ -24,7 +24,6 @@ export function SubstanceLogScreen() {
     lastDate: today,
   });
   const logQuery = useSubstanceLog(filter);
-  useSubstanceDraftSync();
 
   const exportButton = (
     <ReportExportButton

@@ -9,6 +9,7 @@ import type { IntakeQueue } from '../intake/IntakeQueue';
 import type { DevicePlatform } from '../platform';
 import type { EncryptedCache } from '../storage/EncryptedCache';
 import { OutboxStore } from '../storage/OutboxStore';
+import type { SubstanceDraftStore } from '../storage/SubstanceDraftStore';
 import type { Outbox } from '../sync/Outbox';
 
 const CACHE_CLEANUP_DELAY_MS = MINUTE_MS;
@@ -21,6 +22,7 @@ interface UserDataParts {
   persister: QueryPersister;
   outbox: Outbox;
   intakeQueue: IntakeQueue;
+  substanceDrafts: SubstanceDraftStore;
 }
 
 /** Opens and closes everything that the device stores for the signed-in user. */
@@ -31,7 +33,7 @@ export class UserData {
   constructor(private readonly parts: UserDataParts) {}
 
   async open(user: User, cacheKey: string): Promise<void> {
-    const { platform, store, cache, persister, outbox, intakeQueue } = this.parts;
+    const { platform, store, cache, persister, outbox, intakeQueue, substanceDrafts } = this.parts;
     if (this.persistor !== null) {
       void outbox.flushEntries();
       return;
@@ -39,6 +41,7 @@ export class UserData {
     cache.open(cacheKey);
     await outbox.open(new OutboxStore(platform, user.id));
     await intakeQueue.open(user.orgId);
+    await substanceDrafts.open(user.id);
     await new Promise<void>(resolve => {
       this.persistor = persistStore(store, null, resolve);
     });

@@ -2,25 +2,26 @@ import { findDraft } from '../../domain/substances/drafts';
 import type { SubstanceDraft } from '../../domain/substances/types';
 import type { DevicePlatform } from '../platform';
 import { EncryptedStore } from './EncryptedStore';
-import { loadOrCreateKey } from './loadOrCreateKey';
+import { loadOrCreateKey } from './persistentKey';
 
 /** One user's unsaved log entries. Like the outbox, they outlive a restart and a sign-out. */
 export class SubstanceDraftStore {
   private drafts: readonly SubstanceDraft[] = [];
   private isLoaded = false;
-  private lastOperation: Promise<void>;
+  private lastOperation: Promise<void> = Promise.resolve();
   private readonly listeners = new Set<() => void>();
   private readonly records: EncryptedStore;
-  private readonly recordName: string;
+  private recordName: string | null = null;
 
-  constructor(
-    private readonly platform: DevicePlatform,
-    userId: string,
-  ) {
-    this.recordName = `substanceDrafts.${userId}`;
+  constructor(private readonly platform: DevicePlatform) {
     this.records = new EncryptedStore(platform.secureStorage);
+  }
+
+  open(userId: string): Promise<void> {
+    this.recordName = `substanceDrafts.${userId}`;
     // The next write repeats a failed load, and reports its error.
     this.lastOperation = this.loadDrafts().catch(() => {});
+    return this.lastOperation;
   }
 
   readonly getDrafts = (): readonly SubstanceDraft[] => this.drafts;
@@ -39,6 +40,13 @@ export class SubstanceDraftStore {
     return this.writeDrafts(this.listOtherDrafts(draft));
   }
 
+  private getRecordName(): string {
+    if (this.recordName === null) {
+      throw new Error('SubstanceDraftStore is not open');
+    }
+    return this.recordName;
+  }
+
   private listOtherDrafts({ chartId, drug }: SubstanceDraft): SubstanceDraft[] {
     const currentDraft = findDraft(this.drafts, chartId, drug.name);
     return this.drafts.filter(draft => draft !== currentDraft);
@@ -53,7 +61,7 @@ export class SubstanceDraftStore {
     this.publishDrafts(drafts);
     const writeRecord = async () => {
       await this.loadDrafts();
-      await this.records.writeJson(this.recordName, this.drafts);
+      await this.records.writeJson(this.getRecordName(), this.drafts);
     };
     this.lastOperation = this.lastOperation.then(writeRecord, writeRecord);
     return this.lastOperation;
@@ -63,8 +71,9 @@ export class SubstanceDraftStore {
     if (this.isLoaded) {
       return;
     }
-    this.records.open(await loadOrCreateKey(this.platform.keyStorage, `${this.recordName}.key`));
-    const storedDrafts = (await this.records.readJson<SubstanceDraft[]>(this.recordName)) ?? [];
+    const recordName = this.getRecordName();
+    this.records.open(await loadOrCreateKey(this.platform.keyStorage, `${recordName}.key`));
+    const storedDrafts = (await this.records.readJson<SubstanceDraft[]>(recordName)) ?? [];
     this.isLoaded = true;
     this.publishDrafts([
       ...storedDrafts.filter(({ chartId, drug }) => !findDraft(this.drafts, chartId, drug.name)),

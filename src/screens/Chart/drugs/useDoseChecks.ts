@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
-import { findMatchingAllergies, listAllergyNames } from '../../../domain/chart/allergies';
+import { findMatchingAllergies } from '../../../domain/chart/allergies';
 import { formatDose } from '../../../domain/chart/doseText';
 import { findSimilarDose, isSameDrug } from '../../../domain/chart/drugRows';
 import type { DrugEntry } from '../../../domain/chart/types';
@@ -11,6 +11,7 @@ import { useDrugs } from '../../../hooks/useDrugs';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useStaffNames } from '../../../hooks/useStaff';
 import { useChartContext } from '../chartContext';
+import { useAllergyNames } from '../useAllergyNames';
 
 /** The questions to ask before charting a drug. Each resolves to true when charting may go on. */
 export function useDoseChecks() {
@@ -19,11 +20,12 @@ export function useDoseChecks() {
   const requestConfirmation = useConfirmation();
   const getStaffNames = useStaffNames();
   const drugs = useDrugs().data ?? [];
+  const allergyNames = useAllergyNames();
   const { chart, scheduledCase, timezone } = useChartContext();
 
   function listConflictingAllergies(name: string): string[] {
     const drug = drugs.find(other => isSameDrug(other.name, name)) ?? { name, allergyTerms: [] };
-    return findMatchingAllergies(drug, listAllergyNames(scheduledCase.patient, chart));
+    return findMatchingAllergies(drug, allergyNames);
   }
 
   async function checkAllergies(drug: string): Promise<boolean> {

@@ -25,7 +25,7 @@ import { describeControlledDrug } from '../../../domain/substances/substanceText
 import type { ControlledDrug } from '../../../domain/substances/types';
 import { useDrugs } from '../../../hooks/useDrugs';
 import { useSubstanceDrafts } from '../../../hooks/useSubstanceDrafts';
-import { useSubstanceDraftSync, useSubstanceLines } from '../../../hooks/useSubstances';
+import { useSubstanceLines } from '../../../hooks/useSubstances';
 import { useChartContext } from '../chartContext';
 import { useDoseContext } from '../drugs/useDoseContext';
 
@@ -39,7 +39,6 @@ export function SubstancesCard() {
   const { drafts } = useSubstanceDrafts();
   const [openDrug, setOpenDrug] = useState<ControlledDrug>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  useSubstanceDraftSync();
 
   const lines = listCaseLines({ chart, storedLines: linesQuery.data, drugs, drafts, now });
   const findLine = ({ name }: ControlledDrug) =>

@@ -7,15 +7,23 @@ import { Card } from '../../../components/common/Card';
 import { Row } from '../../../components/common/Layout';
 import { ListRow, RowList } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
-import { type Allergy, listAllergies } from '../../../domain/chart/allergies';
+import { type Allergy, includesAllergy, listAllergies } from '../../../domain/chart/allergies';
 import { useChartContext } from '../chartContext';
 import { AllergySheet } from './AllergySheet';
+import { useLatestIntake, useUnsyncedAllergies } from '../../../hooks/useIntake';
 
 export function AllergiesCard() {
   const { t } = useTranslation();
   const { chart, scheduledCase, isReadOnly, updateFields } = useChartContext();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const allergies = listAllergies(scheduledCase.patient, chart);
+  const { patient } = scheduledCase;
+  const unsyncedAllergies = useUnsyncedAllergies(patient.id);
+  const latestIntake = useLatestIntake(patient.id);
+  // An uploaded intake only adds reactions, so an allergy removed from the record stays removed.
+  const recordedAllergies = (latestIntake?.answers.allergies ?? []).filter(allergy =>
+    includesAllergy(patient.allergies, allergy),
+  );
+  const allergies = listAllergies(patient, chart, [...unsyncedAllergies, ...recordedAllergies]);
   const isConfirmed = chart.allergies !== null && chart.allergies.length >= allergies.length;
   const confirmedLabel = t(
     allergies.length > 0 ? 'preop.allergies.confirmed' : 'preop.allergies.noneKnown',

@@ -5,8 +5,9 @@ import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Layout';
 import { Sheet } from '../../../components/common/Sheet';
 import { TextField } from '../../../components/common/TextField';
-import type { Allergy } from '../../../domain/chart/allergies';
-import { normalizeText } from '../../../domain/text';
+import { type Allergy, includesAllergy, listAllergyNames } from '../../../domain/chart/allergies';
+import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
+import { useUnsyncedAllergies } from '../../../hooks/useIntake';
 import { useChartContext } from '../chartContext';
 
 interface AllergySheetProps {
@@ -21,9 +22,9 @@ export function AllergySheet({ allergy, onSave, onDelete, onClose }: AllergyShee
   const { patient } = useChartContext().scheduledCase;
   const [substance, setSubstance] = useState(allergy?.substance ?? '');
   const [reaction, setReaction] = useState(allergy?.reaction ?? '');
-  const isInPatientRecord = patient.allergies.some(
-    name => normalizeText(name) === normalizeText(allergy?.substance ?? ''),
-  );
+  const unsyncedNames = listAllergyNames(useUnsyncedAllergies(patient.id));
+  const isInPatientRecord =
+    allergy !== undefined && includesAllergy([...patient.allergies, ...unsyncedNames], allergy);
   const canSave =
     substance.trim() !== '' && (substance !== allergy?.substance || reaction !== allergy.reaction);
 
@@ -55,13 +56,13 @@ export function AllergySheet({ allergy, onSave, onDelete, onClose }: AllergyShee
         value={substance}
         onChangeText={setSubstance}
         readOnly={isInPatientRecord}
-        maxLength={120}
+        maxLength={MAX_NAME_LENGTH}
       />
       <TextField
         label={t('preop.allergies.reaction')}
         value={reaction}
         onChangeText={setReaction}
-        maxLength={255}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
     </Sheet>
   );

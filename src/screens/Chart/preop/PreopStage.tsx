@@ -5,6 +5,7 @@ import { useChartContext } from '../chartContext';
 import { SectionAnchor } from '../SectionAnchor';
 import { AllergiesCard } from './AllergiesCard';
 import { ChecklistCard } from './ChecklistCard';
+import { CopyMedicationsButton } from './CopyMedicationsButton';
 import { ExamCard, PhysicalStatusCard } from './ExamCards';
 import { FastingCard } from './FastingCard';
 import { HeightRow } from './HeightRow';
@@ -48,6 +49,7 @@ export function PreopStage() {
       <SectionAnchor name="plan">
         <Card title={t('preop.plan')}>
           <ChartTextField name="medications" multiline />
+          <CopyMedicationsButton />
           <ChartTextField name="plan" multiline />
           <ChartCheckRow name="consentConfirmed" />
         </Card>

@@ -6,10 +6,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
 import { Row } from '../../../components/common/Layout';
-import { usePendingEntries, useRejectedEntries } from '../../../hooks/useOutbox';
+import {
+  usePendingEntries,
+  useRejectedEntries,
+  useRejectedKitEntries,
+} from '../../../hooks/useOutbox';
 import { useStoreSelector } from '../../../hooks/useStore';
 import { colors } from '../../../styles/colors';
 import { useChartContext } from '../chartContext';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSubstanceDrafts } from '../../../hooks/useSubstanceDrafts';
 
 const APPEARANCE = {
   saved: { icon: CloudCheck, color: 'inverseMuted' },
@@ -18,14 +24,29 @@ const APPEARANCE = {
   rejected: { icon: CloudAlert, color: 'attentionOnDark' },
 } as const;
 
+/** A pending change uploads by itself. A rejected one, or an unsubmitted draft, needs its author. */
+function useUnsyncedCounts(chartId: string) {
+  const pendingEntries = usePendingEntries(chartId);
+  const rejectedEntries = useRejectedEntries(chartId);
+  const rejectedKitEntries = useRejectedKitEntries(chartId);
+  const drafts = useSubstanceDrafts().drafts.filter(draft => draft.chartId === chartId);
+  const submittedCount = drafts.filter(draft => draft.isSubmitted).length;
+  const unsubmittedCount = drafts.length - submittedCount;
+
+  return {
+    pendingCount: pendingEntries.length + submittedCount,
+    rejectedCount: rejectedEntries.length + rejectedKitEntries.length + unsubmittedCount,
+  };
+}
+
 export function SyncStatus() {
   const { t } = useTranslation();
   const { chart } = useChartContext();
-  const pendingCount = usePendingEntries(chart.id).length;
-  const rejectedCount = useRejectedEntries(chart.id).length;
+  const { pendingCount, rejectedCount } = useUnsyncedCounts(chart.id);
+  const isOnline = useIsOnline();
   const isStalled = useStoreSelector(state => state.outbox.isStalled);
 
-  const pendingState = isStalled ? 'waiting' : 'saving';
+  const pendingState = isStalled || !isOnline ? 'waiting' : 'saving';
   const settledState = rejectedCount > 0 ? 'rejected' : 'saved';
   const syncState = pendingCount > 0 ? pendingState : settledState;
   const { icon: Icon, color } = APPEARANCE[syncState];
