@@ -3,11 +3,10 @@ import moment from 'moment-timezone';
 
 import { getCaseDate } from './cases';
 import { getDeviceTimezone, ISO_DATE, type LocalDate } from './dates';
-import { createCustomSchema, createOptionalTextSchema } from './fieldSchemas';
 import { formatMoney, parseMoney } from './money';
 import { type ClockTime, getClockTime } from './time';
 import type { Office, ScheduledCase } from './types';
-import { setMessage } from './validation';
+import { createOptionalTextSchema, createRuleSchema, setMessage } from './validation';
 import { t } from '../translations';
 
 const MAX_MINUTES = 24 * 60;
@@ -94,18 +93,18 @@ export function createAppointmentSchema(): Joi.ObjectSchema {
   return Joi.object({
     patientId: setMessage(Joi.string(), t('appointments.patientRequired')),
     officeId: setMessage(Joi.string(), t('appointments.officeRequired')),
-    time: createCustomSchema(
+    time: createRuleSchema(
       (time: ClockTime, values: AppointmentValues) =>
         resolveStart(values).hour() !== time.hour && t('appointments.skippedTime'),
     ),
-    expectedMinutes: createCustomSchema(findMinutesError),
+    expectedMinutes: createRuleSchema(findMinutesError),
     procedure: createOptionalTextSchema(),
     dentist: createOptionalTextSchema(),
-    deposit: createCustomSchema(
+    deposit: createRuleSchema(
       (text: string) =>
         text.trim() !== '' && parseMoney(text) === null && t('appointments.invalidAmount'),
     ),
-    depositCoversMin: createCustomSchema((text: string, { deposit }: AppointmentValues) =>
+    depositCoversMin: createRuleSchema((text: string, { deposit }: AppointmentValues) =>
       text.trim() === ''
         ? !!parseMoney(deposit) && t('appointments.coveredMinutesRequired')
         : findMinutesError(text),

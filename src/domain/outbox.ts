@@ -33,3 +33,10 @@ export function listOperations(entries: readonly OutboxEntry[]): Operation[] {
     request.kind === 'operation' ? [request.operation] : [],
   );
 }
+
+export function changesCaseTimes(operation: Operation): boolean {
+  if (operation.type === 'updateFields') {
+    return 'anesStart' in operation.fields || 'anesEnd' in operation.fields;
+  }
+  return operation.type === 'shiftTimes';
+}

@@ -5,6 +5,8 @@ import type { Detail, Patient } from './types';
 import { formatWeightInBothUnits } from './weight';
 import { t } from '../translations';
 
+export const SEXES = ['female', 'male', 'other'] as const;
+
 export function listHealthDetails(patient: Patient): Detail[] {
   return [
     { label: t('cases.dateOfBirth'), value: formatDate(patient.dob, 'longDate') },

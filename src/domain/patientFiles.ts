@@ -15,7 +15,7 @@ export function isImage(file: PatientFile): boolean {
   return file.mime.startsWith('image/');
 }
 
-export function formatFileSize(byteCount: number): string {
+function formatFileSize(byteCount: number): string {
   return byteCount < MEGABYTE
     ? t('files.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) })
     : t('files.megabytes', { size: formatNumber(byteCount / MEGABYTE, 1) });

@@ -2,10 +2,14 @@ import Joi from 'joi';
 
 import { parseDateOfBirth } from './dateOfBirth';
 import { formatDate, type LocalDate } from './dates';
-import { createCustomSchema, createOptionalTextSchema } from './fieldSchemas';
 import { formatNumber } from './numbers';
 import type { Patient } from './types';
-import { createEmailSchema, MAX_NAME_LENGTH } from './validation';
+import {
+  createEmailSchema,
+  createOptionalTextSchema,
+  createRuleSchema,
+  MAX_NAME_LENGTH,
+} from './validation';
 import { convertWeightText, MAX_WEIGHTS, parseWeight, type WeightUnit } from './weight';
 import { t } from '../translations';
 
@@ -61,14 +65,14 @@ export function createPatientSchema(today: LocalDate): Joi.ObjectSchema {
         'string.empty': t('patients.nameRequired'),
         'string.max': t('common.maxLength', { count: MAX_NAME_LENGTH }),
       }),
-    dob: createCustomSchema((text: string) => {
+    dob: createRuleSchema((text: string) => {
       const { error } = parseDateOfBirth(text, today);
       return error && t(`patients.dobErrors.${error}`);
     }),
-    weight: createCustomSchema(({ kg, lb }: PatientValues['weight']) =>
+    weight: createRuleSchema(({ kg, lb }: PatientValues['weight']) =>
       kg ? findWeightError(kg, 'kg') : findWeightError(lb, 'lb'),
     ),
-    allergies: createCustomSchema((text: string) => {
+    allergies: createRuleSchema((text: string) => {
       const names = splitAllergies(text);
       const isOverLimit =
         names.length > MAX_ALLERGY_COUNT || names.some(name => name.length > MAX_NAME_LENGTH);

@@ -14,7 +14,7 @@ export interface CaseChoices {
   acknowledgmentKey?: string;
 }
 
-export type CaseReadiness =
+type CaseReadiness =
   'sent' | 'cancelled' | 'notCharted' | 'unsynced' | 'blocked' | 'unacknowledged' | 'ready';
 
 export interface CasePlan {

@@ -4,6 +4,8 @@ import { t } from '../translations';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_SHORT_TEXT_LENGTH = 255;
+export const MAX_LONG_TEXT_LENGTH = 10_000;
+export const MAX_DRUG_AMOUNT = 100_000;
 
 /** Makes every failure of `schema` report `message`. */
 export function setMessage<Schema extends Joi.AnySchema>(schema: Schema, message: string): Schema {
@@ -12,6 +14,14 @@ export function setMessage<Schema extends Joi.AnySchema>(schema: Schema, message
 
 export function createRequiredTextSchema(message: string): Joi.StringSchema {
   return setMessage(Joi.string().trim().required(), message);
+}
+
+export function createOptionalTextSchema(maxLength = MAX_SHORT_TEXT_LENGTH): Joi.StringSchema {
+  return Joi.string()
+    .trim()
+    .allow('')
+    .max(maxLength)
+    .message(t('common.maxLength', { count: maxLength }));
 }
 
 export function createEmailSchema(): Joi.StringSchema {

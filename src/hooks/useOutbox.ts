@@ -1,7 +1,13 @@
 import { shallowEqual } from 'react-redux';
 
 import { useStoreSelector } from './useStore';
-import { isKitEntry, isPending, type OutboxEntry } from '../domain/outbox';
+import {
+  changesCaseTimes,
+  isKitEntry,
+  isPending,
+  listOperations,
+  type OutboxEntry,
+} from '../domain/outbox';
 
 function useChartEntries(
   chartId: string,
@@ -29,4 +35,9 @@ export function useRejectedKitEntries(chartId: string): OutboxEntry[] {
 /** Counts the entries, of every chart, that the server has not accepted. */
 export function useUnsyncedCount(): number {
   return useStoreSelector(state => state.outbox.entries.length);
+}
+
+/** True while this device has an anesthesia start or end that the server has not received. */
+export function useHasUnsyncedTimes(chartId: string): boolean {
+  return listOperations(usePendingEntries(chartId)).some(changesCaseTimes);
 }

@@ -5,7 +5,7 @@ import { v4 as generateId } from 'uuid';
 
 import { useScreenForm } from './useScreenForm';
 import { useToast } from './useToast';
-import { hasChanges, pickChanges } from '../domain/jsonChanges';
+import { getChangedFields, hasChanges } from '../domain/changes';
 import { hasErrorCode } from '../network/apiError';
 
 interface VersionedRecord {
@@ -89,7 +89,7 @@ export function useRecordForm<
 
   async function saveChanges(before: Stored, values: Values): Promise<void> {
     const baseValues = buildValues(before);
-    const changes = pickChanges(buildFields(baseValues), buildFields(values));
+    const changes = getChangedFields(buildFields(baseValues), buildFields(values));
     try {
       await updateRecord(recordId, { ...changes, version: before.version });
     } catch (error) {
@@ -103,7 +103,7 @@ export function useRecordForm<
         return;
       }
       setConflict({ before, after });
-      await form.setValues({ ...buildValues(after), ...pickChanges(baseValues, values) });
+      await form.setValues({ ...buildValues(after), ...getChangedFields(baseValues, values) });
       throw error;
     }
   }

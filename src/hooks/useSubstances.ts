@@ -7,7 +7,7 @@ import { useSubstanceDrafts } from './useSubstanceDrafts';
 import type { Chart } from '../domain/chart/types';
 import type { SubstanceDraft, SubstanceLogFilter } from '../domain/substances/types';
 import { SECOND_MS } from '../domain/time';
-import { isRefusal } from '../network/apiError';
+import { isFinalRefusal } from '../network/apiError';
 import {
   getSubstanceLinesQuery,
   getSubstanceLogQuery,
@@ -17,8 +17,6 @@ import {
 
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
-// 401 ends with an unlock, and 404 when the outbox has created the chart.
-const RETRYABLE_STATUSES: (number | null)[] = [401, 404];
 
 export function useSubstanceLines({ id, version }: Chart) {
   return useQuery({
@@ -43,7 +41,8 @@ export function useSendSubstanceDraft() {
       const lines = await saveSubstanceEntry(draft);
       queryClient.setQueryData(getSubstanceLinesQuery(draft.chartId).queryKey, lines);
     } catch (error) {
-      if (isRefusal(error) && !RETRYABLE_STATUSES.includes(error.status) && isCurrentDraft(draft)) {
+      // A 404 ends once the outbox has created the chart.
+      if (isFinalRefusal(error) && error.status !== 404 && isCurrentDraft(draft)) {
         saveDraft({ ...draft, isSubmitted: false });
       }
       throw error;

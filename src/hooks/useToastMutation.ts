@@ -1,8 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 
+import { useActionRunner } from './useActionRunner';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
-import { useToast } from './useToast';
-import { getErrorMessage } from '../network/apiError';
 
 /** A mutation that shows its outcome as a toast. `runMutation` resolves to whether it succeeded. */
 export function useToastMutation<Variables>(
@@ -10,18 +9,11 @@ export function useToastMutation<Variables>(
   queryKey: QueryKey,
   successMessage: string,
 ) {
-  const showToast = useToast();
+  const { runAction } = useActionRunner();
   const { mutateAsync, isPending, variables } = useInvalidatingMutation(mutationFn, queryKey);
 
-  async function runMutation(newVariables: Variables): Promise<boolean> {
-    try {
-      await mutateAsync(newVariables);
-      showToast({ message: successMessage });
-      return true;
-    } catch (error) {
-      showToast({ message: getErrorMessage(error), isError: true });
-      return false;
-    }
+  function runMutation(newVariables: Variables): Promise<boolean> {
+    return runAction(mutateAsync(newVariables), successMessage);
   }
 
   return { runMutation, isPending, variables };

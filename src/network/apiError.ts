@@ -48,3 +48,11 @@ export function isRefusal(error: unknown): error is ApiError {
 export function getErrorMessage(error: unknown): string {
   return getMessageForCode(error instanceof ApiError ? error.code : 'unknown');
 }
+
+// The request itself is valid, and will succeed after an unlock or a delay.
+const TEMPORARY_STATUSES = [401, 408, 429];
+
+/** True when the server would refuse the same request again. */
+export function isFinalRefusal(error: unknown): error is ApiError {
+  return isRefusal(error) && !TEMPORARY_STATUSES.includes(error.status ?? 0);
+}

@@ -95,14 +95,14 @@ function ActiveChartTasks({ scheduledCase, isChartVisible }: ActiveChartTasksPro
   return (
     chart && (
       <>
-        <CaseCard scheduledCase={scheduledCase} chart={chart} />
+        <CaseCardUpdater scheduledCase={scheduledCase} chart={chart} />
         {!isChartVisible && <ChartStream chart={chart} />}
       </>
     )
   );
 }
 
-function CaseCard({ scheduledCase, chart }: { scheduledCase: ScheduledCase; chart: Chart }) {
+function CaseCardUpdater({ scheduledCase, chart }: { scheduledCase: ScheduledCase; chart: Chart }) {
   useCaseCard(scheduledCase, chart);
   return null;
 }

@@ -10,7 +10,7 @@ import { formatMoney } from '../../domain/money';
 import type { ScheduledCase } from '../../domain/types';
 import { useBilling } from '../../hooks/useBilling';
 import { usePermission } from '../../hooks/useCurrentUser';
-import { useHasUnsyncedTimes } from '../../hooks/useHasUnsyncedTimes';
+import { useHasUnsyncedTimes } from '../../hooks/useOutbox';
 import { getErrorMessage } from '../../network/apiError';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

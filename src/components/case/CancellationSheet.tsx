@@ -7,16 +7,8 @@ import { Row } from '../common/Layout';
 import { buildOptions } from '../common/options';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-
-const REASON_KEYS = [
-  'illness',
-  'fasting',
-  'noShow',
-  'rescheduled',
-  'medicalConcern',
-  'dentist',
-] as const;
-const MAX_REASON_LENGTH = 255;
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
+import { listCancellationReasons } from '../../domain/cancellationReasons';
 
 interface CancellationSheetProps {
   patientName: string;
@@ -69,9 +61,7 @@ export function CancellationSheet({
     >
       <ChipGroup
         label={t('cases.cancellation.reason')}
-        options={buildOptions<string>(
-          REASON_KEYS.map(key => t(`cases.cancellation.reasons.${key}`)),
-        )}
+        options={buildOptions(listCancellationReasons('appointment'))}
         selected={selectedReason}
         onSelect={setSelectedReason}
       />
@@ -79,7 +69,7 @@ export function CancellationSheet({
         label={t('cases.cancellation.otherReason')}
         value={selectedReason ? '' : typedReason}
         onChangeText={changeTypedReason}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         error={isSubmitted && !reason ? t('cases.cancellation.reasonRequired') : undefined}
       />
     </Sheet>

@@ -7,6 +7,7 @@ import { useCase } from '../../hooks/useSchedule';
 import { QueryPlaceholder } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { ScreenLoader } from '../common/ScreenLoader';
 
 export interface CaseChart {
   scheduledCase: ScheduledCase;
@@ -22,17 +23,14 @@ interface LoaderProps {
 /** Shows a loading or error screen until a case and its chart are available. */
 export function CaseChartLoader({ chartId, title, children }: LoaderProps & { chartId: string }) {
   const caseQuery = useCase(chartId);
-  if (!caseQuery.data) {
-    return (
-      <Screen header={<ScreenHeader title={title} />}>
-        <QueryPlaceholder query={caseQuery} />
-      </Screen>
-    );
-  }
   return (
-    <ChartLoader key={chartId} scheduledCase={caseQuery.data} title={title}>
-      {children}
-    </ChartLoader>
+    <ScreenLoader title={title} query={caseQuery}>
+      {scheduledCase => (
+        <ChartLoader key={chartId} scheduledCase={scheduledCase} title={title}>
+          {children}
+        </ChartLoader>
+      )}
+    </ScreenLoader>
   );
 }
 

@@ -25,8 +25,7 @@ import { SaveErrorBanner } from '../common/SaveErrorBanner';
 import { SelectField } from '../common/SelectField';
 import { Sheet, SheetTitle } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-
-const MAX_NOTE_LENGTH = 255;
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 
 interface SubstanceSheetProps extends Pick<SubstanceCase, 'chartId' | 'patientName' | 'timezone'> {
   line: SubstanceLine;
@@ -113,7 +112,7 @@ export function SubstanceSheet({
         isLabelHidden
         placeholder={t('substances.notePlaceholder')}
         defaultValue={draft.note}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         returnKeyType="done"
         onChangeText={note => form.updateDraft({ note })}
       />

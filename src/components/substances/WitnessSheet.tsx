@@ -8,10 +8,9 @@ import { useStaff } from '../../hooks/useStaff';
 import { Button } from '../common/Button';
 import { OptionSheet } from '../common/OptionSheet';
 import { TextField } from '../common/TextField';
+import { MAX_NAME_LENGTH } from '../../domain/validation';
 
 type Witness = Pick<SubstanceEntry, 'witnessId' | 'witnessName'>;
-
-const MAX_NAME_LENGTH = 120;
 
 interface WitnessSheetProps {
   witness: Witness;

@@ -6,7 +6,6 @@ import {
   findConflict,
   findDraft,
   findDraftError,
-  MAX_AMOUNT,
 } from '../../domain/substances/drafts';
 import { formatAmount } from '../../domain/substances/substanceText';
 import type { SubstanceDraft, SubstanceLine } from '../../domain/substances/types';
@@ -14,6 +13,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubstanceDrafts } from '../../hooks/useSubstanceDrafts';
 import { useSendSubstanceDraft } from '../../hooks/useSubstances';
 import { useToast } from '../../hooks/useToast';
+import { MAX_DRUG_AMOUNT } from '../../domain/validation';
 
 /** Edits one line. Every change is stored on the device, so closing the form loses nothing. */
 export function useSubstanceForm(chartId: string, line: SubstanceLine, onClose: () => void) {
@@ -29,7 +29,7 @@ export function useSubstanceForm(chartId: string, line: SubstanceLine, onClose: 
   const draft = storedDraft ?? sendMutation.variables ?? createDraft(chartId, line);
   const conflict = findConflict(draft, line);
   const errorCode = findDraftError(draft);
-  const maximum = formatAmount(MAX_AMOUNT, draft.drug.unit);
+  const maximum = formatAmount(MAX_DRUG_AMOUNT, draft.drug.unit);
 
   function updateDraft(changes: Partial<SubstanceDraft>) {
     saveDraft({ ...draft, ...changes, isSubmitted: false });

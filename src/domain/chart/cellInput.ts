@@ -18,7 +18,7 @@ const FLAGS_BY_TEXT = new Map<string, 'plus' | 'sv'>([
   ['SV', 'sv'],
 ]);
 
-export interface CellContent {
+interface CellContent {
   value?: number;
   flag?: 'plus' | 'sv';
 }

@@ -4,8 +4,7 @@ import { toIsoString, toMilliseconds } from '../time';
 import { isSameDrug } from './drugRows';
 import { completeDrugEntry } from './entries';
 import type { Chart, ChartEdit, Drug, DrugEntry } from './types';
-
-const MAX_AMOUNT = 100_000;
+import { MAX_DRUG_AMOUNT } from '../validation';
 
 /** The drug sheet's form. */
 export interface DoseDraft {
@@ -98,7 +97,7 @@ export function buildEntry(
 }
 
 export function findEntryError({ amount, start, end }: DrugEntry): string | null {
-  if (amount !== null && amount > MAX_AMOUNT) {
+  if (amount !== null && amount > MAX_DRUG_AMOUNT) {
     return t('drugs.amountTooLarge');
   }
   return start !== null && end !== null && toMilliseconds(end) < toMilliseconds(start)

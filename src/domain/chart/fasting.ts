@@ -1,6 +1,6 @@
 import { HOUR_MS, type Instant, toMilliseconds } from '../time';
 
-export const FASTING_GUIDELINE_HOURS = {
+const FASTING_GUIDELINE_HOURS = {
   clearLiquids: 2,
   breastMilk: 4,
   lightMeal: 6,

@@ -5,6 +5,7 @@ import type { Schemas } from '../types';
 import { COLUMN_MS, floorToColumn, VITAL_KINDS } from './cells';
 import { isSameDrug } from './drugRows';
 import type { Chart, ChartEdit, Drug, DrugEntryInput, EnteredCell } from './types';
+import { getDoseType } from '../practice/templateDoseForm';
 
 type Template = Schemas['TemplateResponse'];
 
@@ -19,7 +20,7 @@ function buildTemplateDoses(
     const earlierDoseCount = template.doses
       .slice(0, index)
       .filter(dose => isSameDrug(dose.drug, name)).length;
-    const isInfusion = unit.includes('/') || unit === '%';
+    const type = getDoseType({ unit });
     return {
       id: deriveId(
         `${chartId}/${template.id}/${name.toLowerCase()}/${earlierDoseCount}`,
@@ -29,12 +30,12 @@ function buildTemplateDoses(
       category: drug?.category ?? 'other',
       concentrationMgPerMl: drug?.concentrationMgPerMl ?? null,
       limit: drug?.limit ?? null,
-      type: isInfusion ? 'infusion' : 'bolus',
+      type,
       amount: isPerKg ? null : amount,
       amountPerKg: isPerKg ? amount : null,
       unit,
       route,
-      endMode: isInfusion ? 'untilEnded' : null,
+      endMode: type === 'infusion' ? 'untilEnded' : null,
       templateId: template.id,
       offsetMin,
       isConfirmed: false,

@@ -15,7 +15,7 @@ import { isSignatureEmpty } from './signature';
 import { INTAKE_STEPS, type IntakeStep, type LocalIntake } from './types';
 
 /** Codes instead of sentences, because the kiosk has its own language. */
-export type IntakeErrorCode = keyof typeof kiosk.invalid;
+type IntakeErrorCode = keyof typeof kiosk.invalid;
 
 /** Keyed by field name, such as `phone` or `medications.0.name`, in the order on screen. */
 export type StepErrors = Record<string, IntakeErrorCode | undefined>;

@@ -1,9 +1,9 @@
 import { t } from '../../translations';
 import { formatNumber } from '../numbers';
+import { MAX_DRUG_AMOUNT } from '../validation';
 
 // Doses are shown with three decimals, so a smaller amount would read as 0.
 const MIN_AMOUNT = 0.001;
-const MAX_AMOUNT = 100_000;
 const DECIMAL_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 // "1,250" could be 1250 or 1.25, which is too wide a guess for a dose.
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2},\d{3}$/;
@@ -23,9 +23,9 @@ export function findAmountError(text: string, isRequired = true): string | null 
   if (amount === null) {
     return t('drugList.invalidNumber');
   }
-  return amount >= MIN_AMOUNT && amount <= MAX_AMOUNT
+  return amount >= MIN_AMOUNT && amount <= MAX_DRUG_AMOUNT
     ? null
-    : t('drugList.amountRange', { minimum: MIN_AMOUNT, maximum: formatNumber(MAX_AMOUNT) });
+    : t('drugList.amountRange', { minimum: MIN_AMOUNT, maximum: formatNumber(MAX_DRUG_AMOUNT) });
 }
 
 export function toFieldText(value: number | null | undefined): string {

@@ -7,8 +7,7 @@ import {
   type SubstanceRevision,
 } from './types';
 import { isSameDrug } from '../chart/drugRows';
-
-export const MAX_AMOUNT = 100_000;
+import { MAX_DRUG_AMOUNT } from '../validation';
 
 const ENTRY_FIELDS = [...AMOUNT_NAMES, 'witnessId', 'witnessName', 'note'] as const;
 
@@ -43,7 +42,7 @@ export function findDraftError(draft: SubstanceDraft): 'drawnRequired' | 'amount
   if (draft.drawn === '') {
     return 'drawnRequired';
   }
-  return AMOUNT_NAMES.some(name => Number(draft[name]) > MAX_AMOUNT) ? 'amountTooLarge' : null;
+  return AMOUNT_NAMES.some(name => Number(draft[name]) > MAX_DRUG_AMOUNT) ? 'amountTooLarge' : null;
 }
 
 export function findDraft(

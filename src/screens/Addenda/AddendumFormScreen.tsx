@@ -21,13 +21,12 @@ import {
 } from '../../domain/chart/history';
 import { toggleItem } from '../../domain/collections';
 import type { ScheduledCase, Schemas } from '../../domain/types';
-import { setMessage } from '../../domain/validation';
+import { MAX_LONG_TEXT_LENGTH, setMessage } from '../../domain/validation';
 import { useCase } from '../../hooks/useSchedule';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useStaffNames } from '../../hooks/useStaff';
 import { useAddenda, useSignAddendum } from '../../hooks/useSubmissions';
 
-const MAX_TEXT_LENGTH = 10_000;
 const READINGS_KEY = 'readings';
 
 interface AddendumValues {
@@ -95,7 +94,7 @@ function AddendumForm({
           name="text"
           label={t('send.addenda.text')}
           hint={t('send.addenda.textHint')}
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_LONG_TEXT_LENGTH}
           multiline
         />
       </Card>

@@ -17,6 +17,7 @@ import { useOffices } from '../../hooks/useOffices';
 import { useCase } from '../../hooks/useSchedule';
 import { useStaff } from '../../hooks/useStaff';
 import { useToday } from '../../hooks/useToday';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 
 export type AppointmentEditorParams = {
   /** Absent for a new appointment. */
@@ -43,19 +44,16 @@ function ExistingAppointment({
 }: AppointmentEditorParams & { appointmentId: string }) {
   const { t } = useTranslation();
   const caseQuery = useCase(appointmentId);
-  if (!caseQuery.data) {
-    return (
-      <Screen header={<ScreenHeader title={t('appointments.editTitle')} />}>
-        <QueryPlaceholder query={caseQuery} />
-      </Screen>
-    );
-  }
   return (
-    <AppointmentForm
-      scheduledCase={caseQuery.data}
-      initialValues={buildAppointmentValues(caseQuery.data)}
-      selectedPatient={patient}
-    />
+    <ScreenLoader title={t('appointments.editTitle')} query={caseQuery}>
+      {scheduledCase => (
+        <AppointmentForm
+          scheduledCase={scheduledCase}
+          initialValues={buildAppointmentValues(scheduledCase)}
+          selectedPatient={patient}
+        />
+      )}
+    </ScreenLoader>
   );
 }
 

@@ -13,7 +13,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { findFailedCharge, getBalanceDue, getPaymentStatus } from '../../domain/billing/status';
 import { formatCard } from '../../domain/billing/text';
 import { formatMoney } from '../../domain/money';
-import { useHasUnsyncedTimes } from '../../hooks/useHasUnsyncedTimes';
+import { useHasUnsyncedTimes } from '../../hooks/useOutbox';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { paymentsActions } from '../../shared/redux/paymentsSlice';
 import type { en } from '../../translations/en';

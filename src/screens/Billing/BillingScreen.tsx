@@ -17,14 +17,14 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import type { ScheduledCase } from '../../domain/types';
 import { useBilling, usePaymentActivity } from '../../hooks/useBilling';
 import { useCase } from '../../hooks/useSchedule';
-import { EditorLoader } from '../Settings/EditorLoader';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 
 export function BillingScreen({ route }: StaticScreenProps<{ appointmentId: string }>) {
   const { t } = useTranslation();
   return (
-    <EditorLoader title={t('billing.title')} query={useCase(route.params.appointmentId)}>
+    <ScreenLoader title={t('billing.title')} query={useCase(route.params.appointmentId)}>
       {scheduledCase => <CaseBilling scheduledCase={scheduledCase} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

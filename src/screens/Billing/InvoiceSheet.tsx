@@ -18,7 +18,7 @@ import { formatMoney } from '../../domain/money';
 import { useBillingChange } from '../../hooks/useBillingChanges';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { getInvoiceSource, voidInvoice } from '../../services/api/billing';
-import { useActionRunner } from '../Settings/useActionRunner';
+import { useActionRunner } from '../../hooks/useActionRunner';
 
 interface InvoiceSheetProps extends BillingView {
   invoice: Invoice;

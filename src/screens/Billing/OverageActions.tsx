@@ -10,7 +10,7 @@ import { findFailedCharge, getBalanceDue } from '../../domain/billing/status';
 import { formatCard, formatOverageArithmetic } from '../../domain/billing/text';
 import { formatMoney } from '../../domain/money';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useHasUnsyncedTimes } from '../../hooks/useHasUnsyncedTimes';
+import { useHasUnsyncedTimes } from '../../hooks/useOutbox';
 import { useToast } from '../../hooks/useToast';
 import { collectOverage } from '../../services/api/billing';
 

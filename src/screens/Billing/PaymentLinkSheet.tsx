@@ -17,7 +17,7 @@ import { useFastBillingPoll } from '../../hooks/useBilling';
 import { useBillingChange } from '../../hooks/useBillingChanges';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { cancelDepositLink } from '../../services/api/billing';
-import { useActionRunner } from '../Settings/useActionRunner';
+import { useActionRunner } from '../../hooks/useActionRunner';
 
 const QR_CODE_SIZE = 240;
 

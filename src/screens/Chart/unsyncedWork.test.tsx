@@ -89,9 +89,19 @@ test('a substance entry saved offline uploads while the calendar is open', async
 });
 
 describe('the sync indicator', () => {
-  beforeEach(() => void createFailingApi());
+  beforeEach(() => {
+    createFailingApi();
+  });
 
   test('does not report a chart with a queued substance entry as saved', async () => {
+    await openChart(await createPlatformWithSubstanceDraft());
+
+    expect(await screen.findByText('Saving')).toBeOnTheScreen();
+  });
+
+  test('keeps a rate-limited substance entry queued', async () => {
+    createFailingApi().setProblem('PUT /charts/case-1/substances', 429, 'tooManyRequests');
+
     await openChart(await createPlatformWithSubstanceDraft());
 
     expect(await screen.findByText('Saving')).toBeOnTheScreen();

@@ -16,8 +16,7 @@ import { useInvalidatingMutation } from '../../hooks/useInvalidatingMutation';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useToastMutation } from '../../hooks/useToastMutation';
 import { CONSIDERATIONS_KEY, saveBullet } from '../../services/api/considerations';
-
-const MAX_TEXT_LENGTH = 10_000;
+import { MAX_LONG_TEXT_LENGTH } from '../../domain/validation';
 
 export type BulletEditorParams = { patient: Patient; bullet?: ConsiderationBullet };
 
@@ -52,7 +51,7 @@ export function BulletEditorScreen({ route }: StaticScreenProps<BulletEditorPara
           name="text"
           label={t('considerations.note.text')}
           multiline
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_LONG_TEXT_LENGTH}
         />
         <ChipGroup
           label={t('considerations.note.heading')}

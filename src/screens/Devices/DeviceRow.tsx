@@ -11,7 +11,7 @@ import type { Schemas } from '../../domain/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRevokeDevice } from '../../hooks/useDevices';
-import { useActionRunner } from '../Settings/useActionRunner';
+import { useActionRunner } from '../../hooks/useActionRunner';
 
 export function DeviceRow({ device }: { device: Schemas['DeviceResponse'] }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
 import type { Schemas } from '../../domain/types';
 import { useDevices } from '../../hooks/useDevices';
-import { RowGroup } from '../Settings/RowGroup';
+import { RowGroup } from '../../components/common/RowGroup';
 
 function renderDevice(device: Schemas['DeviceResponse']) {
   return <DeviceRow key={device.id} device={device} />;

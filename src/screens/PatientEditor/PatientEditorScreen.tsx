@@ -2,11 +2,9 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { useTranslation } from 'react-i18next';
 
 import { PatientForm } from './PatientForm';
-import { QueryPlaceholder } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { buildPatientValues } from '../../domain/patientForm';
 import { usePatient } from '../../hooks/usePatients';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 
 export type PatientEditorParams = {
   /** Absent for a new patient. */
@@ -40,18 +38,15 @@ function ExistingPatient({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patientQuery = usePatient(patientId);
-  if (!patientQuery.data) {
-    return (
-      <Screen header={<ScreenHeader title={t('patients.editTitle')} />}>
-        <QueryPlaceholder query={patientQuery} />
-      </Screen>
-    );
-  }
   return (
-    <PatientForm
-      patient={patientQuery.data}
-      initialValues={buildPatientValues(patientQuery.data)}
-      onDone={() => navigation.goBack()}
-    />
+    <ScreenLoader title={t('patients.editTitle')} query={patientQuery}>
+      {patient => (
+        <PatientForm
+          patient={patient}
+          initialValues={buildPatientValues(patient)}
+          onDone={() => navigation.goBack()}
+        />
+      )}
+    </ScreenLoader>
   );
 }

@@ -13,8 +13,7 @@ import { formatDate } from '../../domain/dates';
 import type { PatientValues } from '../../domain/patientForm';
 import { joinDetails } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
-
-const SEXES = ['female', 'male', 'other'] as const;
+import { SEXES } from '../../domain/patientDetails';
 
 // Autofill would offer the details of the device's owner, not the patient's.
 const LITERAL_INPUT = { autoComplete: 'off', autoCorrect: false } as const;

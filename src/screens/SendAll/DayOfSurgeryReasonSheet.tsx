@@ -6,8 +6,8 @@ import { ChipGroup } from '../../components/common/ChipGroup';
 import { buildOptions } from '../../components/common/options';
 import { Sheet } from '../../components/common/Sheet';
 import { TextField } from '../../components/common/TextField';
-
-const MAX_REASON_LENGTH = 255;
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
+import { listCancellationReasons } from '../../domain/cancellationReasons';
 
 interface ReasonSheetProps {
   patientName: string;
@@ -39,14 +39,14 @@ export function DayOfSurgeryReasonSheet({ patientName, onSelect, onClose }: Reas
     >
       <ChipGroup
         label={t('send.all.reasonLabel')}
-        options={buildOptions(t('send.all.reasons', { returnObjects: true }))}
+        options={buildOptions(listCancellationReasons('dayOfSurgery'))}
         selected={null}
         onSelect={selectReason}
       />
       <TextField
         label={t('send.all.otherReason')}
         onChangeText={setOtherReason}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
     </Sheet>
   );

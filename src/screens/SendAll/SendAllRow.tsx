@@ -23,7 +23,7 @@ import { joinDetails } from '../../domain/text';
 import { useSendReconciliation } from '../../hooks/useSendChart';
 import { getErrorMessage } from '../../network/apiError';
 import { spacing } from '../../styles/metrics';
-import { UnconfirmedSendBanner } from '../SendChart/UnconfirmedSendBanner';
+import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 
 const APPEARANCES = {
   sent: { tone: 'solid', icon: Lock },

@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UnconfirmedSendBanner } from './UnconfirmedSendBanner';
+import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 import { useUnseenChanges } from './useUnseenChanges';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';

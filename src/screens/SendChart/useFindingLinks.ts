@@ -24,7 +24,7 @@ const DESTINATIONS: Record<
   noDischarge: { stage: 'postop', section: 'discharge' },
 };
 
-/** Returns a function that opens the place where a finding is corrected. */
+/** Returns a function that opens the screen where a finding is corrected. */
 export function useFindingLinks(chartId: string): (finding: Finding) => void {
   const navigation = useNavigation();
 

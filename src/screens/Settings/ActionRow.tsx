@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 
-import { useActionRunner } from './useActionRunner';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { type ConfirmationOptions, useConfirmation } from '../../hooks/useConfirmation';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistSwitch } from './practice/ChecklistSwitch';
-import { RowGroup } from './RowGroup';
+import { RowGroup } from '../../components/common/RowGroup';
 import { CHARTING_LINKS, PRACTICE_LINKS, SECURITY_LINKS, type SettingsLink } from './settingsLinks';
 import { SignOutButton } from './SignOutButton';
 import { IconTile } from '../../components/common/IconTile';

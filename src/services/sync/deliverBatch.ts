@@ -1,15 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { isKitEntry, listOperations, type OutboxEntry } from '../../domain/outbox';
-import { isRefusal } from '../../network/apiError';
+import {
+  changesCaseTimes,
+  isKitEntry,
+  listOperations,
+  type OutboxEntry,
+} from '../../domain/outbox';
+import { isFinalRefusal } from '../../network/apiError';
 import type { QueryPersister } from '../../network/queryClient';
 import { fetchChart, getChartQuery, openChart, postOperations } from '../api/charts';
 import { connectKit, getKitsQuery, releaseKit } from '../api/kits';
 import { SCHEDULE_KEY } from '../api/schedule';
 
 const MAX_BATCH_SIZE = 50;
-// The request itself is fine, and will succeed after an unlock or a wait.
-const TEMPORARY_STATUSES = [401, 408, 429];
 
 export type Batch = [OutboxEntry, ...OutboxEntry[]];
 
@@ -41,7 +44,7 @@ export async function deliverBatch(batch: Batch): Promise<OutboxEntry[]> {
   try {
     return await sendBatch(batch);
   } catch (error) {
-    if (isRefusal(error) && !TEMPORARY_STATUSES.includes(error.status ?? 0)) {
+    if (isFinalRefusal(error)) {
       return batch.map(entry => ({ ...entry, rejectionCode: error.code }));
     }
     throw error;
@@ -80,14 +83,9 @@ async function sendBatch(batch: Batch): Promise<OutboxEntry[]> {
 }
 
 function affectsSchedule({ request }: OutboxEntry): boolean {
-  if (request.kind !== 'operation') {
-    return request.kind === 'openChart';
-  }
-  const { operation } = request;
-  if (operation.type === 'updateFields') {
-    return 'anesStart' in operation.fields || 'anesEnd' in operation.fields;
-  }
-  return operation.type === 'shiftTimes';
+  return request.kind === 'operation'
+    ? changesCaseTimes(request.operation)
+    : request.kind === 'openChart';
 }
 
 /** Stores what a delivered batch changed, so that it stays on screen after it leaves the outbox. */

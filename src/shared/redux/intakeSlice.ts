@@ -4,7 +4,7 @@ import { sessionActions } from './sessionSlice';
 import type { IntakeLanguage, LocalIntake } from '../../domain/intake/types';
 
 /** What the lock tells the person who still holds the device. */
-export interface KioskExit {
+interface KioskExit {
   language: IntakeLanguage;
   isSubmitted: boolean;
 }

@@ -11,7 +11,7 @@ import { useBillingChange } from '../../../hooks/useBillingChanges';
 import { useCase } from '../../../hooks/useSchedule';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { emailDepositLink, emailInvoice } from '../../../services/api/billing';
-import { EmailField } from '../../Settings/contactFields';
+import { EmailField } from '../../../components/common/ContactFields';
 
 export function BillingEmailScreen({
   route,

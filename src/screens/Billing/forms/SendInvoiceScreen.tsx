@@ -10,7 +10,7 @@ import { formatMoney } from '../../../domain/money';
 import { createEmailSchema } from '../../../domain/validation';
 import { useCase } from '../../../hooks/useSchedule';
 import { createInvoice } from '../../../services/api/billing';
-import { EmailField } from '../../Settings/contactFields';
+import { EmailField } from '../../../components/common/ContactFields';
 import { HeadlineAmount } from '../HeadlineAmount';
 
 export function SendInvoiceScreen({

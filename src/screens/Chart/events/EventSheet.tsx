@@ -10,8 +10,8 @@ import type { ChartEvent } from '../../../domain/chart/types';
 import { toIsoString, toMilliseconds } from '../../../domain/time';
 import { useToast } from '../../../hooks/useToast';
 import { useChartContext } from '../chartContext';
-import { MAX_NOTE_LENGTH } from '../fields/ChartTextField';
 import { EntryTimeField } from '../fields/EntryTimeField';
+import { MAX_LONG_TEXT_LENGTH } from '../../../domain/validation';
 
 export function EventSheet({ eventId, isNew }: { eventId: string; isNew?: boolean }) {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function EventSheet({ eventId, isNew }: { eventId: string; isNew?: boolea
         label={t('events.note')}
         value={event.note}
         onChangeText={note => changeEvent({ note })}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_LONG_TEXT_LENGTH}
         multiline
       />
     </Sheet>

@@ -4,9 +4,7 @@ import { TextField, type TextFieldProps } from '../../../components/common/TextF
 import { useAutosavedText } from '../../../hooks/useAutosavedText';
 import { useChartContext } from '../chartContext';
 import type { FieldName } from './fieldNames';
-
-const MAX_LINE_LENGTH = 255;
-export const MAX_NOTE_LENGTH = 10_000;
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 
 export function ChartTextField({
   name,
@@ -15,7 +13,7 @@ export function ChartTextField({
   const { t } = useTranslation();
   const { chart, isReadOnly, updateFields } = useChartContext();
   const inputProps = useAutosavedText(chart[name] ?? '', text => updateFields({ [name]: text }));
-  const maxLength = fieldProps.multiline ? MAX_NOTE_LENGTH : MAX_LINE_LENGTH;
+  const maxLength = fieldProps.multiline ? MAX_LONG_TEXT_LENGTH : MAX_SHORT_TEXT_LENGTH;
 
   return (
     <TextField

@@ -13,6 +13,7 @@ import { Sheet } from '../../../components/common/Sheet';
 import { TextField } from '../../../components/common/TextField';
 import type { Chart } from '../../../domain/chart/types';
 import { useChartContext } from '../chartContext';
+import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 
 export function ChecklistCard() {
   const { t } = useTranslation();
@@ -113,7 +114,7 @@ function OmissionSheet({ itemLabel, onSave, onClose }: OmissionSheetProps) {
         label={t('preop.checklist.reason')}
         value={reason}
         onChangeText={setReason}
-        maxLength={255}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { AnswerButtons } from '../fields/AnswerButtons';
 import { Question } from '../fields/Question';
 import { KioskTextField, TextQuestion } from '../fields/TextQuestion';
 import { useKiosk } from '../kioskContext';
+import { SEXES } from '../../../domain/patientDetails';
 
 // Separate fields, because Spanish puts the day first and American English the month.
 const DATE_PARTS = [
@@ -14,7 +15,6 @@ const DATE_PARTS = [
   { name: 'birthDay', maxLength: 2 },
   { name: 'birthYear', maxLength: 4 },
 ] as const;
-const SEXES = ['female', 'male', 'other'] as const;
 const WEIGHT_UNITS = ['lb', 'kg'] as const;
 
 export function DetailsStep() {

@@ -10,7 +10,7 @@ import type { ConsentText } from '../../../domain/intake/types';
 import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../../../domain/validation';
 import { useConsentTexts, useSaveConsentText } from '../../../hooks/useIntake';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { EditorLoader } from '../EditorLoader';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { useVersionedSave } from '../useVersionedSave';
 
 const MAX_BODY_LENGTH = 15_000;
@@ -21,12 +21,12 @@ export function ConsentTextEditorScreen({ route }: StaticScreenProps<ConsentText
   const { t } = useTranslation();
   const { kind, language } = route.params;
   return (
-    <EditorLoader title={t(`intake.consents.kinds.${kind}`)} query={useConsentTexts()}>
+    <ScreenLoader title={t(`intake.consents.kinds.${kind}`)} query={useConsentTexts()}>
       {texts => {
         const text = texts.find(item => item.kind === kind && item.language === language);
         return text && <ConsentTextForm text={text} />;
       }}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

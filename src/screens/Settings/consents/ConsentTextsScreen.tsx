@@ -12,7 +12,7 @@ import { Screen, ScreenContent } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { type ConsentText, INTAKE_LANGUAGES } from '../../../domain/intake/types';
 import { useConsentTexts } from '../../../hooks/useIntake';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 const ICONS = { anesthesia: Signature, financial: CreditCard, privacy: ShieldCheck };
 

@@ -23,9 +23,9 @@ import {
 import { useDrugs, useSaveDrug } from '../../../hooks/useDrugs';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useTemplates } from '../../../hooks/useTemplates';
-import { NameField } from '../contactFields';
-import { EditorLoader } from '../EditorLoader';
-import { RowGroup } from '../RowGroup';
+import { NameField } from '../../../components/common/ContactFields';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { useRouteParams } from '../useRouteParams';
 import { useVersionedSave } from '../useVersionedSave';
 
@@ -34,11 +34,11 @@ export function DrugEditorScreen() {
   const drugId = useRouteParams<'DrugEditor'>()?.drugId;
   const title = t(drugId ? 'drugList.edit' : 'drugList.new');
   return (
-    <EditorLoader title={title} query={useDrugs()}>
+    <ScreenLoader title={title} query={useDrugs()}>
       {drugs => (
         <DrugForm title={title} drug={drugs.find(({ id }) => id === drugId)} drugs={drugs} />
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

@@ -12,7 +12,7 @@ import type { Drug } from '../../../domain/chart/types';
 import { searchDrugs } from '../../../domain/practice/drugList';
 import { useDrugs } from '../../../hooks/useDrugs';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 const FILTER_NAMES = ['inUse', 'favorites', 'archived'] as const;
 const FILTERS = {

@@ -12,7 +12,7 @@ import { describeDrug } from '../../../domain/practice/drugList';
 import { useSaveDrug } from '../../../hooks/useDrugs';
 import { colors } from '../../../styles/colors';
 import { sizes } from '../../../styles/metrics';
-import { useActionRunner } from '../useActionRunner';
+import { useActionRunner } from '../../../hooks/useActionRunner';
 
 export function DrugRow({ drug }: { drug: Drug }) {
   const navigation = useNavigation();

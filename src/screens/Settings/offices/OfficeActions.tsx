@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Office } from '../../../domain/types';
 import { useDeleteOffice, useUpdateOffice } from '../../../hooks/useOffices';
 import { ActionRow } from '../ActionRow';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 export function OfficeActions({ office, onDeleted }: { office: Office; onDeleted: () => void }) {
   const { t } = useTranslation();

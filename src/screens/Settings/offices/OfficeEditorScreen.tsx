@@ -17,8 +17,8 @@ import { createRequiredTextSchema } from '../../../domain/validation';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useCreateOffice, useOffices, useUpdateOffice } from '../../../hooks/useOffices';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { AddressField, NameField } from '../contactFields';
-import { EditorLoader } from '../EditorLoader';
+import { AddressField, NameField } from '../../../components/common/ContactFields';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { useRouteParams } from '../useRouteParams';
 
 export function OfficeEditorScreen() {
@@ -26,9 +26,9 @@ export function OfficeEditorScreen() {
   const officeId = useRouteParams<'OfficeEditor'>()?.officeId;
   const title = t(officeId ? 'settings.offices.edit' : 'settings.offices.new');
   return (
-    <EditorLoader title={title} query={useOffices()}>
+    <ScreenLoader title={title} query={useOffices()}>
       {offices => <OfficeForm title={title} office={offices.find(({ id }) => id === officeId)} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

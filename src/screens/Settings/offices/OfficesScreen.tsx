@@ -10,7 +10,7 @@ import { describeTimezone } from '../../../domain/timezones';
 import type { Office } from '../../../domain/types';
 import { useOffices } from '../../../hooks/useOffices';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 export function OfficesScreen() {
   const { t } = useTranslation();

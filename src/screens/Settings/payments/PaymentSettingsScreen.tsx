@@ -19,14 +19,14 @@ import {
   useSetGatewayKey,
 } from '../../../hooks/useGatewaySettings';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { EditorLoader } from '../EditorLoader';
-import { useActionRunner } from '../useActionRunner';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
+import { useActionRunner } from '../../../hooks/useActionRunner';
 
 export function PaymentSettingsScreen() {
   const { t } = useTranslation();
   const title = t('settings.links.PaymentSettings');
   return (
-    <EditorLoader title={title} query={useGatewaySettings()}>
+    <ScreenLoader title={title} query={useGatewaySettings()}>
       {({ isAvailable, isConnected }) =>
         isAvailable ? (
           <GatewayForm isConnected={isConnected} />
@@ -40,7 +40,7 @@ export function PaymentSettingsScreen() {
           </Screen>
         )
       }
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

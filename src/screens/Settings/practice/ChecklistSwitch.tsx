@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useUpdateOrganization } from '../../../hooks/useOrganization';
-import { useActionRunner } from '../useActionRunner';
+import { useActionRunner } from '../../../hooks/useActionRunner';
 
 export function ChecklistSwitch({ isEnabled }: { isEnabled: boolean }) {
   const { t } = useTranslation();

@@ -16,15 +16,15 @@ import {
 } from '../../../domain/validation';
 import { useOrganization, useUpdateOrganization } from '../../../hooks/useOrganization';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { AddressField, EmailField, NameField } from '../contactFields';
-import { EditorLoader } from '../EditorLoader';
+import { AddressField, EmailField, NameField } from '../../../components/common/ContactFields';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 
 export function PracticeDetailsScreen() {
   const { t } = useTranslation();
   return (
-    <EditorLoader title={t('settings.links.PracticeDetails')} query={useOrganization()}>
+    <ScreenLoader title={t('settings.links.PracticeDetails')} query={useOrganization()}>
       {organization => <PracticeForm organization={organization} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

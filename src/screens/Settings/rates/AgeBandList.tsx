@@ -12,7 +12,7 @@ import {
 } from '../../../domain/rates';
 import { useAddAgeBand, useMoveAgeBand, useRemoveAgeBand } from '../../../hooks/useRates';
 import { colors } from '../../../styles/colors';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 interface BandEdit {
   /** The bands when the sheet opened, so that a refetch does not invalidate a repeated save. */

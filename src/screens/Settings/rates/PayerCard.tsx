@@ -17,7 +17,7 @@ import {
   type RateTable,
 } from '../../../domain/rates';
 import { colors } from '../../../styles/colors';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 interface PayerCardProps {
   payer: Payer;

@@ -18,9 +18,9 @@ import { createRuleSchema } from '../../../domain/validation';
 import { useCreatePayer, usePayers, useUpdatePayer } from '../../../hooks/usePayers';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { ActionRow } from '../ActionRow';
-import { NameField } from '../contactFields';
-import { EditorLoader } from '../EditorLoader';
-import { RowGroup } from '../RowGroup';
+import { NameField } from '../../../components/common/ContactFields';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { useRouteParams } from '../useRouteParams';
 
 const KINDS: Payer['kind'][] = ['insurance', 'selfPay'];
@@ -30,11 +30,11 @@ export function PayerEditorScreen() {
   const payerId = useRouteParams<'PayerEditor'>()?.payerId;
   const title = t(payerId ? 'rates.payers.edit' : 'rates.payers.new');
   return (
-    <EditorLoader title={title} query={usePayers()}>
+    <ScreenLoader title={title} query={usePayers()}>
       {payers => (
         <PayerForm title={title} payers={payers} payer={payers.find(({ id }) => id === payerId)} />
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

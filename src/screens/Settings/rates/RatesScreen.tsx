@@ -8,9 +8,9 @@ import { ListRow } from '../../../components/common/ListRow';
 import { InsuranceMinimumRow } from '../../../components/rates/InsuranceMinimumRow';
 import { usePayers } from '../../../hooks/usePayers';
 import { useRateTable } from '../../../hooks/useRates';
-import { EditorLoader } from '../EditorLoader';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 export function RatesScreen() {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function RatesScreen() {
   const openEditor = (payerId?: string) => navigation.navigate('PayerEditor', { payerId });
 
   return (
-    <EditorLoader title={title} query={useRateTable()}>
+    <ScreenLoader title={title} query={useRateTable()}>
       {table => (
         <ListScreen
           title={title}
@@ -63,6 +63,6 @@ export function RatesScreen() {
           )}
         </ListScreen>
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }

@@ -13,7 +13,7 @@ import {
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useUpdateAccount } from '../../../hooks/useStaff';
-import { EmailField, NameField } from '../contactFields';
+import { EmailField, NameField } from '../../../components/common/ContactFields';
 
 export function AccountScreen() {
   const { t } = useTranslation();

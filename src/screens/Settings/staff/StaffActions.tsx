@@ -8,7 +8,7 @@ import { formatTimeAgo } from '../../../domain/time';
 import { useResendInvitation, useUpdateStaffMember } from '../../../hooks/useStaff';
 import { getCurrentTime } from '../../../network/serverClock';
 import { ActionRow } from '../ActionRow';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 /** The step that a member needs before they can sign in, if there is one. */
 export function AccessActions({ member }: { member: StaffMember }) {

@@ -17,9 +17,9 @@ import {
 import type { StaffMember } from '../../../domain/practice/types';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useCreateStaffMember, useStaff, useUpdateStaffMember } from '../../../hooks/useStaff';
-import { EmailField, NameField } from '../contactFields';
-import { EditorLoader } from '../EditorLoader';
-import { RowGroup } from '../RowGroup';
+import { EmailField, NameField } from '../../../components/common/ContactFields';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { useRouteParams } from '../useRouteParams';
 
 export function StaffEditorScreen() {
@@ -27,9 +27,9 @@ export function StaffEditorScreen() {
   const userId = useRouteParams<'StaffEditor'>()?.userId;
   const title = t(userId ? 'settings.staff.edit' : 'settings.staff.invite');
   return (
-    <EditorLoader title={title} query={useStaff()}>
+    <ScreenLoader title={title} query={useStaff()}>
       {staff => <StaffForm title={title} member={staff.find(({ id }) => id === userId)} />}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

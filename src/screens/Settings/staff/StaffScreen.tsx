@@ -11,7 +11,7 @@ import { joinDetails } from '../../../domain/text';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useStaff } from '../../../hooks/useStaff';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 export function StaffScreen() {
   const { t } = useTranslation();

@@ -19,9 +19,9 @@ import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useStaff } from '../../../hooks/useStaff';
 import { useDeleteTemplate, useSaveTemplate, useTemplates } from '../../../hooks/useTemplates';
 import { ActionRow } from '../ActionRow';
-import { NameField } from '../contactFields';
-import { EditorLoader } from '../EditorLoader';
-import { RowGroup } from '../RowGroup';
+import { NameField } from '../../../components/common/ContactFields';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { useRouteParams } from '../useRouteParams';
 import { useVersionedSave } from '../useVersionedSave';
 
@@ -30,11 +30,11 @@ export function TemplateEditorScreen() {
   const templateId = useRouteParams<'TemplateEditor'>()?.templateId;
   const title = t(templateId ? 'templates.edit' : 'templates.new');
   return (
-    <EditorLoader title={title} query={useTemplates()}>
+    <ScreenLoader title={title} query={useTemplates()}>
       {templates => (
         <TemplateForm title={title} template={templates.find(({ id }) => id === templateId)} />
       )}
-    </EditorLoader>
+    </ScreenLoader>
   );
 }
 

@@ -12,7 +12,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useStaffNames } from '../../../hooks/useStaff';
 import { useTemplates } from '../../../hooks/useTemplates';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../RowGroup';
+import { RowGroup } from '../../../components/common/RowGroup';
 
 export function TemplatesScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { Children, type ReactNode } from 'react';
 
-import { Card } from '../../components/common/Card';
-import { RowList } from '../../components/common/ListRow';
-import { Section } from '../../components/common/Section';
+import { Card } from './Card';
+import { RowList } from './ListRow';
+import { Section } from './Section';
 
 /** A card of rows under an optional heading. It renders nothing without rows. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {

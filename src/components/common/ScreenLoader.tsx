@@ -1,18 +1,18 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { QueryPlaceholder } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { QueryPlaceholder } from './QueryView';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
-interface EditorLoaderProps<Data> {
+interface ScreenLoaderProps<Data> {
   title: string;
   query: UseQueryResult<Data>;
   children: (data: Data) => ReactNode;
 }
 
-/** Mounts a form only once the data for its initial values has loaded. */
-export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>) {
+/** Shows a loading or error screen until `query` has data. */
+export function ScreenLoader<Data>({ title, query, children }: ScreenLoaderProps<Data>) {
   if (query.data === undefined) {
     return (
       <Screen header={<ScreenHeader title={title} />}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '../../components/common/FormTextField';
-import type { TextFieldProps } from '../../components/common/TextField';
+import { FormTextField } from './FormTextField';
+import type { TextFieldProps } from './TextField';
 import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 
 export function NameField(fieldProps: TextFieldProps & { name: string }) {

@@ -1,7 +1,7 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/common/Banner';
+import { Banner } from '../common/Banner';
 
 export function UnconfirmedSendBanner() {
   const { t } = useTranslation();
