@@ -6,13 +6,13 @@ import { useConfirmation } from './useConfirmation';
 import { useUnsyncedCount } from './useOutbox';
 import { useRuntime } from './useRuntime';
 import { useStoreSelector } from './useStore';
-import { useSubstanceDrafts } from './useSubstanceDrafts';
+import { useStoredSubstanceDrafts } from './useSubstanceDrafts';
 import { listSubmissions } from '../domain/intake/status';
 
 /** Describes the work that only this device has. Returns an empty string if there is none. */
 function useUnsyncedWarning(): string {
   const { t } = useTranslation();
-  const changeCount = useUnsyncedCount() + useSubstanceDrafts().drafts.length;
+  const changeCount = useUnsyncedCount() + useStoredSubstanceDrafts().length;
   const intakeCount = useStoreSelector(state => listSubmissions(state.intake.localIntakes).length);
   const sentences = [
     changeCount > 0 && t('signIn.signOut.unsynced', { count: changeCount }),

@@ -6,6 +6,12 @@ import { useToast } from './useToast';
 import type { SubstanceDraft } from '../domain/substances/types';
 
 /** The signed-in user's unsaved log entries on this device. */
+export function useStoredSubstanceDrafts(): readonly SubstanceDraft[] {
+  const { substanceDrafts } = useRuntime();
+  return useSyncExternalStore(substanceDrafts.subscribe, substanceDrafts.getDrafts);
+}
+
+/** Adds editing, which reports a failed write in a toast. The lock screen has no toasts. */
 export function useSubstanceDrafts() {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -14,7 +20,7 @@ export function useSubstanceDrafts() {
     showToast({ message: t('substances.draftWriteFailed'), isError: true });
 
   return {
-    drafts: useSyncExternalStore(store.subscribe, store.getDrafts),
+    drafts: useStoredSubstanceDrafts(),
     /** False once `draft` has been edited or discarded. */
     isCurrentDraft: (draft: SubstanceDraft) => store.getDrafts().includes(draft),
     saveDraft(draft: SubstanceDraft) {

@@ -15,7 +15,7 @@ import { useStoreSelector } from '../../../hooks/useStore';
 import { colors } from '../../../styles/colors';
 import { useChartContext } from '../chartContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useSubstanceDrafts } from '../../../hooks/useSubstanceDrafts';
+import { useStoredSubstanceDrafts } from '../../../hooks/useSubstanceDrafts';
 
 const APPEARANCE = {
   saved: { icon: CloudCheck, color: 'inverseMuted' },
@@ -29,7 +29,7 @@ function useUnsyncedCounts(chartId: string) {
   const pendingEntries = usePendingEntries(chartId);
   const rejectedEntries = useRejectedEntries(chartId);
   const rejectedKitEntries = useRejectedKitEntries(chartId);
-  const drafts = useSubstanceDrafts().drafts.filter(draft => draft.chartId === chartId);
+  const drafts = useStoredSubstanceDrafts().filter(draft => draft.chartId === chartId);
   const submittedCount = drafts.filter(draft => draft.isSubmitted).length;
   const unsubmittedCount = drafts.length - submittedCount;
 
