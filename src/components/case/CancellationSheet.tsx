@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listCancellationReasons } from '../../domain/cancellationReasons';
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 import { Button } from '../common/Button';
 import { ChipGroup } from '../common/ChipGroup';
 import { Row } from '../common/Layout';
 import { buildOptions } from '../common/options';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
-import { listCancellationReasons } from '../../domain/cancellationReasons';
 
 interface CancellationSheetProps {
   patientName: string;

@@ -7,12 +7,12 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
+import { includesAllergy, listAllergyNames } from '../../domain/chart/allergies';
 import { getIntakeStatus, type IntakeStatus } from '../../domain/intake/status';
 import type { ScheduledCase } from '../../domain/types';
 import { useLocalIntake, useUnsyncedAllergies } from '../../hooks/useIntake';
 import type { Tone } from '../../styles/colors';
 import { Pill } from '../common/Pill';
-import { includesAllergy, listAllergyNames } from '../../domain/chart/allergies';
 
 export const STATUS_APPEARANCES: Record<IntakeStatus, { tone: Tone; icon: LucideIcon }> = {
   needed: { tone: 'warning', icon: ClipboardList },

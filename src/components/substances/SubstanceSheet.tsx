@@ -13,6 +13,7 @@ import {
 } from '../../domain/substances/substanceText';
 import type { SubstanceCase, SubstanceLine } from '../../domain/substances/types';
 import { joinDetails } from '../../domain/text';
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 import { DrugMark } from '../case/DrugMark';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -25,7 +26,6 @@ import { SaveErrorBanner } from '../common/SaveErrorBanner';
 import { SelectField } from '../common/SelectField';
 import { Sheet, SheetTitle } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 
 interface SubstanceSheetProps extends Pick<SubstanceCase, 'chartId' | 'patientName' | 'timezone'> {
   line: SubstanceLine;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { SubstanceEntry } from '../../domain/substances/types';
 import { isSameName } from '../../domain/substances/witness';
+import { MAX_NAME_LENGTH } from '../../domain/validation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useStaff } from '../../hooks/useStaff';
 import { Button } from '../common/Button';
 import { OptionSheet } from '../common/OptionSheet';
 import { TextField } from '../common/TextField';
-import { MAX_NAME_LENGTH } from '../../domain/validation';
 
 type Witness = Pick<SubstanceEntry, 'witnessId' | 'witnessName'>;
 

@@ -9,11 +9,11 @@ import {
 } from '../../domain/substances/drafts';
 import { formatAmount } from '../../domain/substances/substanceText';
 import type { SubstanceDraft, SubstanceLine } from '../../domain/substances/types';
+import { MAX_DRUG_AMOUNT } from '../../domain/validation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubstanceDrafts } from '../../hooks/useSubstanceDrafts';
 import { useSendSubstanceDraft } from '../../hooks/useSubstances';
 import { useToast } from '../../hooks/useToast';
-import { MAX_DRUG_AMOUNT } from '../../domain/validation';
 
 /** Edits one line. Every change is stored on the device, so closing the form loses nothing. */
 export function useSubstanceForm(chartId: string, line: SubstanceLine, onClose: () => void) {

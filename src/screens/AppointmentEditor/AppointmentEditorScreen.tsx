@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentForm } from './AppointmentForm';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { QueryPlaceholder, QueryView } from '../../components/common/QueryView';
+import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 import { buildAppointmentValues, buildNewAppointmentValues } from '../../domain/appointmentForm';
 import { listSelectableStaff } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/dates';
@@ -17,7 +18,6 @@ import { useOffices } from '../../hooks/useOffices';
 import { useCase } from '../../hooks/useSchedule';
 import { useStaff } from '../../hooks/useStaff';
 import { useToday } from '../../hooks/useToday';
-import { ScreenLoader } from '../../components/common/ScreenLoader';
 
 export type AppointmentEditorParams = {
   /** Absent for a new appointment. */

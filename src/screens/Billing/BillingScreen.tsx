@@ -14,10 +14,10 @@ import { SuperbillCard } from './SuperbillCard';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen, ScreenContent } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 import type { ScheduledCase } from '../../domain/types';
 import { useBilling, usePaymentActivity } from '../../hooks/useBilling';
 import { useCase } from '../../hooks/useSchedule';
-import { ScreenLoader } from '../../components/common/ScreenLoader';
 
 export function BillingScreen({ route }: StaticScreenProps<{ appointmentId: string }>) {
   const { t } = useTranslation();

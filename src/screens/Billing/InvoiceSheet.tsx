@@ -15,10 +15,10 @@ import { describeInvoice } from '../../domain/billing/text';
 import type { Invoice } from '../../domain/billing/types';
 import { formatDate, getLocalDate } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { useBillingChange } from '../../hooks/useBillingChanges';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { getInvoiceSource, voidInvoice } from '../../services/api/billing';
-import { useActionRunner } from '../../hooks/useActionRunner';
 
 interface InvoiceSheetProps extends BillingView {
   invoice: Invoice;

@@ -13,11 +13,11 @@ import { Sheet } from '../../components/common/Sheet';
 import { describeEmail } from '../../domain/billing/text';
 import type { Payment } from '../../domain/billing/types';
 import { formatMoney } from '../../domain/money';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { useFastBillingPoll } from '../../hooks/useBilling';
 import { useBillingChange } from '../../hooks/useBillingChanges';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { cancelDepositLink } from '../../services/api/billing';
-import { useActionRunner } from '../../hooks/useActionRunner';
 
 const QR_CODE_SIZE = 240;
 

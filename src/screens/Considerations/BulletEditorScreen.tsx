@@ -12,11 +12,11 @@ import { FormTextField } from '../../components/common/FormTextField';
 import { buildOptions } from '../../components/common/options';
 import { bulletSchema, type ConsiderationBullet, SECTION_KEYS } from '../../domain/considerations';
 import type { Patient, Schemas } from '../../domain/types';
+import { MAX_LONG_TEXT_LENGTH } from '../../domain/validation';
 import { useInvalidatingMutation } from '../../hooks/useInvalidatingMutation';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useToastMutation } from '../../hooks/useToastMutation';
 import { CONSIDERATIONS_KEY, saveBullet } from '../../services/api/considerations';
-import { MAX_LONG_TEXT_LENGTH } from '../../domain/validation';
 
 export type BulletEditorParams = { patient: Patient; bullet?: ConsiderationBullet };
 

@@ -8,10 +8,10 @@ import { ListRow } from '../../components/common/ListRow';
 import { formatDate, getDeviceTimezone, getLocalDate } from '../../domain/dates';
 import { countMinutes, formatTimeAgo, MINUTE_MS } from '../../domain/time';
 import type { Schemas } from '../../domain/types';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRevokeDevice } from '../../hooks/useDevices';
-import { useActionRunner } from '../../hooks/useActionRunner';
 
 export function DeviceRow({ device }: { device: Schemas['DeviceResponse'] }) {
   const { t } = useTranslation();

@@ -4,12 +4,12 @@ import { DeviceRow } from './DeviceRow';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { QueryView } from '../../components/common/QueryView';
+import { RowGroup } from '../../components/common/RowGroup';
 import { Screen, ScreenContent } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
 import type { Schemas } from '../../domain/types';
 import { useDevices } from '../../hooks/useDevices';
-import { RowGroup } from '../../components/common/RowGroup';
 
 function renderDevice(device: Schemas['DeviceResponse']) {
   return <DeviceRow key={device.id} device={device} />;

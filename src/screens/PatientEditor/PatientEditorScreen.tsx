@@ -2,9 +2,9 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { useTranslation } from 'react-i18next';
 
 import { PatientForm } from './PatientForm';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 import { buildPatientValues } from '../../domain/patientForm';
 import { usePatient } from '../../hooks/usePatients';
-import { ScreenLoader } from '../../components/common/ScreenLoader';
 
 export type PatientEditorParams = {
   /** Absent for a new patient. */

@@ -10,10 +10,10 @@ import { buildOptions } from '../../components/common/options';
 import { formatAge } from '../../domain/cases';
 import { parseDateOfBirth } from '../../domain/dateOfBirth';
 import { formatDate } from '../../domain/dates';
+import { SEXES } from '../../domain/patientDetails';
 import type { PatientValues } from '../../domain/patientForm';
 import { joinDetails } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
-import { SEXES } from '../../domain/patientDetails';
 
 // Autofill would offer the details of the device's owner, not the patient's.
 const LITERAL_INPUT = { autoComplete: 'off', autoCorrect: false } as const;

@@ -6,8 +6,8 @@ import { ChipGroup } from '../../components/common/ChipGroup';
 import { buildOptions } from '../../components/common/options';
 import { Sheet } from '../../components/common/Sheet';
 import { TextField } from '../../components/common/TextField';
-import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 import { listCancellationReasons } from '../../domain/cancellationReasons';
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 
 interface ReasonSheetProps {
   patientName: string;

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { CaseFindings } from './CaseFindings';
 import { DayOfSurgeryReasonSheet } from './DayOfSurgeryReasonSheet';
+import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -23,7 +24,6 @@ import { joinDetails } from '../../domain/text';
 import { useSendReconciliation } from '../../hooks/useSendChart';
 import { getErrorMessage } from '../../network/apiError';
 import { spacing } from '../../styles/metrics';
-import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 
 const APPEARANCES = {
   sent: { tone: 'solid', icon: Lock },

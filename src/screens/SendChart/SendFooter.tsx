@@ -3,8 +3,8 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 import { useUnseenChanges } from './useUnseenChanges';
+import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 
-import { useActionRunner } from '../../hooks/useActionRunner';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { type ConfirmationOptions, useConfirmation } from '../../hooks/useConfirmation';
 import { colors } from '../../styles/colors';
 

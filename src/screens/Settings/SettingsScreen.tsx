@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistSwitch } from './practice/ChecklistSwitch';
-import { RowGroup } from '../../components/common/RowGroup';
 import { CHARTING_LINKS, PRACTICE_LINKS, SECURITY_LINKS, type SettingsLink } from './settingsLinks';
 import { SignOutButton } from './SignOutButton';
 import { IconTile } from '../../components/common/IconTile';
 import { InitialsAvatar } from '../../components/common/InitialsAvatar';
 import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
 import { Screen, ScreenContent } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
 import { TabBar } from '../../components/navigation/TabBar';

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { v5 as deriveId, v4 as generateId } from 'uuid';
 
 import { Card } from '../../../components/common/Card';
+import { EmailField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
 import { createEmailSchema } from '../../../domain/validation';
 import { useBillingChange } from '../../../hooks/useBillingChanges';
 import { useCase } from '../../../hooks/useSchedule';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { emailDepositLink, emailInvoice } from '../../../services/api/billing';
-import { EmailField } from '../../../components/common/ContactFields';
 
 export function BillingEmailScreen({
   route,

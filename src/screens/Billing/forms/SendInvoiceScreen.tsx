@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useMoneyForm } from './useMoneyForm';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { EmailField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
 import { formatMoney } from '../../../domain/money';
 import { createEmailSchema } from '../../../domain/validation';
 import { useCase } from '../../../hooks/useSchedule';
 import { createInvoice } from '../../../services/api/billing';
-import { EmailField } from '../../../components/common/ContactFields';
 import { HeadlineAmount } from '../HeadlineAmount';
 
 export function SendInvoiceScreen({

@@ -8,10 +8,10 @@ import { Sheet } from '../../../components/common/Sheet';
 import { TextField } from '../../../components/common/TextField';
 import type { ChartEvent } from '../../../domain/chart/types';
 import { toIsoString, toMilliseconds } from '../../../domain/time';
+import { MAX_LONG_TEXT_LENGTH } from '../../../domain/validation';
 import { useToast } from '../../../hooks/useToast';
 import { useChartContext } from '../chartContext';
 import { EntryTimeField } from '../fields/EntryTimeField';
-import { MAX_LONG_TEXT_LENGTH } from '../../../domain/validation';
 
 export function EventSheet({ eventId, isNew }: { eventId: string; isNew?: boolean }) {
   const { t } = useTranslation();

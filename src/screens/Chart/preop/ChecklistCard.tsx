@@ -12,8 +12,8 @@ import { Pill } from '../../../components/common/Pill';
 import { Sheet } from '../../../components/common/Sheet';
 import { TextField } from '../../../components/common/TextField';
 import type { Chart } from '../../../domain/chart/types';
-import { useChartContext } from '../chartContext';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
+import { useChartContext } from '../chartContext';
 
 export function ChecklistCard() {
   const { t } = useTranslation();

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
 import { Row } from '../../../components/common/Layout';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
   usePendingEntries,
   useRejectedEntries,
   useRejectedKitEntries,
 } from '../../../hooks/useOutbox';
 import { useStoreSelector } from '../../../hooks/useStore';
+import { useStoredSubstanceDrafts } from '../../../hooks/useSubstanceDrafts';
 import { colors } from '../../../styles/colors';
 import { useChartContext } from '../chartContext';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useStoredSubstanceDrafts } from '../../../hooks/useSubstanceDrafts';
 
 const APPEARANCE = {
   saved: { icon: CloudCheck, color: 'inverseMuted' },

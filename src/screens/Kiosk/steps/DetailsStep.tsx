@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FieldPair } from '../../../components/common/FieldPair';
 import { Row, Stack } from '../../../components/common/Layout';
 import { buildOptions } from '../../../components/common/options';
+import { SEXES } from '../../../domain/patientDetails';
 import { AnswerButtons } from '../fields/AnswerButtons';
 import { Question } from '../fields/Question';
 import { KioskTextField, TextQuestion } from '../fields/TextQuestion';
 import { useKiosk } from '../kioskContext';
-import { SEXES } from '../../../domain/patientDetails';
 
 // Separate fields, because Spanish puts the day first and American English the month.
 const DATE_PARTS = [

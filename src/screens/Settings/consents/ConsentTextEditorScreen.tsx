@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { FormScreen } from '../../../components/common/FormScreen';
 import { FormTextField } from '../../../components/common/FormTextField';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import type { ConsentText } from '../../../domain/intake/types';
 import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../../../domain/validation';
 import { useConsentTexts, useSaveConsentText } from '../../../hooks/useIntake';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { useVersionedSave } from '../useVersionedSave';
 
 const MAX_BODY_LENGTH = 15_000;

@@ -8,11 +8,11 @@ import { Banner } from '../../../components/common/Banner';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { QueryView } from '../../../components/common/QueryView';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { Screen, ScreenContent } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { type ConsentText, INTAKE_LANGUAGES } from '../../../domain/intake/types';
 import { useConsentTexts } from '../../../hooks/useIntake';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 const ICONS = { anesthesia: Signature, financial: CreditCard, privacy: ShieldCheck };
 

@@ -7,10 +7,13 @@ import { CATEGORIES, SCHEDULES } from './drugOptions';
 import { LocalAnestheticCard } from './LocalAnestheticCard';
 import { OptionalChipGroup } from './OptionalChipGroup';
 import { Card } from '../../../components/common/Card';
+import { NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { buildOptions } from '../../../components/common/options';
 import { OptionSheet } from '../../../components/common/OptionSheet';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { SelectField } from '../../../components/common/SelectField';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import type { Drug } from '../../../domain/chart/types';
@@ -23,9 +26,6 @@ import {
 import { useDrugs, useSaveDrug } from '../../../hooks/useDrugs';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useTemplates } from '../../../hooks/useTemplates';
-import { NameField } from '../../../components/common/ContactFields';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
-import { RowGroup } from '../../../components/common/RowGroup';
 import { useRouteParams } from '../useRouteParams';
 import { useVersionedSave } from '../useVersionedSave';
 

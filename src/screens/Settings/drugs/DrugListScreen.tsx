@@ -7,12 +7,12 @@ import { DrugRow } from './DrugRow';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { buildOptions } from '../../../components/common/options';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { SearchField } from '../../../components/common/SearchField';
 import type { Drug } from '../../../domain/chart/types';
 import { searchDrugs } from '../../../domain/practice/drugList';
 import { useDrugs } from '../../../hooks/useDrugs';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 const FILTER_NAMES = ['inUse', 'favorites', 'archived'] as const;
 const FILTERS = {

@@ -9,10 +9,10 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Drug } from '../../../domain/chart/types';
 import { describeDrug } from '../../../domain/practice/drugList';
+import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useSaveDrug } from '../../../hooks/useDrugs';
 import { colors } from '../../../styles/colors';
 import { sizes } from '../../../styles/metrics';
-import { useActionRunner } from '../../../hooks/useActionRunner';
 
 export function DrugRow({ drug }: { drug: Drug }) {
   const navigation = useNavigation();

@@ -3,10 +3,10 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
+import { RowGroup } from '../../../components/common/RowGroup';
 import type { Office } from '../../../domain/types';
 import { useDeleteOffice, useUpdateOffice } from '../../../hooks/useOffices';
 import { ActionRow } from '../ActionRow';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 export function OfficeActions({ office, onDeleted }: { office: Office; onDeleted: () => void }) {
   const { t } = useTranslation();

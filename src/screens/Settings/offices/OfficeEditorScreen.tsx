@@ -7,7 +7,9 @@ import { v4 as generateUuid } from 'uuid';
 import { OfficeActions } from './OfficeActions';
 import { TimezoneSheet } from './TimezoneSheet';
 import { Card } from '../../../components/common/Card';
+import { AddressField, NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { SelectField } from '../../../components/common/SelectField';
 import { getChangedFields } from '../../../domain/changes';
 import { getDeviceTimezone } from '../../../domain/dates';
@@ -17,8 +19,6 @@ import { createRequiredTextSchema } from '../../../domain/validation';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useCreateOffice, useOffices, useUpdateOffice } from '../../../hooks/useOffices';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { AddressField, NameField } from '../../../components/common/ContactFields';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { useRouteParams } from '../useRouteParams';
 
 export function OfficeEditorScreen() {

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { describeTimezone } from '../../../domain/timezones';
 import type { Office } from '../../../domain/types';
 import { useOffices } from '../../../hooks/useOffices';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 export function OfficesScreen() {
   const { t } = useTranslation();

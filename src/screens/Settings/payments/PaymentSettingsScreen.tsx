@@ -11,7 +11,9 @@ import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { createRequiredTextSchema, MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
+import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import {
   useGatewaySettings,
@@ -19,8 +21,6 @@ import {
   useSetGatewayKey,
 } from '../../../hooks/useGatewaySettings';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
-import { useActionRunner } from '../../../hooks/useActionRunner';
 
 export function PaymentSettingsScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useUpdateOrganization } from '../../../hooks/useOrganization';
 import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useUpdateOrganization } from '../../../hooks/useOrganization';
 
 export function ChecklistSwitch({ isEnabled }: { isEnabled: boolean }) {
   const { t } = useTranslation();

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/common/Card';
+import { AddressField, EmailField, NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
 import { FormTextField } from '../../../components/common/FormTextField';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { getChangedFields } from '../../../domain/changes';
 import { findTaxIdError } from '../../../domain/practice/identifiers';
 import type { Organization } from '../../../domain/practice/types';
@@ -16,8 +18,6 @@ import {
 } from '../../../domain/validation';
 import { useOrganization, useUpdateOrganization } from '../../../hooks/useOrganization';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { AddressField, EmailField, NameField } from '../../../components/common/ContactFields';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
 
 export function PracticeDetailsScreen() {
   const { t } = useTranslation();

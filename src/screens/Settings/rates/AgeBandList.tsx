@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { SettingSheet } from '../../../components/rates/SettingSheet';
 import {
   type AgeBand,
@@ -12,7 +13,6 @@ import {
 } from '../../../domain/rates';
 import { useAddAgeBand, useMoveAgeBand, useRemoveAgeBand } from '../../../hooks/useRates';
 import { colors } from '../../../styles/colors';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 interface BandEdit {
   /** The bands when the sheet opened, so that a refetch does not invalidate a repeated save. */

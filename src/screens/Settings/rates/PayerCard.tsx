@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { RateSheet } from './RateSheet';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { MissingRatePill } from '../../../components/rates/MissingRatePill';
 import {
   type AgeBand,
@@ -17,7 +18,6 @@ import {
   type RateTable,
 } from '../../../domain/rates';
 import { colors } from '../../../styles/colors';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 interface PayerCardProps {
   payer: Payer;

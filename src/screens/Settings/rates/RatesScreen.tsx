@@ -5,12 +5,12 @@ import { AgeBandList } from './AgeBandList';
 import { PayerCard } from './PayerCard';
 import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { InsuranceMinimumRow } from '../../../components/rates/InsuranceMinimumRow';
 import { usePayers } from '../../../hooks/usePayers';
 import { useRateTable } from '../../../hooks/useRates';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 export function RatesScreen() {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProviderCard } from './ProviderCard';
 import { Card } from '../../../components/common/Card';
+import { EmailField, NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
 import { TextField } from '../../../components/common/TextField';
 import { getChangedFields } from '../../../domain/changes';
@@ -13,7 +14,6 @@ import {
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useUpdateAccount } from '../../../hooks/useStaff';
-import { EmailField, NameField } from '../../../components/common/ContactFields';
 
 export function AccountScreen() {
   const { t } = useTranslation();

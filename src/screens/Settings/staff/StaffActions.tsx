@@ -3,12 +3,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
+import { RowGroup } from '../../../components/common/RowGroup';
 import type { StaffMember } from '../../../domain/practice/types';
 import { formatTimeAgo } from '../../../domain/time';
 import { useResendInvitation, useUpdateStaffMember } from '../../../hooks/useStaff';
 import { getCurrentTime } from '../../../network/serverClock';
 import { ActionRow } from '../ActionRow';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 /** The step that a member needs before they can sign in, if there is one. */
 export function AccessActions({ member }: { member: StaffMember }) {

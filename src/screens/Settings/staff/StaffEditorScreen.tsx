@@ -6,7 +6,10 @@ import { ProviderCard } from './ProviderCard';
 import { AccessActions, DeactivateAction } from './StaffActions';
 import { Card } from '../../../components/common/Card';
 import { CheckRow } from '../../../components/common/CheckRow';
+import { EmailField, NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { getChangedFields } from '../../../domain/changes';
 import {
   type AccountFormValues,
@@ -17,9 +20,6 @@ import {
 import type { StaffMember } from '../../../domain/practice/types';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useCreateStaffMember, useStaff, useUpdateStaffMember } from '../../../hooks/useStaff';
-import { EmailField, NameField } from '../../../components/common/ContactFields';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
-import { RowGroup } from '../../../components/common/RowGroup';
 import { useRouteParams } from '../useRouteParams';
 
 export function StaffEditorScreen() {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner';
 import { InitialsAvatar } from '../../../components/common/InitialsAvatar';
 import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { groupBy } from '../../../domain/collections';
 import { getStaffStatus, STAFF_STATUSES } from '../../../domain/practice/staffStatus';
 import type { StaffMember } from '../../../domain/practice/types';
@@ -11,7 +12,6 @@ import { joinDetails } from '../../../domain/text';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useStaff } from '../../../hooks/useStaff';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 export function StaffScreen() {
   const { t } = useTranslation();

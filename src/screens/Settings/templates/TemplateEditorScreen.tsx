@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { DosesCard } from './DosesCard';
 import { VitalsCard } from './VitalsCard';
 import { Card } from '../../../components/common/Card';
+import { NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
 import { OptionSheet } from '../../../components/common/OptionSheet';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { SelectField } from '../../../components/common/SelectField';
 import {
   buildTemplateContent,
@@ -19,9 +22,6 @@ import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useStaff } from '../../../hooks/useStaff';
 import { useDeleteTemplate, useSaveTemplate, useTemplates } from '../../../hooks/useTemplates';
 import { ActionRow } from '../ActionRow';
-import { NameField } from '../../../components/common/ContactFields';
-import { ScreenLoader } from '../../../components/common/ScreenLoader';
-import { RowGroup } from '../../../components/common/RowGroup';
 import { useRouteParams } from '../useRouteParams';
 import { useVersionedSave } from '../useVersionedSave';
 

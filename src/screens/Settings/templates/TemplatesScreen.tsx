@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { groupBy } from '../../../domain/collections';
 import type { Template } from '../../../domain/practice/types';
 import { joinDetails } from '../../../domain/text';
@@ -12,7 +13,6 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useStaffNames } from '../../../hooks/useStaff';
 import { useTemplates } from '../../../hooks/useTemplates';
 import { ListScreen } from '../ListScreen';
-import { RowGroup } from '../../../components/common/RowGroup';
 
 export function TemplatesScreen() {
   const { t } = useTranslation();
