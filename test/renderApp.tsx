@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { buildDrug, buildOffice, buildSchedule, buildUser, SERVER_TIME } from './fixtures';
 import { MockApi } from './MockApi';
@@ -41,15 +41,22 @@ export function renderApp(platform = createFakePlatform()) {
   return platform;
 }
 
+/** Applies, inside `act`, the state updates that follow an event's already resolved promises. */
+async function flushUpdates(): Promise<void> {
+  await act(async () => {});
+}
+
 export async function pressButton(name: string | RegExp): Promise<void> {
   const [button] = (await screen.findAllByRole('button', { name })).slice(-1);
   fireEvent.press(button);
+  await flushUpdates();
 }
 
 export async function submitEmailCode(): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Work email'), 'ana@example.com');
   await pressButton('Email me a code');
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '123456');
+  await flushUpdates();
 }
 
 export async function renderSignedInApp(platform = createFakePlatform()) {
