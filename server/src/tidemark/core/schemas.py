@@ -7,11 +7,14 @@ from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+MIN_INSTANT = datetime.min.replace(year=MIN_YEAR, tzinfo=UTC)
+MAX_INSTANT = datetime.max.replace(year=MAX_YEAR, tzinfo=UTC)
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 
 
 def convert_to_utc(instant: datetime) -> datetime:
-    if not MIN_YEAR <= instant.year <= MAX_YEAR:
+    # The bounds are in UTC, because the stored UTC value is validated again on each read.
+    if not MIN_INSTANT <= instant <= MAX_INSTANT:
         raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
     return instant.astimezone(UTC)
 
