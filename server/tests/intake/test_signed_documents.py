@@ -75,3 +75,10 @@ def test_health_history_lists_the_answers(practice, patient):
         "Health questions Question Answer Details "
         "Loud snoring or sleep apnea Yes Uses a CPAP machine · Since May Seizures No"
     ) in read_document(practice, patient, "Health history.pdf")
+
+
+def test_longest_title_and_name_leave_room_for_the_consent(practice):
+    patient = practice.create_patient(name="李" * 120)
+    consents = [consent | {"title": "🦷" * 120} for consent in CONSENTS]
+
+    assert post_intake(practice, patient, consents=consents).status_code == 201

@@ -7,7 +7,7 @@ from threading import Lock
 
 from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate, Table
+from reportlab.platypus import BaseDocTemplate, Flowable, Frame, KeepInFrame, PageTemplate, Table
 
 from tidemark.pdf import theme
 from tidemark.pdf.fonts import BOLD_FONT, REGULAR_FONT
@@ -17,6 +17,7 @@ from tidemark.pdf.text import build_paragraph, draw_text
 
 HEADER_TOP = theme.PAGE_HEIGHT - 28
 HEADER_SPACING = 9
+MAX_HEADER_HEIGHT = 150
 FOOTER_CENTER_Y = 27
 CONTENT_BOTTOM = 38
 LOGO_SIZE = 28
@@ -86,8 +87,9 @@ def render_document(info: DocumentInfo, content: Sequence[Flowable]) -> bytes:
 
 
 def _build_page_template(info: DocumentInfo) -> PageTemplate:
-    header = _build_header(info)
-    _, header_height = header.wrap(theme.CONTENT_WIDTH, theme.PAGE_HEIGHT)
+    # A long name whose characters print as code points would otherwise leave no room for content.
+    header = KeepInFrame(theme.CONTENT_WIDTH, MAX_HEADER_HEIGHT, [_build_header(info)], mode="shrink")
+    _, header_height = header.wrapOn(Canvas(BytesIO()), theme.CONTENT_WIDTH, MAX_HEADER_HEIGHT)
     header_bottom = HEADER_TOP - header_height
 
     def draw_header_and_footer(canvas: Canvas, _document: BaseDocTemplate) -> None:
