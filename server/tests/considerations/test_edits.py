@@ -1,4 +1,5 @@
 from tests.support.practice import generate_id
+from tests.support.responses import get_problem
 
 ASTHMA = [{"key": "asthma"}]
 
@@ -103,3 +104,13 @@ def test_two_rows_of_one_drug_are_edited_separately(visit):
     visit.edit_first_medication("continue")
 
     assert visit.list_medications("name", "action") == [("Adderall XR", "continue"), ("Adderall", "hold")]
+
+
+def test_bullet_past_the_hundredth_is_refused(visit):
+    for index in range(100):
+        visit.save_bullet("notes", f"Note {index}")
+    body = {"key": generate_id(), "section": "notes", "text": "Premedicate"}
+
+    response = visit.provider.put(f"{visit.patient_path}/considerations/bullets", body)
+
+    assert get_problem(response) == (422, "tooManyConsiderationEdits")

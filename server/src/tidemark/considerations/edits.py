@@ -4,11 +4,15 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from tidemark.considerations.errors import TooManyConsiderationEditsError
 from tidemark.considerations.models import ConsiderationEdits
 from tidemark.considerations.schemas import BulletEdit, ConsiderationBullet, MedicationEdit
 from tidemark.core.models import JsonObject
 from tidemark.core.queries import lock_record
 from tidemark.patients.models import Patient
+
+# This many bullets of the maximum length still fit in one encrypted column.
+MAX_EDIT_COUNT = 100
 
 
 def load_edits(db: Session, patient_id: UUID) -> ConsiderationEdits:
@@ -19,12 +23,12 @@ def load_edits(db: Session, patient_id: UUID) -> ConsiderationEdits:
 
 def save_bullet_edit(db: Session, patient_id: UUID, edit: BulletEdit) -> None:
     edits = _lock_edits(db, patient_id)
-    edits.bullets_by_key = edits.bullets_by_key | {str(edit.key): edit.model_dump(mode="json")}
+    edits.bullets_by_key = _add_edit(edits.bullets_by_key, edit)
 
 
 def save_medication_edit(db: Session, patient_id: UUID, edit: MedicationEdit) -> None:
     edits = _lock_edits(db, patient_id)
-    edits.medications_by_key = edits.medications_by_key | {str(edit.key): edit.model_dump(mode="json")}
+    edits.medications_by_key = _add_edit(edits.medications_by_key, edit)
 
 
 def reset_edit(db: Session, patient_id: UUID, key: UUID) -> None:
@@ -57,6 +61,13 @@ def _lock_edits(db: Session, patient_id: UUID) -> ConsiderationEdits:
     edits = load_edits(db, patient_id)
     db.add(edits)
     return edits
+
+
+def _add_edit(edits_by_key: JsonObject, edit: BulletEdit | MedicationEdit) -> JsonObject:
+    updated_edits = edits_by_key | {str(edit.key): edit.model_dump(mode="json")}
+    if len(updated_edits) > MAX_EDIT_COUNT:
+        raise TooManyConsiderationEditsError(f"key={edit.key} would exceed {MAX_EDIT_COUNT=}")
+    return updated_edits
 
 
 def _omit_key(edits_by_key: JsonObject, omitted_key: UUID) -> JsonObject:

@@ -16,3 +16,8 @@ class MedicationUndecidedError(DomainError):
 class DobChangedError(DomainError):
     status = HTTPStatus.CONFLICT
     code = "dobChanged"
+
+
+class TooManyConsiderationEditsError(DomainError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "tooManyConsiderationEdits"

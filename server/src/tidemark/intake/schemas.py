@@ -12,6 +12,8 @@ from tidemark.offices.schemas import TimezoneName
 
 SIGNATURE_WIDTH = 600
 SIGNATURE_HEIGHT = 300
+MAX_STROKE_COUNT = 1000
+MAX_POINTS_PER_STROKE = 20_000
 
 ConsentBody = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=15_000)]
 
@@ -46,7 +48,12 @@ def require_each_kind(consents: list[Consent]) -> list[Consent]:
     return consents
 
 
-SignatureStroke = Annotated[list[SignaturePoint], Field(min_length=1)]
+SignedConsents = Annotated[
+    list[Consent], Field(max_length=len(ConsentKind)), AfterValidator(require_each_kind)
+]
+SignatureStroke = Annotated[
+    list[SignaturePoint], Field(min_length=1, max_length=MAX_POINTS_PER_STROKE, fail_fast=True)
+]
 
 
 class IntakeRequest(ApiModel):
@@ -57,10 +64,11 @@ class IntakeRequest(ApiModel):
     submitted_at: Instant = Field(default_factory=get_current_time)
     timezone: TimezoneName
     answers: IntakeAnswers
-    consents: Annotated[list[Consent], AfterValidator(require_each_kind)] = Field(
+    consents: SignedConsents = Field(
         description="The texts that the signer saw, which the practice may have edited since."
     )
-    signature: list[SignatureStroke]
+    # Without `fail_fast`, one body could yield an error for each of 500,000 points.
+    signature: list[SignatureStroke] = Field(max_length=MAX_STROKE_COUNT, fail_fast=True)
 
 
 class IntakeResponse(ApiModel):

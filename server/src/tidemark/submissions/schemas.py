@@ -9,6 +9,11 @@ from tidemark.core.models import JsonObject
 from tidemark.core.schemas import ApiModel, Instant
 from tidemark.schedule.schemas import ScheduledCase
 
+MAX_LATE_EDIT_COUNT = 1000
+MAX_LATE_CELL_COUNT = 5000
+# One operation can set every text field of a chart.
+MAX_DESCRIPTION_LENGTH = 100_000
+
 FindingCode = Literal[
     "noStart",
     "noEnd",
@@ -74,7 +79,11 @@ class LateEntries(ApiModel):
 
 class LateEdit(ApiModel):
     operation_id: UUID
-    description: str = Field(min_length=1, description="The operation in the words that the signer read.")
+    description: str = Field(
+        min_length=1,
+        max_length=MAX_DESCRIPTION_LENGTH,
+        description="The operation in the words that the signer read.",
+    )
 
 
 class AddendumContent(ApiModel):
@@ -82,8 +91,8 @@ class AddendumContent(ApiModel):
     text: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=10_000)]
     anes_start: Instant | None = Field(None, description="Corrects the start that billing uses.")
     anes_end: Instant | None = Field(None, description="Corrects the end that billing uses.")
-    late_edits: list[LateEdit] = Field(default_factory=list)
-    late_readings: list[MonitorCell] = Field(default_factory=list)
+    late_edits: list[LateEdit] = Field(default_factory=list, max_length=MAX_LATE_EDIT_COUNT)
+    late_readings: list[MonitorCell] = Field(default_factory=list, max_length=MAX_LATE_CELL_COUNT)
 
 
 class AddendumResponse(AddendumContent):
