@@ -1,7 +1,10 @@
 from contextlib import contextmanager
 from datetime import datetime, timedelta
 
+from sqlalchemy import func, select
+
 from tests.support.times import build_time
+from tidemark.kits.models import KitReading
 
 
 def build_reading(kind, value, measured_at, held=False):
@@ -94,3 +97,7 @@ class KitClient:
 
     def send_signal(self, heart_rate, start, end):
         return self.send_frame(build_signal(heart_rate, build_time(start), build_time(end)))
+
+    def count_stored_rows(self):
+        with self.client.app.state.context.session_factory() as db:
+            return db.scalar(select(func.count()).where(KitReading.kit_id == self.id))

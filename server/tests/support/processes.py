@@ -9,6 +9,7 @@ from contextlib import contextmanager
 from pathlib import Path
 
 from tests.support.live_server import TIMEOUT_SECONDS, wait_until
+from tidemark_kit.buffer import open_buffer
 
 SCRIPT_DIRECTORY = Path(sys.executable).parent
 
@@ -97,6 +98,7 @@ class KitProcess(ManagedProcess):
     """`tidemark-kit run` with the credentials of a `KitClient`."""
 
     def __init__(self, directory, kit, server_url):
+        self._kit_id = kit.id
         self.buffer_path = directory / f"{kit.id}.sqlite3"
         environment = {
             "TIDEMARK_SERVER_URL": server_url,
@@ -110,3 +112,7 @@ class KitProcess(ManagedProcess):
 
     def build_command(self):
         return [SCRIPT_DIRECTORY / "tidemark-kit", "run", "--listen-port", self.port]
+
+    def is_buffer_empty(self):
+        with open_buffer(self.buffer_path, self._kit_id, boot_id="observer") as buffer:
+            return buffer.count_undeliverable_readings() == 0 and not buffer.get_next_batch().readings

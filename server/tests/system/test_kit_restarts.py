@@ -1,7 +1,5 @@
 from datetime import UTC, datetime
 
-from sqlalchemy import func, select
-
 from tests.support.chart_client import ChartClient
 from tests.support.hl7_messages import (
     HR,
@@ -14,8 +12,6 @@ from tests.support.hl7_messages import (
 from tests.support.kit_client import KitClient
 from tests.support.live_server import wait_until
 from tests.support.processes import KitProcess
-from tidemark.kits.models import KitReading
-from tidemark_kit.buffer import open_buffer
 
 MESSAGE_COUNT = 12
 
@@ -42,38 +38,30 @@ class MonitoredCase:
     def __init__(self, practice, server, directory):
         self._practice = practice
         self._chart = ChartClient.open_new(practice)
-        self._kit = KitClient(practice)
-        self._kit.connect_chart(self._chart, started_at="09:58").raise_for_status()
-        self.kit_process = KitProcess(directory, self._kit, server.url)
+        self.kit = KitClient(practice)
+        self.kit.connect_chart(self._chart, started_at="09:58").raise_for_status()
+        self.kit_process = KitProcess(directory, self.kit, server.url)
 
     def send_vitals(self, indexes):
         segments = send_messages(self.kit_process.port, *map(build_vitals_message, indexes))
         assert set(segments) == {"MSA|AA|MESSAGE7"}
-
-    def is_buffer_empty(self):
-        with open_buffer(self.kit_process.buffer_path, self._kit.id, boot_id="observer") as buffer:
-            return buffer.count_undeliverable_readings() == 0 and not buffer.get_next_batch().readings
 
     def get_grid(self):
         return {
             (cell["column"], cell["kind"]): cell["value"] for cell in self._chart.get_chart()["vitalReadings"]
         }
 
-    def count_stored_rows(self):
-        with self._practice.context.session_factory() as db:
-            return db.scalar(select(func.count()).where(KitReading.kit_id == self._kit.id))
-
 
 def test_killing_the_kit_and_the_server_gives_the_grid_of_an_undisturbed_run(practice, server, tmp_path):
     undisturbed_case = MonitoredCase(practice, server, tmp_path)
     with undisturbed_case.kit_process:
         undisturbed_case.send_vitals(range(MESSAGE_COUNT))
-        wait_until(undisturbed_case.is_buffer_empty)
+        wait_until(undisturbed_case.kit_process.is_buffer_empty)
 
     case = MonitoredCase(practice, server, tmp_path)
     with case.kit_process as kit_process:
         case.send_vitals(range(2))
-        wait_until(case.is_buffer_empty)
+        wait_until(kit_process.is_buffer_empty)
         # The kit dies with a frame in flight, which the server then commits and the kit sends again.
         with server.suspend_temporarily():
             case.send_vitals(range(2, 5))
@@ -83,7 +71,7 @@ def test_killing_the_kit_and_the_server_gives_the_grid_of_an_undisturbed_run(pra
         with server.kill_temporarily():
             case.send_vitals(range(7, 10))
         case.send_vitals(range(10, MESSAGE_COUNT))
-        wait_until(case.is_buffer_empty)
+        wait_until(kit_process.is_buffer_empty)
 
     assert case.get_grid() == undisturbed_case.get_grid()
-    assert (len(case.get_grid()), case.count_stored_rows()) == (36, 12)
+    assert (len(case.get_grid()), case.kit.count_stored_rows()) == (36, 12)
