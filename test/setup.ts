@@ -21,7 +21,8 @@ const LIBRARY_WARNINGS = [
 ];
 
 const { warn: logWarning } = console;
-const { setTimeout: setNativeTimeout } = globalThis;
+const { setTimeout: setNativeTimeout, clearTimeout: clearNativeTimeout } = globalThis;
+const timers: ReturnType<typeof setTimeout>[] = [];
 
 console.warn = (message, ...details) => {
   if (!LIBRARY_WARNINGS.some(warning => String(message).includes(warning))) {
@@ -31,12 +32,17 @@ console.warn = (message, ...details) => {
 
 /** Clock ticks and animation frames set state from timers, outside the acts of the test. */
 function setTimeoutInAct(callback: (...args: unknown[]) => void, delayMs = 0, ...args: unknown[]) {
-  return setNativeTimeout(() => {
+  const timer = setNativeTimeout(() => {
     act(() => {
       callback(...args);
     });
   }, delayMs);
+  timers.push(timer);
+  return timer;
 }
+
+// A pending timer would keep the process running after the last test.
+afterAll(() => timers.forEach(timer => clearNativeTimeout(timer)));
 
 Object.assign(globalThis, { WebSocket: MockSocket, setTimeout: setTimeoutInAct });
 configure({ asyncUtilTimeout: 15_000 });
