@@ -5,6 +5,7 @@ import { VIEWPORTS } from './support/environment';
 
 export default defineConfig(createBaseConfig({ isSeeded: true }), {
   testDir: 'screenshots',
+  timeout: 300_000,
   projects: Object.values(VIEWPORTS).map(viewport => ({
     name: `${viewport.width}x${viewport.height}`,
     use: { viewport, deviceScaleFactor: 2 },

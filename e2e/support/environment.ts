@@ -10,7 +10,7 @@ export const DATABASE_URL = (process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL).r
 );
 
 export const VIEWPORTS = {
-  smallPhone: { width: 360, height: 640 },
   phone: { width: 390, height: 844 },
+  smallPhone: { width: 360, height: 640 },
   tablet: { width: 1180, height: 820 },
 };
