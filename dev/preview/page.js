@@ -30,6 +30,8 @@ function renderPreviewPage({ bundleUrl, apiPort }) {
       html, body, #root { height: 100%; margin: 0; overflow: hidden; }
       #root { display: flex; }
       svg { flex-shrink: 0; }
+      /* React Native's defaults for Text, so that a row that overflows on a phone overflows here. */
+      :where(#root [dir='auto']) { flex-shrink: 0; min-width: 0; max-width: 100%; }
     </style>
   </head>
   <body>
