@@ -19,13 +19,14 @@ import { radii, sizes, spacing } from '../../styles/metrics';
 
 // Keeps the patient's name and allergies in view above the tallest sheet.
 const VISIBLE_HEADER_HEIGHT = 62;
+const HANDLE_HEIGHT = 20;
 
 export const IsInSheetContext = createContext(false);
 
 interface SheetProps {
   title: string;
   subtitle?: string;
-  /** Replaces the title and subtitle. Screen readers still announce `title`. */
+  /** Replaces the title and subtitle, and stays in view while the content scrolls. Screen readers still announce `title`. */
   header?: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
@@ -38,9 +39,13 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   const modalRef = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const showToast = useContext(ToastContext);
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useWindowDimensions().width - sizes.sheetMaxWidth) / 2);
+  const windowSize = useWindowDimensions();
+  const topInset = insets.top + VISIBLE_HEADER_HEIGHT;
+  const isScrollable = contentHeight > windowSize.height - topInset - HANDLE_HEIGHT;
+  const marginHorizontal = Math.max(0, (windowSize.width - sizes.sheetMaxWidth) / 2);
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
 
   useBackButton(onClose);
@@ -61,7 +66,7 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
       // The library also reports the dismissal that follows unmounting, when another sheet may be open.
       onDismiss={() => isMounted.current && onClose()}
       stackBehavior="push"
-      topInset={insets.top + VISIBLE_HEADER_HEIGHT}
+      topInset={topInset}
       keyboardBlurBehavior="restore"
       // Dragging the content would conflict with time wheels, and discard input by accident.
       enableContentPanningGesture={false}
@@ -81,12 +86,18 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
           onAccessibilityEscape={onClose}
           style={layoutStyles.fill}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={header ? [0] : undefined}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
+          >
+            <View style={styles.header}>
+              {header ?? <SheetTitle title={title} subtitle={subtitle} />}
+            </View>
             <Stack
               gap="md"
               style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
             >
-              {header ?? <SheetTitle title={title} subtitle={subtitle} />}
               {children}
             </Stack>
           </BottomSheetScrollView>
@@ -94,7 +105,11 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
             <Stack
               gap="sm"
               onLayout={event => setFooterHeight(event.nativeEvent.layout.height + spacing.xs)}
-              style={[styles.footer, { paddingBottom: bottomPadding }]}
+              style={[
+                styles.footer,
+                isScrollable && styles.dividedFooter,
+                { paddingBottom: bottomPadding },
+              ]}
             >
               {footer}
             </Stack>
@@ -108,7 +123,7 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
 export function SheetTitle({ title, subtitle }: Pick<SheetProps, 'title' | 'subtitle'>) {
   return (
     <Stack style={styles.title}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" isDense>
         {title}
       </AppText>
       {!!subtitle && (
@@ -152,10 +167,16 @@ const styles = StyleSheet.create({
   handle: {
     alignSelf: 'center',
     width: 40,
-    height: 4,
+    height: HANDLE_HEIGHT - 2 * spacing.sm,
     marginVertical: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: colors.borderStrong,
+  },
+  header: {
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
   },
   content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   title: { flexGrow: 1, flexShrink: 1 },
@@ -168,4 +189,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,
   },
+  dividedFooter: { boxShadow: `0 -1px 0 ${colors.border}` },
 });
