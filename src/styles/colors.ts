@@ -11,6 +11,8 @@ export const colors = {
   gridLine: '#E6EEEE',
   text: '#1F2D35',
   muted: '#5B6B74',
+  /** 3:1 on white, which is enough for large text and the outline of a checkbox. */
+  faint: '#84949B',
   inverse: '#FFFFFF',
   inverseMuted: '#B9CDD1',
   staleOnDark: '#93A5AA',

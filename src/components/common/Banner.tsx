@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +21,7 @@ export function Banner({
   title,
   message,
   tone = 'warning',
-  icon: Icon = CircleAlert,
+  icon: Icon = tone === 'info' ? Info : CircleAlert,
   action,
 }: BannerProps) {
   const { foreground, background } = tones[tone];

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     height: 26,
     borderRadius: radii.field,
     borderWidth: 2,
-    borderColor: colors.borderStrong,
+    borderColor: colors.faint,
   },
   round: { borderRadius: radii.round },
   checked: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -51,7 +51,12 @@ export function ChipGroup<Value extends OptionValue>({
                 isSelected && styles.selected,
               ]}
             >
-              <AppText variant="label" color={isSelected ? 'inverse' : 'text'} align="center">
+              <AppText
+                variant="label"
+                color={isSelected ? 'inverse' : 'text'}
+                align="center"
+                isDense={isJustified}
+              >
                 {label}
               </AppText>
             </Touchable>
@@ -75,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
-  justified: { flex: 1, paddingHorizontal: spacing.xs },
+  justified: { flex: 1, paddingHorizontal: 2 },
   disabled: { opacity: 0.5 },
   selected: { opacity: 1, borderColor: colors.primary, backgroundColor: colors.primary },
 });

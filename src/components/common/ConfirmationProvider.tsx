@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { AppText } from './AppText';
@@ -71,7 +71,7 @@ function ConfirmationDialog({ options, onAnswer }: ConfirmationDialogProps) {
       onBackButtonPress={() => onAnswer(false)}
     >
       <Stack role="alertdialog" aria-label={title} gap="xl" style={styles.dialog}>
-        <Stack gap="sm" align="center">
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.question}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} isRound />
           <AppText role="heading" variant="title" align="center">
             {title}
@@ -79,7 +79,7 @@ function ConfirmationDialog({ options, onAnswer }: ConfirmationDialogProps) {
           <AppText color="muted" align="center">
             {message}
           </AppText>
-        </Stack>
+        </ScrollView>
         <Stack gap="sm">
           <Button
             label={confirmLabel}
@@ -97,9 +97,11 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 400,
+    maxHeight: '90%',
     alignSelf: 'center',
     padding: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  question: { alignItems: 'center', gap: spacing.sm },
 });

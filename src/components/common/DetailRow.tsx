@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from './AppText';
-import { layoutStyles, Row } from './Layout';
+import { Row } from './Layout';
+import { spacing } from '../../styles/metrics';
 
 /** A read-only label and value. It renders nothing without a value. */
 export function DetailRow({ label, value }: { label: string; value: string | null | undefined }) {
@@ -7,11 +10,16 @@ export function DetailRow({ label, value }: { label: string; value: string | nul
     return null;
   }
   return (
-    <Row gap="lg" align="flex-start">
+    <Row wrap style={styles.row}>
       <AppText color="muted">{label}</AppText>
-      <AppText align="right" style={layoutStyles.fill}>
+      <AppText align="right" style={styles.value}>
         {value}
       </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.lg, rowGap: 0 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

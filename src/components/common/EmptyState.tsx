@@ -30,7 +30,7 @@ export function EmptyState({ icon, tone = 'onMint', title, message, action }: Em
           </AppText>
         )}
       </Stack>
-      {action}
+      {!!action && <Stack style={styles.action}>{action}</Stack>}
     </Stack>
   );
 }
@@ -38,4 +38,5 @@ export function EmptyState({ icon, tone = 'onMint', title, message, action }: Em
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.xl },
   text: { maxWidth: 340 },
+  action: { minWidth: 180 },
 });

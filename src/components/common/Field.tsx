@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { layoutStyles, Row, Stack } from './Layout';
@@ -41,11 +42,15 @@ export function Field({
 
 export function FieldError({ message }: { message: string }) {
   return (
-    <Row role="alert" gap="xs">
-      <CircleAlert size={16} color={colors.danger} />
+    <Row role="alert" gap="xs" align="flex-start">
+      <CircleAlert size={16} color={colors.danger} style={styles.errorIcon} />
       <AppText variant="detail" color="danger" style={layoutStyles.fill}>
         {message}
       </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  errorIcon: { marginTop: 2 },
+});

@@ -10,7 +10,7 @@ import { applyKey, BACKSPACE_KEY } from '../../domain/keypad';
 import { usePlatform } from '../../hooks/useRuntime';
 import { colors } from '../../styles/colors';
 import { radii, sizes } from '../../styles/metrics';
-import { textStyles } from '../../styles/typography';
+import { fontScaleLimits, textStyles } from '../../styles/typography';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -86,7 +86,8 @@ export function KeypadDisplay({ unit, ...fieldProps }: TextFieldProps & { unit?:
           {unit}
         </AppText>
       }
-      placeholderTextColor={colors.borderStrong}
+      placeholderTextColor={colors.faint}
+      maxFontSizeMultiplier={fontScaleLimits.dense}
       style={styles.display}
       {...fieldProps}
     />

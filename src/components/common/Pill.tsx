@@ -21,7 +21,12 @@ export function Pill({ label, tone = 'neutral', icon: Icon }: PillProps) {
           <Icon size={14} color={foreground} />
         </Stack>
       )}
-      <AppText variant="caption" weight="bold" style={[layoutStyles.shrink, { color: foreground }]}>
+      <AppText
+        variant="caption"
+        weight="bold"
+        isDense
+        style={[layoutStyles.shrink, { color: foreground }]}
+      >
         {label}
       </AppText>
     </Row>

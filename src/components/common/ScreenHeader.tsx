@@ -35,11 +35,11 @@ export function ScreenHeader({ title, subtitle, action }: HeaderProps) {
       <Row style={styles.pushedRow}>
         <BackButton />
         <Stack fill>
-          <AppText role="heading" variant="heading" align="center" numberOfLines={1}>
+          <AppText role="heading" variant="heading" align="center" numberOfLines={1} isDense>
             {title}
           </AppText>
           {!!subtitle && (
-            <AppText variant="caption" color="muted" align="center" numberOfLines={1}>
+            <AppText variant="caption" color="muted" align="center" numberOfLines={2}>
               {subtitle}
             </AppText>
           )}
@@ -60,7 +60,7 @@ export function TabHeader({
     <HeaderSurface>
       <Stack gap="sm" style={[layoutStyles.centeredColumn, styles.tabContent]}>
         <Row style={styles.tabRow}>
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.tabTitle}>
+          <AppText role="heading" variant="title" numberOfLines={1} isDense style={styles.tabTitle}>
             {title}
           </AppText>
           {action}

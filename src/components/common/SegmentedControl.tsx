@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends OptionValue>({
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.button, backgroundColor: colors.background },
+  track: { borderRadius: radii.button, backgroundColor: colors.gridLine },
   segment: { minHeight: sizes.touchTarget, padding: 3 },
   thumb: { flexGrow: 1, paddingHorizontal: spacing.md, borderRadius: radii.field },
   selectedThumb: { backgroundColor: colors.surface, boxShadow: shadows.card },

@@ -2,13 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
-import { layoutStyles, Row } from './Layout';
+import { Row } from './Layout';
 import { inputStyles } from './TextField';
 import { Touchable } from './Touchable';
 import { colors } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
 
 interface SelectFieldProps extends FieldProps {
   valueText: string | null | undefined;
@@ -32,7 +34,7 @@ export function SelectField({
       <Touchable aria-label={`${fieldProps.label}: ${text}`} onPress={() => setIsOpen(true)}>
         <Row style={[inputStyles.box, !!fieldProps.error && inputStyles.invalid]}>
           {Icon && <Icon size={20} color={colors.primary} />}
-          <AppText color={valueText ? 'text' : 'muted'} style={layoutStyles.fill}>
+          <AppText color={valueText ? 'text' : 'muted'} style={styles.value}>
             {text}
           </AppText>
           <ChevronDown size={18} color={colors.muted} />
@@ -42,3 +44,7 @@ export function SelectField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -34,6 +34,7 @@ export function SwitchRow({ title, subtitle, icon, isOn, onChange, isDisabled }:
           <View aria-hidden style={styles.indicator}>
             <Switch
               value={isOn}
+              focusable={false}
               thumbColor={colors.surface}
               trackColor={{ false: colors.borderStrong, true: colors.brand }}
             />

@@ -15,8 +15,8 @@ import { radii, sizes, spacing } from '../../styles/metrics';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears a screen's footer or tab bar.
-const BOTTOM_OFFSET = 84;
+// Clears a footer with its error line, or the tab bar with the active case's bar.
+const BOTTOM_OFFSET = 112;
 
 interface ToastProviderProps {
   /** Holds a toast back, unannounced, while someone other than staff may have the device. */
