@@ -144,3 +144,11 @@ def test_changing_the_start_without_a_shift_moves_no_dose(chart):
 
 def test_shift_of_other_than_12_hours_is_rejected(chart):
     assert list_rejection_codes(shift_times(chart, hours=6, anes_start="16:00")) == ["invalidRequest"]
+
+
+def test_shift_stops_at_the_last_valid_time(chart):
+    chart.update_fields(dischargedAt="2200-12-31T23:00:00Z")
+
+    chart.apply_operation("shiftTimes", hours=12, anesStart=build_time("22:00"))
+
+    assert chart.get_chart()["dischargedAt"] == "2200-12-31T23:59:59.999999Z"

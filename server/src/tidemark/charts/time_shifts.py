@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 
 from tidemark.charts.models import Chart
 from tidemark.charts.schemas.chart import TimeShift
+from tidemark.core.schemas import MAX_INSTANT, MIN_INSTANT
 
 # A time this close to the new start was entered correctly, so a shift leaves it in place.
 UNSHIFTED_BEFORE = timedelta(hours=2)
@@ -22,4 +23,5 @@ def shift_time(instant: datetime, shifts: Sequence[TimeShift]) -> datetime:
 
 
 def shift_optional_time(instant: datetime | None, shifts: Sequence[TimeShift]) -> datetime | None:
-    return None if instant is None else shift_time(instant, shifts)
+    """The result is clamped, because a response validates it as an `Instant`."""
+    return None if instant is None else min(max(shift_time(instant, shifts), MIN_INSTANT), MAX_INSTANT)

@@ -78,7 +78,7 @@ class MonthSchedule(ApiModel):
 class DesignationsRequest(ApiModel):
     office_id: UUID
     date: CalendarDate
-    tags: set[Designation]
+    tags: set[Designation] = Field(fail_fast=True)
 
 
 class OverlapRequest(ApiModel):
