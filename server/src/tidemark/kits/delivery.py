@@ -17,7 +17,7 @@ def has_undelivered_readings(db: Session, chart: Chart) -> bool:
         return False
     for session in list_chart_sessions(db, chart.id):
         kit = get_record(db, Kit, session.kit_id)
-        anes_end = convert_to_kit_time(chart.anes_end, chart, session)
+        anes_end = convert_to_kit_time(db, chart.anes_end, chart, session)
         end = min(anes_end, session.ended_at or anes_end)
         is_offline = (kit.last_seen_at or session.started_at) + HEARTBEAT_TOLERANCE < end
         has_backlog = kit.oldest_buffered_at is not None and kit.oldest_buffered_at < end

@@ -112,7 +112,7 @@ def _propose_anes_end(db: Session, actor: Actor, session: KitSession, ended_at: 
     chart = session.chart
     if chart.anes_start is None or chart.anes_end is not None:
         return
-    anes_start = convert_to_kit_time(chart.anes_start, chart, session)
+    anes_start = convert_to_kit_time(db, chart.anes_start, chart, session)
     last_signal_at = find_last_signal(db, session.kit_id, session.started_at, ended_at)
     operation = UpdateFieldsOperation(
         id=uuid4(),

@@ -10,15 +10,30 @@ from sqlalchemy.orm import Session
 from tidemark.charts.models import Chart
 from tidemark.charts.time_shifts import get_time_shifts, shift_time
 from tidemark.kits.models import READING_RESOLUTION, KitSession
-from tidemark.kits.signal_intervals import MAX_SIGNAL_GAP, find_interval_end, find_last_signal
+from tidemark.kits.signal_intervals import (
+    MAX_SIGNAL_GAP,
+    find_first_signal,
+    find_interval_end,
+    find_last_signal,
+)
 
 # Providers enter anesthesia end to the minute.
 END_TIME_RESOLUTION = timedelta(minutes=1)
 
 
-def convert_to_kit_time(chart_time: datetime, chart: Chart, session: KitSession) -> datetime:
-    """Undo the 12-hour shifts that the chart applies to the session's readings."""
-    return chart_time - (shift_time(session.started_at, get_time_shifts(chart)) - session.started_at)
+def convert_to_kit_time(db: Session, chart_time: datetime, chart: Chart, session: KitSession) -> datetime:
+    """Undo the chart's 12-hour shifts, if they move the session's first signal closer to `anes_start`.
+
+    Otherwise they corrected a mistyped start, and chart time already equals kit time.
+    """
+    shifts = get_time_shifts(chart)
+    signal_at = find_first_signal(db, session.kit_id, session.started_at) if shifts else None
+    if signal_at is None:
+        return chart_time
+    anes_start = chart.anes_start or chart_time
+    offset = shift_time(signal_at, shifts) - signal_at
+    is_closer = abs(signal_at + offset - anes_start) < abs(signal_at - anes_start)
+    return chart_time - offset if is_closer else chart_time
 
 
 def update_session_end(db: Session, session: KitSession, chart: Chart, last_seen_at: datetime | None) -> bool:
@@ -26,7 +41,7 @@ def update_session_end(db: Session, session: KitSession, chart: Chart, last_seen
     previous_end = session.ended_at
     recovery_end = None
     if chart.anes_end is not None and last_seen_at is not None and not session.is_end_fixed:
-        anes_end = convert_to_kit_time(chart.anes_end, chart, session)
+        anes_end = convert_to_kit_time(db, chart.anes_end, chart, session)
         session.recovery_signal_at = _find_last_recovery_signal(db, session, anes_end)
         recovery_end = _get_recovery_end(anes_end, session.recovery_signal_at, last_seen_at)
     session.ended_at = min(filter(None, [session.released_at, recovery_end]), default=None)

@@ -20,7 +20,7 @@ from tidemark.core.queries import get_record, insert_once, lock_record
 from tidemark.kits.errors import ChartHasKitError, KitInUseError
 from tidemark.kits.models import READING_RESOLUTION, Interval, Kit, KitSession
 from tidemark.kits.readings import load_measurements
-from tidemark.kits.recovery import update_session_end
+from tidemark.kits.recovery import convert_to_kit_time, update_session_end
 from tidemark.kits.schemas import KitConnectRequest, KitReleaseRequest
 
 
@@ -138,7 +138,8 @@ def release_chart_kits(db: Session, chart: Chart) -> None:
     for session in list_chart_sessions(db, chart.id):
         kit = lock_record(db, Kit, session.kit_id)
         readings_end = kit.last_reading_at + READING_RESOLUTION if kit.last_reading_at else None
-        open_end = clamp_to_now(max(filter(None, [session.started_at, chart.anes_end, readings_end])))
+        anes_end = convert_to_kit_time(db, chart.anes_end, chart, session) if chart.anes_end else None
+        open_end = clamp_to_now(max(filter(None, [session.started_at, anes_end, readings_end])))
         session.release_at(session.ended_at or open_end)
 
 

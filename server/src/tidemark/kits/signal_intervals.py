@@ -13,6 +13,11 @@ PAGE_SIZE = 1000
 HAS_SIGNAL = or_(KitReading.hr > 0, KitReading.spo2 > 0)
 
 
+def find_first_signal(db: Session, kit_id: str, start: datetime) -> datetime | None:
+    query = _select_signal_times(kit_id).where(KitReading.measured_at >= start)
+    return db.scalar(query.order_by(KitReading.measured_at).limit(1))
+
+
 def find_last_signal(db: Session, kit_id: str, start: datetime, end: datetime) -> datetime | None:
     """Return the latest signal time with `start <= measured_at < end`."""
     query = _select_signal_times(kit_id).where(KitReading.measured_at >= start, KitReading.measured_at < end)
