@@ -152,3 +152,11 @@ def test_shift_stops_at_the_last_valid_time(chart):
     chart.apply_operation("shiftTimes", hours=12, anesStart=build_time("22:00"))
 
     assert chart.get_chart()["dischargedAt"] == "2200-12-31T23:59:59.999999Z"
+
+
+def test_end_is_not_shifted_after_the_start_was_set_back(chart):
+    shift_times(chart)
+
+    chart.set_times("10:00", "11:15")
+
+    assert chart.get_chart()["anesEnd"] == build_time("11:15")

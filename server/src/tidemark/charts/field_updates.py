@@ -50,6 +50,9 @@ def _write_fields(chart: Chart, patch: ChartFields, stamp: str, stored_shifts: l
 
 def _resolve_fields(values: JsonObject, shifts: Sequence[TimeShift]) -> ChartFields:
     fields = ChartFields.model_validate(values)
+    # `anes_start` was set back without a shift, so shifting the end would lengthen the case by 12 hours.
+    if shift_optional_time(fields.anes_start, shifts) != fields.anes_start:
+        return fields
     fields.anes_end = shift_optional_time(fields.anes_end, shifts)
     fields.proposed_anes_end = shift_optional_time(fields.proposed_anes_end, shifts)
     fields.discharged_at = shift_optional_time(fields.discharged_at, shifts)
