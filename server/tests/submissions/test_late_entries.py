@@ -1,9 +1,11 @@
 import pytest
 
 from tests.support.addenda import finish_chart, get_addenda, sign_addendum
+from tests.support.chart_client import ChartClient
+from tests.support.kit_client import KitClient, build_reading
 from tests.support.pdf_text import extract_pdf_pages
 from tests.support.responses import get_problem
-from tests.support.times import CASE_DATE
+from tests.support.times import CASE_DATE, build_time
 
 
 @pytest.fixture(autouse=True)
@@ -95,3 +97,14 @@ def test_export_prints_signed_late_entries(connected_kit, chart, expected_text):
     sign_late_entries(chart, get_late_entries(chart))
 
     assert expected_text in extract_pdf_pages(chart.user.get(f"/exports/chart/{chart.id}").content)[-1]
+
+
+def test_backlog_older_than_the_signed_readings_causes_a_reminder(practice):
+    kit, backlog_chart = KitClient(practice), ChartClient.open_new(practice)
+    kit.connect_chart(backlog_chart, "09:58")
+    kit.send_frame([build_reading("hr", 72, "10:29")], oldestBufferedAt=build_time("10:12:00.400"))
+    finish_chart(backlog_chart)
+
+    kit.send_reading("spo2", 85, measured_at="10:12:00.400")
+
+    assert list_reminder_ids(backlog_chart) == [backlog_chart.id]

@@ -15,7 +15,8 @@ from tidemark.charts.monitor_cells import merge_summaries
 from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
 from tidemark.charts.time_shifts import get_time_shifts, shift_time
 from tidemark.charts.vitals import floor_to_column
-from tidemark.kits.models import KitReading, KitSession
+from tidemark.core.clock import floor_to_second
+from tidemark.kits.models import Kit, KitReading, KitSession
 from tidemark.kits.readings import load_measurements
 from tidemark.kits.sessions import list_chart_sessions
 from tidemark.submissions.history import list_history
@@ -31,12 +32,17 @@ READING_IS_IN_SESSION = and_(
 
 
 def find_last_reading_time(db: Session, chart_id: UUID) -> datetime | None:
+    """Return the time of the chart's last reading that precedes every kit's undelivered backlog."""
+    is_chart_session = KitSession.chart_id == chart_id
     query = select(func.max(KitReading.measured_at)).join(KitSession, READING_IS_IN_SESSION)
-    return db.scalar(query.where(KitSession.chart_id == chart_id))
+    backlog_query = select(func.min(Kit.oldest_buffered_at)).join(KitSession).where(is_chart_session)
+    if backlog_start := db.scalar(backlog_query):
+        query = query.where(KitReading.measured_at < floor_to_second(backlog_start))
+    return db.scalar(query.where(is_chart_session))
 
 
 def build_late_arrival_filter() -> ColumnElement[bool]:
-    """Match the charts that received anything after sending. A kit delivers its readings in time order."""
+    """Match the charts that may have received anything after sending."""
     has_late_operation = exists().where(
         ChartOperation.chart_id == Chart.id, ChartOperation.rejection_code == ChartSentError.code
     )

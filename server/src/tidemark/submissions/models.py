@@ -17,7 +17,7 @@ class Submission(OrganizationOwned, Base):
     acknowledged_warnings: Mapped[list[str]]
     pdf_storage_key: Mapped[str] = mapped_column(String(255))
     pdf_sha256: Mapped[str] = mapped_column(String(64))
-    last_reading_at: Mapped[datetime | None] = mapped_column(doc="The newest kit reading in the PDF.")
+    last_reading_at: Mapped[datetime | None] = mapped_column(doc="The PDF has every reading up to this time.")
 
 
 class Addendum(OrganizationOwned, Base):
