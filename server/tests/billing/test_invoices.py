@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.billing_client import BillingClient
 from tests.support.concurrency import run_concurrently
 from tests.support.pdf_text import extract_pdf_text
@@ -140,3 +142,25 @@ def test_invoice_whose_link_was_just_paid_cannot_be_voided(case, gateway):
     gateway.pay_link(case.get_last_payment())
 
     assert get_problem(case.user.post(f"/invoices/{invoice_id}/void")) == (409, "linkAlreadyPaid")
+
+
+@pytest.mark.parametrize("changes", [{"status": "cancelled"}, {"depositCoversMin": 70}])
+def test_periodic_task_closes_the_link_of_an_invoice_that_exceeds_the_overage(
+    case, gateway, run_task, changes
+):
+    case.send_invoice()
+    link = case.get_last_payment()
+    case.user.patch(case.path, changes).raise_for_status()
+
+    run_task("settle_payments")
+
+    assert gateway.pay_link(link) is False
+
+
+def test_invoice_that_exceeds_the_overage_gets_no_new_link(case, gateway):
+    case.send_invoice(email=None)
+    case.chart.set_times("10:00", "11:05")
+
+    case.post_invoice_action("emails", {"email": "payer@example.com"}).raise_for_status()
+
+    assert case.get_billing()["payments"] == []

@@ -106,7 +106,8 @@ def _open_invoice_link(db: Session, merchant: Merchant, invoice: Invoice, link_i
     """Try once for each `link_id`. If the gateway fails, the invoice goes out without a link."""
     ledger = lock_ledger(db, invoice.appointment_id)
     debt = Debt.from_invoice(invoice)
-    if not ledger.get_due_cents(debt) or ledger.find_open_link(debt) or db.get(Payment, link_id):
+    is_payable = ledger.is_payable_by_link(debt, invoice.amount_cents)
+    if not is_payable or ledger.find_open_link(debt) or db.get(Payment, link_id):
         db.commit()
         return
     link = Payment(

@@ -131,6 +131,12 @@ class Ledger:
             return self.balance_cents
         return sum(item.amount_cents for item in self._list_open_invoices() if item.id == debt.invoice_id)
 
+    def is_payable_by_link(self, debt: Debt, amount_cents: int) -> bool:
+        """False if less than `amount_cents` is due, or if the case now costs less than was invoiced."""
+        if debt.kind is PaymentKind.INVOICE and (self.balance_cents or 0) < 0:
+            return False
+        return amount_cents <= (self.get_due_cents(debt) or 0)
+
     def get_refundable_cents(self, payment: Payment) -> int:
         refunds = [item for item in self.payments if item.refunded_payment_id == payment.id]
         return max(0, sum(item.received_cents for item in [payment, *refunds]))

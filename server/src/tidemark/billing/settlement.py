@@ -25,7 +25,7 @@ from tidemark.adapters.payment_gateway import (
 from tidemark.appointments.models import Appointment
 from tidemark.billing.errors import LinkAlreadyPaidError, LinkNotCancelledError
 from tidemark.billing.gateway_accounts import Merchant, find_merchant
-from tidemark.billing.ledger import load_ledger
+from tidemark.billing.ledger import Debt, load_ledger
 from tidemark.billing.models import UNSETTLED_STATES, Payment, PaymentFailure, PaymentKind, PaymentState
 from tidemark.core.clock import get_current_time
 from tidemark.core.context import AppContext
@@ -161,11 +161,8 @@ def _is_link_obsolete(db: Session, link: Payment) -> bool:
     # The process that created it died before it stored the address.
     if link.link_url is None:
         return _is_older_than(link, NOT_FOUND_DEADLINE)
-    if link.kind is not PaymentKind.DEPOSIT:
-        return False
-    # The appointment was cancelled, or its deposit was lowered.
     ledger = load_ledger(db, get_record(db, Appointment, link.appointment_id))
-    return link.amount_cents > ledger.deposit_due_cents
+    return not ledger.is_payable_by_link(Debt.from_payment(link), link.amount_cents)
 
 
 def _store_result(db: Session, payment: Payment, result: GatewayResult) -> None:
