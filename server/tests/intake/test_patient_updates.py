@@ -79,3 +79,9 @@ def test_repeated_request_does_not_undo_a_staff_edit(practice, patient):
     post_intake(practice, patient, id=intake_id, answers=answers).raise_for_status()
 
     assert get_patient(practice, patient)["phone"] == "555-0123"
+
+
+def test_intake_with_another_name_and_date_of_birth_changes_no_detail(practice, patient):
+    submit_intake(practice, patient, details={"name": "Leo Torres", "dob": "2012-01-01", "weightKg": 48})
+
+    assert get_patient(practice, patient)["weightKg"] == 21

@@ -16,7 +16,10 @@ def build_safety_changes(patient: Patient, answers: IntakeAnswers) -> JsonObject
     }
 
 
-def build_detail_changes(answers: IntakeAnswers) -> JsonObject:
+def build_detail_changes(patient: Patient, answers: IntakeAnswers) -> JsonObject:
+    # One difference can be a typing error. With both, the answers describe someone else, such as a sibling.
+    if answers.details.dob != patient.dob and answers.details.name.casefold() != patient.name.casefold():
+        return {}
     details = answers.details.model_dump(by_alias=False, exclude={"name", "dob"})
     if answers.signer.relationship != "self":
         details["guardian_name"] = answers.signer.name

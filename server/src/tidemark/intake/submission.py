@@ -99,6 +99,6 @@ def _update_patient(db: Session, intake: SignedIntake) -> None:
     changes = build_safety_changes(intake.patient, intake.answers)
     # A form that was signed offline can arrive after a newer one.
     if find_latest_intake(db, intake.patient.id) is intake.form:
-        changes |= build_detail_changes(intake.answers)
+        changes |= build_detail_changes(intake.patient, intake.answers)
     apply_changes(intake.patient, changes, expected_version=None)
     index_patient(db, intake.patient)
