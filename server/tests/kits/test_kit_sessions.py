@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.concurrency import run_concurrently
 from tests.support.kit_client import (
     KitClient,
@@ -172,3 +174,10 @@ def test_chart_can_change_kits(practice, connected_kit, chart):
     connected_kit.release_chart(chart, ended_at="10:10")
 
     assert KitClient(practice).connect_chart(chart, "10:10").status_code == 200
+
+
+@pytest.mark.parametrize("action", ["connect", "takeover", "release", "end-case"])
+def test_request_for_another_patient_is_refused(practice, kit, chart, action):
+    body = {"chartId": chart.id, "patientId": practice.create_patient()["id"]}
+
+    assert get_problem(chart.user.post(f"{kit.path}/{action}", body)) == (409, "patientMismatch")

@@ -53,22 +53,23 @@ export async function deliverBatch(batch: Batch): Promise<OutboxEntry[]> {
 
 async function sendBatch(batch: Batch): Promise<OutboxEntry[]> {
   const [first, second] = batch;
-  const { chartId, request } = first;
+  const { chartId, patientId, request } = first;
+  const target = { chartId, patientId };
   switch (request.kind) {
     case 'openChart':
       await openChart(first);
       return batch;
     case 'connectKit': {
       const endedAt = second?.request.kind === 'releaseKit' ? second.request.endedAt : undefined;
-      await connectKit(request.kitId, { chartId, startedAt: request.startedAt, endedAt });
+      await connectKit(request.kitId, { ...target, startedAt: request.startedAt, endedAt });
       if (endedAt) {
         // The connect changes nothing if the chart already had the kit.
-        await releaseKit(request.kitId, { chartId, endedAt });
+        await releaseKit(request.kitId, { ...target, endedAt });
       }
       return batch;
     }
     case 'releaseKit':
-      await releaseKit(request.kitId, { chartId, endedAt: request.endedAt });
+      await releaseKit(request.kitId, { ...target, endedAt: request.endedAt });
       return batch;
     case 'operation': {
       const operations = listOperations(batch);

@@ -36,7 +36,7 @@ def apply_operations(
 ) -> tuple[Chart, list[OperationRejection]]:
     """Store and apply each operation once. A repeated operation gets its first result again."""
     chart = lock_record(db, Chart, chart_id)
-    check_patient(chart.patient_id, request.patient_id or chart.patient_id)
+    check_patient(db, chart.patient_id, request.patient_id)
     _check_team_references(db, request.operations)
     was_started = chart.anes_start is not None
 

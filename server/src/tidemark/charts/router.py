@@ -16,14 +16,12 @@ from tidemark.charts.schemas.operations import OperationBatchRequest, OperationB
 from tidemark.charts.stream import get_chart_channel
 from tidemark.core.context import Context
 from tidemark.core.queries import get_record, lock_record
-from tidemark.patients.models import Patient
 
 router = ProtectedRouter(prefix="/charts", tags=["charts"])
 
 
 @router.put("/{chart_id}")
 def open_chart(chart_id: UUID, request: ChartOpenRequest, actor: Clinician, db: Database) -> ChartResponse:
-    get_record(db, Patient, request.patient_id)
     action = AuditAction.READ if lock_record(db, Appointment, chart_id).has_chart else AuditAction.CREATE
     chart = service.open_chart(db, chart_id, request.patient_id)
     record_access(db, actor, action, "chart", chart.patient_id)
@@ -41,8 +39,6 @@ def get_chart(chart_id: UUID, actor: Clinician, db: Database) -> ChartResponse:
 def apply_operations(
     chart_id: UUID, request: OperationBatchRequest, actor: Clinician, db: Database
 ) -> OperationBatchResponse:
-    if request.patient_id:
-        get_record(db, Patient, request.patient_id)
     chart, rejections = operations.apply_operations(db, actor, chart_id, request)
     record_access(db, actor, AuditAction.UPDATE, "chart", chart.patient_id)
     return OperationBatchResponse(version=chart.version, rejections=rejections)

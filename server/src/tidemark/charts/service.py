@@ -7,12 +7,13 @@ from tidemark.charts.errors import ChartSentError, PatientMismatchError
 from tidemark.charts.models import Chart, ChartState
 from tidemark.charts.schemas.fields import ChartFields
 from tidemark.core.queries import get_record, lock_record
+from tidemark.patients.models import Patient
 
 
 def open_chart(db: Session, chart_id: UUID, patient_id: UUID) -> Chart:
     """Return the appointment's chart, creating it from the scheduled team if it is absent."""
     appointment = lock_record(db, Appointment, chart_id)
-    check_patient(appointment.patient_id, patient_id)
+    check_patient(db, appointment.patient_id, patient_id)
     if appointment.has_chart:
         return get_record(db, Chart, chart_id)
 
@@ -33,8 +34,10 @@ def open_chart(db: Session, chart_id: UUID, patient_id: UUID) -> Chart:
     return chart
 
 
-def check_patient(expected_patient_id: UUID, patient_id: UUID) -> None:
-    if patient_id != expected_patient_id:
+def check_patient(db: Session, expected_patient_id: UUID, patient_id: UUID | None) -> None:
+    """A request may omit `patient_id`. That of another organization is not found."""
+    if patient_id is not None and patient_id != expected_patient_id:
+        get_record(db, Patient, patient_id)
         raise PatientMismatchError(f"patient_id={patient_id} is not the appointment's patient")
 
 

@@ -10,6 +10,7 @@ from tidemark.charts.models import Chart, ChartState
 from tidemark.charts.operations import apply_operations
 from tidemark.charts.schemas.fields import ChartFields
 from tidemark.charts.schemas.operations import OperationBatchRequest, UpdateFieldsOperation
+from tidemark.charts.service import check_patient
 from tidemark.core.clock import get_current_time
 from tidemark.core.errors import NotFoundError
 from tidemark.kits.errors import ReadingsSentError
@@ -31,6 +32,7 @@ def take_over_kit(db: Session, actor: Actor, kit_id: str, request: KitTakeoverRe
     """Return the chart's session, followed by the sessions that lost readings to it."""
     interval = build_interval(request.started_at, request.ended_at)
     chart, competing_sessions = lock_competing_sessions(db, kit_id, request.chart_id, interval.start)
+    check_patient(db, chart.patient_id, request.patient_id)
     overlaps = [
         item for item in competing_sessions if item.kit_id == kit_id and item.interval.overlaps(interval)
     ]
@@ -55,6 +57,7 @@ def take_over_kit(db: Session, actor: Actor, kit_id: str, request: KitTakeoverRe
 def end_case(db: Session, actor: Actor, kit_id: str, request: KitReleaseRequest) -> None:
     """Release the kit from `request.chart_id`, and propose an anesthesia end to that chart's provider."""
     chart, competing_sessions = lock_competing_sessions(db, kit_id, request.chart_id, get_current_time())
+    check_patient(db, chart.patient_id, request.patient_id)
     for session in competing_sessions:
         if (session.kit_id, session.chart_id, session.released_at) == (kit_id, chart.id, None):
             ended_at = max(session.started_at, clamp_to_now(request.ended_at))

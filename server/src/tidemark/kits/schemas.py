@@ -32,8 +32,14 @@ class KitTokenResponse(ApiModel):
     token: str
 
 
-class KitConnectRequest(ApiModel):
+class KitChartRequest(ApiModel):
     chart_id: UUID
+    patient_id: UUID | None = Field(
+        default=None, description="When given, another patient's chart is refused."
+    )
+
+
+class KitConnectRequest(KitChartRequest):
     started_at: Instant = Field(default_factory=get_current_time)
     ended_at: Instant | None = Field(None, description="Set for an interval that is already over.")
 
@@ -48,8 +54,7 @@ class KitSessionRequest(ApiModel):
     ended_at: Instant | None = Field(None, description="Without it, the session's end is unchanged.")
 
 
-class KitReleaseRequest(ApiModel):
-    chart_id: UUID
+class KitReleaseRequest(KitChartRequest):
     ended_at: Instant = Field(default_factory=get_current_time)
 
 

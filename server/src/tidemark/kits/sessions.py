@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session, object_session
 from tidemark.auth.sessions import Actor
 from tidemark.charts.models import Chart, ChartState
 from tidemark.charts.monitor_cells import replace_measurements
-from tidemark.charts.service import check_draft
+from tidemark.charts.service import check_draft, check_patient
 from tidemark.core.clock import floor_to_second, get_current_time
 from tidemark.core.queries import get_record, insert_once, lock_record
 from tidemark.kits.errors import ChartHasKitError, KitInUseError
@@ -94,6 +94,7 @@ def add_session(
 def connect_kit(db: Session, actor: Actor, kit_id: str, request: KitConnectRequest) -> KitSession:
     interval = build_interval(request.started_at, request.ended_at)
     chart, competing_sessions = lock_competing_sessions(db, kit_id, request.chart_id, interval.start)
+    check_patient(db, chart.patient_id, request.patient_id)
     first_overlap = next((item for item in competing_sessions if item.interval.overlaps(interval)), None)
     if first_overlap and (first_overlap.kit_id, first_overlap.chart_id) == (kit_id, chart.id):
         return first_overlap
@@ -108,6 +109,7 @@ def release_kit(db: Session, kit_id: str, request: KitReleaseRequest) -> None:
     """End the session that contains `ended_at`, even if another case has taken the kit since."""
     lock_record(db, Kit, kit_id)
     chart = lock_record(db, Chart, request.chart_id)
+    check_patient(db, chart.patient_id, request.patient_id)
     if chart.state is ChartState.SENT:
         return
     ended_at = clamp_to_now(request.ended_at)
