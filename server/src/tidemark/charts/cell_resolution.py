@@ -1,10 +1,10 @@
 """Decides what each grid cell shows: a manual value, else the monitor's, else a default."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 
 from tidemark.charts.models import ChartEntry, EntryType, MonitorColumn
-from tidemark.charts.monitor_cells import SUMMARIES_ADAPTER, build_shifted_cells, merge_summaries
+from tidemark.charts.monitor_cells import SUMMARIES_ADAPTER, Summaries, build_shifted_cells, merge_summaries
 from tidemark.charts.schemas.cells import CellAddress, EnteredCell, MonitorSummary, VitalReading
 from tidemark.charts.schemas.chart import TimeShift
 from tidemark.charts.time_shifts import shift_time
@@ -16,7 +16,8 @@ CellKey = tuple[datetime, VitalKind]
 def resolve_cells(
     monitor_columns: Iterable[MonitorColumn], entries: Sequence[ChartEntry], shifts: Sequence[TimeShift]
 ) -> list[VitalReading]:
-    monitor_cells = _collect_monitor_cells(monitor_columns, shifts)
+    columns = {row.column_start: SUMMARIES_ADAPTER.validate_python(row.summaries) for row in monitor_columns}
+    monitor_cells = merge_shifted_columns(columns, shifts)
     manual_cells = _collect_entered_cells(entries, EntryType.MANUAL_CELL, shifts)
     default_cells = _collect_entered_cells(entries, EntryType.DEFAULT_CELL, shifts)
 
@@ -26,6 +27,17 @@ def resolve_cells(
     for key, cell in manual_cells.items():
         readings[key] = _build_entered_reading(key, cell, monitor_cells.get(key))
     return [readings[key] for key in sorted(readings)]
+
+
+def merge_shifted_columns(
+    columns: Mapping[datetime, Summaries], shifts: Sequence[TimeShift]
+) -> dict[CellKey, MonitorSummary]:
+    cells: dict[CellKey, MonitorSummary] = {}
+    for column, summaries in columns.items():
+        for cell in build_shifted_cells(column, summaries, shifts):
+            key = (cell.column, cell.kind)
+            cells[key] = merge_summaries(cells.get(key), cell.monitor)
+    return cells
 
 
 def _build_monitor_reading(key: CellKey, monitor: MonitorSummary) -> VitalReading:
@@ -52,18 +64,6 @@ def _build_entered_reading(key: CellKey, cell: EnteredCell, monitor: MonitorSumm
         is_artifact=cell.is_artifact,
         monitor=monitor,
     )
-
-
-def _collect_monitor_cells(
-    monitor_columns: Iterable[MonitorColumn], shifts: Sequence[TimeShift]
-) -> dict[CellKey, MonitorSummary]:
-    cells: dict[CellKey, MonitorSummary] = {}
-    for row in monitor_columns:
-        summaries = SUMMARIES_ADAPTER.validate_python(row.summaries)
-        for cell in build_shifted_cells(row.column_start, summaries, shifts):
-            key = (cell.column, cell.kind)
-            cells[key] = merge_summaries(cells.get(key), cell.monitor)
-    return cells
 
 
 def _collect_entered_cells(

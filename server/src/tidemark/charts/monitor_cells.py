@@ -66,7 +66,7 @@ def add_measurements(db: Session, measurements_by_chart: Mapping[Chart, Sequence
     received_columns = [
         (chart, column, summaries)
         for chart, measurements in measurements_by_chart.items()
-        for column, summaries in _summarize_by_column(measurements).items()
+        for column, summaries in summarize_by_column(measurements).items()
     ]
     if not received_columns:
         return
@@ -83,13 +83,13 @@ def add_measurements(db: Session, measurements_by_chart: Mapping[Chart, Sequence
 
 def replace_measurements(db: Session, chart: Chart, measurements: Iterable[Measurement]) -> None:
     db.execute(delete(MonitorColumn).where(MonitorColumn.chart_id == chart.id))
-    columns = _summarize_by_column(measurements)
+    columns = summarize_by_column(measurements)
     _upsert_rows(db, [_build_row(chart, column, summaries) for column, summaries in columns.items()])
     chart.monitor_revision += 1
     publish_version(db, chart)
 
 
-def _summarize_by_column(measurements: Iterable[Measurement]) -> dict[datetime, Summaries]:
+def summarize_by_column(measurements: Iterable[Measurement]) -> dict[datetime, Summaries]:
     get_time = attrgetter("measured_at")
     groups: defaultdict[tuple[datetime, VitalKind], list[Measurement]] = defaultdict(list)
     for measured_at, simultaneous in groupby(sorted(measurements, key=get_time), get_time):

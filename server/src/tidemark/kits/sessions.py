@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session, object_session
 
 from tidemark.auth.sessions import Actor
 from tidemark.charts.models import Chart, ChartState
-from tidemark.charts.monitor_cells import replace_measurements
+from tidemark.charts.monitor_cells import Measurement, replace_measurements
 from tidemark.charts.service import check_draft, check_patient
 from tidemark.core.clock import floor_to_second, get_current_time
 from tidemark.core.queries import get_record, insert_once, lock_record
@@ -150,12 +150,15 @@ def rebuild_monitor_cells(db: Session, chart: Chart) -> None:
     if chart.state is ChartState.SENT:
         return
     _derive_session_ends(db, chart)
-    measurements = [
+    replace_measurements(db, chart, load_chart_measurements(db, chart.id))
+
+
+def load_chart_measurements(db: Session, chart_id: UUID) -> list[Measurement]:
+    return [
         measurement
-        for session in list_chart_sessions(db, chart.id)
+        for session in list_chart_sessions(db, chart_id)
         for measurement in load_measurements(db, session.kit_id, session.started_at, session.ended_at)
     ]
-    replace_measurements(db, chart, measurements)
 
 
 def _derive_session_ends(db: Session, chart: Chart) -> bool:

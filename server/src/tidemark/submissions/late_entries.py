@@ -7,18 +7,16 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
 
-from tidemark.charts.cell_resolution import CellKey
+from tidemark.charts.cell_resolution import merge_shifted_columns
 from tidemark.charts.chart_view import build_chart_view
 from tidemark.charts.errors import ChartSentError
 from tidemark.charts.models import Chart, ChartOperation, ChartState
-from tidemark.charts.monitor_cells import merge_summaries
+from tidemark.charts.monitor_cells import summarize_by_column
 from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
-from tidemark.charts.time_shifts import get_time_shifts, shift_time
-from tidemark.charts.vitals import floor_to_column
+from tidemark.charts.time_shifts import get_time_shifts
 from tidemark.core.clock import floor_to_second
 from tidemark.kits.models import Kit, KitReading, KitSession
-from tidemark.kits.readings import load_measurements
-from tidemark.kits.sessions import list_chart_sessions
+from tidemark.kits.sessions import load_chart_measurements
 from tidemark.submissions.history import list_history
 from tidemark.submissions.models import Submission
 from tidemark.submissions.schemas import AddendumResponse, HistoryItem, LateEntries
@@ -77,28 +75,12 @@ def _find_late_readings(db: Session, chart: Chart, addenda: Sequence[AddendumRes
     signed = {(cell.column, cell.kind): cell.monitor for cell in build_chart_view(db, chart).vital_readings}
     for addendum in addenda:
         signed |= {(cell.column, cell.kind): cell.monitor for cell in addendum.late_readings}
+    columns = summarize_by_column(load_chart_measurements(db, chart.id))
     return [
         MonitorCell(column=column, kind=kind, monitor=summary)
-        for (column, kind), summary in sorted(_summarize_kit_readings(db, chart).items())
+        for (column, kind), summary in sorted(merge_shifted_columns(columns, get_time_shifts(chart)).items())
         if _has_new_values(summary, signed.get((column, kind)))
     ]
-
-
-def _summarize_kit_readings(db: Session, chart: Chart) -> dict[CellKey, MonitorSummary]:
-    shifts = get_time_shifts(chart)
-    summaries: dict[CellKey, MonitorSummary] = {}
-    for session in list_chart_sessions(db, chart.id):
-        for measured_at, kind, value in load_measurements(
-            db, session.kit_id, session.started_at, session.ended_at
-        ):
-            column = floor_to_column(measured_at)
-            offset = shift_time(column, shifts) - column
-            key = (column + offset, kind)
-            reading = MonitorSummary(
-                value=value, measured_at=measured_at + offset, lowest=value, highest=value
-            )
-            summaries[key] = merge_summaries(summaries.get(key), reading)
-    return summaries
 
 
 def _has_new_values(stored: MonitorSummary, signed: MonitorSummary | None) -> bool:
