@@ -1,7 +1,7 @@
 import pytest
 
-from tests.schedule.test_query_counts import add_repeat_patient, count_queries
 from tests.support.production import chart_case, get_worksheet, request_production
+from tests.support.query_counts import add_repeat_patient, count_queries
 from tests.support.rates import set_rate
 from tests.support.times import CASE_DATE, build_time
 

@@ -2,10 +2,10 @@ import csv
 
 import pytest
 
-from tests.schedule.test_query_counts import count_queries
 from tests.substances.log_client import add_fentanyl, get_log, save_entry
 from tests.support.chart_client import ChartClient
 from tests.support.pdf_text import extract_pdf_text
+from tests.support.query_counts import count_queries
 from tests.support.responses import get_problem
 from tests.support.times import build_time
 
