@@ -1,10 +1,10 @@
 import pytest
 
+from tests.support.addenda import finish_chart
 from tests.support.concurrency import run_concurrently
 from tests.support.kit_client import (
     KitClient,
     build_reading,
-    end_and_send_chart,
     get_open_session,
     list_values,
 )
@@ -121,20 +121,20 @@ def test_buffered_readings_go_to_the_chart_whose_interval_contains_them(connecte
 
 
 def test_send_frees_the_kit(provider, connected_kit, chart):
-    end_and_send_chart(chart)
+    finish_chart(chart)
 
     assert get_open_session(provider) is None
 
 
 def test_next_chart_can_start_when_the_sent_case_ended(connected_kit, chart, next_chart):
-    end_and_send_chart(chart)
+    finish_chart(chart)
 
     assert connected_kit.connect_chart(next_chart, started_at="10:30").status_code == 200
 
 
 def test_sent_chart_and_next_chart_keep_their_own_readings(connected_kit, chart, next_chart):
     send_heart_rates(connected_kit, {"10:01": 72})
-    end_and_send_chart(chart)
+    finish_chart(chart)
     connected_kit.connect_chart(next_chart, started_at="10:45")
 
     send_heart_rates(connected_kit, {"10:46": 110})
@@ -143,7 +143,7 @@ def test_sent_chart_and_next_chart_keep_their_own_readings(connected_kit, chart,
 
 
 def test_late_reading_of_a_sent_chart_changes_neither_chart(connected_kit, chart, next_chart):
-    end_and_send_chart(chart)
+    finish_chart(chart)
     connected_kit.connect_chart(next_chart, started_at="10:45").raise_for_status()
 
     send_heart_rates(connected_kit, {"10:20": 72})
@@ -153,13 +153,13 @@ def test_late_reading_of_a_sent_chart_changes_neither_chart(connected_kit, chart
 
 def test_next_chart_cannot_take_the_recovery_readings_of_a_sent_chart(connected_kit, chart, next_chart):
     connected_kit.send_signal(72, "10:30", "10:40")
-    end_and_send_chart(chart)
+    finish_chart(chart)
 
     assert get_problem(connected_kit.connect_chart(next_chart, started_at="10:40")) == (409, "inUse")
 
 
 def test_sent_chart_cannot_connect(kit, chart):
-    end_and_send_chart(chart)
+    finish_chart(chart)
 
     assert get_problem(kit.connect_chart(chart, started_at="10:00")) == (409, "chartSent")
 

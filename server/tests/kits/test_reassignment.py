@@ -1,5 +1,6 @@
+from tests.support.addenda import finish_chart
 from tests.support.chart_client import ChartClient
-from tests.support.kit_client import end_and_send_chart, get_open_session, list_sessions, list_values
+from tests.support.kit_client import get_open_session, list_sessions, list_values
 from tests.support.practice import generate_id
 from tests.support.responses import get_problem
 from tests.support.times import build_time
@@ -44,7 +45,7 @@ def test_repeated_takeover_does_not_undo_a_later_one(provider, connected_kit, ch
 
 
 def test_takeover_cannot_take_readings_from_a_sent_chart(connected_kit, chart, next_chart):
-    end_and_send_chart(chart)
+    finish_chart(chart)
 
     assert get_problem(connected_kit.take_over(next_chart, "10:20")) == (409, "readingsSent")
 
@@ -114,7 +115,7 @@ def test_moved_end_cannot_overlap_the_next_session(connected_kit, chart, next_ch
 
 
 def test_session_of_a_sent_chart_cannot_move(connected_kit, chart):
-    end_and_send_chart(chart)
+    finish_chart(chart)
 
     assert get_problem(move_session(connected_kit, chart, "09:50")) == (409, "chartSent")
 

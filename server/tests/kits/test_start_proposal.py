@@ -2,7 +2,8 @@ from datetime import datetime
 
 import pytest
 
-from tests.support.kit_client import end_and_send_chart, get_open_session
+from tests.support.addenda import finish_chart
+from tests.support.kit_client import get_open_session
 from tests.support.times import build_time
 
 
@@ -43,7 +44,7 @@ def test_first_signal_of_another_charts_session_is_not_proposed(connected_kit, n
 
 def test_signal_that_continues_from_a_sent_chart_is_not_proposed(connected_kit, chart, next_chart):
     connected_kit.send_signal(72, "10:00", "10:40")
-    end_and_send_chart(chart)
+    finish_chart(chart)
     connected_kit.send_signal(110, "10:41", "11:00")
 
     assert get_signal(connected_kit, next_chart)["proposedStart"] is None

@@ -45,11 +45,6 @@ def get_open_session(user):
     return kit["openSession"]
 
 
-def end_and_send_chart(chart):
-    chart.set_times("10:00", "10:30")
-    chart.send_chart().raise_for_status()
-
-
 class KitClient:
     """A new kit at the practice's office. Times are UTC clock times on `CASE_DATE`."""
 

@@ -22,8 +22,6 @@ IvSite = Literal["leftHand", "rightHand", "leftArm", "rightArm", "leftFoot", "ri
 AirwayDevice = Literal["nasalTube", "oralTube", "laryngealMask", "nasalAirway", "nasalCannula"]
 AldreteItem = Annotated[int, Field(ge=0, le=2)]
 
-ALDRETE_READY_TOTAL = 9
-
 
 class ChartEvent(ApiModel):
     id: UUID
