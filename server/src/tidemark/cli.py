@@ -73,6 +73,8 @@ def serve_api(host: str, port: int) -> None:
         host=host,
         port=port,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Messages are small, so compression would only cost CPU and memory for each socket.
+        ws_per_message_deflate=False,
     )
 
 
