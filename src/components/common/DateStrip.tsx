@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { SwipeArea } from './SwipeArea';
 import { Touchable } from './Touchable';
 import { addDays, formatDate, listWeekDates, type LocalDate } from '../../domain/dates';
+import { useBookedDates } from '../../hooks/useSchedule';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
@@ -11,13 +12,19 @@ import { radii, spacing } from '../../styles/metrics';
 interface DateStripProps {
   value: LocalDate;
   onChange: (date: LocalDate) => void;
-  /** Dates that get a dot. */
-  markedDates?: ReadonlySet<LocalDate>;
+  /** Limits the dots to the dates on which this provider has patients. */
+  providerId?: string | null;
 }
 
 /** The week of the selected date. A swipe moves it by a week. */
-export function DateStrip({ value, onChange, markedDates }: DateStripProps) {
+export function DateStrip({ value, onChange, providerId = null }: DateStripProps) {
   const today = useToday();
+  const [weekStart = value] = listWeekDates(value);
+  // A week can span two months.
+  const bookedDates = new Set([
+    ...useBookedDates(weekStart, providerId),
+    ...useBookedDates(addDays(weekStart, 6), providerId),
+  ]);
   return (
     <SwipeArea
       role="radiogroup"
@@ -42,7 +49,7 @@ export function DateStrip({ value, onChange, markedDates }: DateStripProps) {
             <AppText variant="strong" color={isSelected ? 'inverse' : 'text'} isDense>
               {formatDate(date, 'dayOfMonth')}
             </AppText>
-            <View style={[styles.dot, markedDates?.has(date) && { backgroundColor: dotColor }]} />
+            <View style={[styles.dot, bookedDates.has(date) && { backgroundColor: dotColor }]} />
           </Touchable>
         );
       })}

@@ -13,11 +13,10 @@ import { buildOptions } from '../../components/common/options';
 import { HeaderSurface } from '../../components/common/ScreenHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import type { CalendarView } from '../../domain/calendar';
-import { addDays, listWeekDates, type LocalDate } from '../../domain/dates';
+import type { LocalDate } from '../../domain/dates';
 import { useCalendarSelection } from '../../hooks/useCalendarSelection';
 import { usePermission } from '../../hooks/useCurrentUser';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { useBookedDates } from '../../hooks/useSchedule';
 import { spacing } from '../../styles/metrics';
 
 const VIEWS: CalendarView[] = ['day', 'month'];
@@ -33,7 +32,7 @@ export function CalendarHeader({ view, onChangeView, onOpenDay }: CalendarHeader
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const canSchedule = usePermission('managePractice');
-  const { date, today, selectDate } = useCalendarSelection();
+  const { date, today, providerId, selectDate } = useCalendarSelection();
 
   const filters = (
     <Row justify="space-between" style={layoutStyles.shrink}>
@@ -72,21 +71,12 @@ export function CalendarHeader({ view, onChangeView, onOpenDay }: CalendarHeader
           )}
         </Row>
         {!isTablet && filters}
-        {!isTablet && view === 'day' && <WeekStrip />}
+        {!isTablet && view === 'day' && (
+          <DateStrip value={date} providerId={providerId} onChange={selectDate} />
+        )}
       </Stack>
     </HeaderSurface>
   );
-}
-
-function WeekStrip() {
-  const { date, providerId, selectDate } = useCalendarSelection();
-  const [weekStart = date] = listWeekDates(date);
-  // A week can span two months.
-  const bookedDates = new Set([
-    ...useBookedDates(weekStart, providerId),
-    ...useBookedDates(addDays(weekStart, 6), providerId),
-  ]);
-  return <DateStrip value={date} onChange={selectDate} markedDates={bookedDates} />;
 }
 
 const styles = StyleSheet.create({
