@@ -8,7 +8,7 @@ import { createDraft, type DoseDraft } from '../../../domain/chart/doseDraft';
 import { formatDose, formatEquivalents } from '../../../domain/chart/doseText';
 import type { Drug, DrugEntry } from '../../../domain/chart/types';
 import { joinDetails } from '../../../domain/text';
-import { floorToMinute, MINUTE_MS } from '../../../domain/time';
+import { floorToMinute, formatTime, MINUTE_MS } from '../../../domain/time';
 import { useChartContext } from '../chartContext';
 import { EntryTimeField } from '../fields/EntryTimeField';
 import { useEntryTime } from '../useEntryTime';
@@ -32,6 +32,11 @@ export function DoseForm({ drug, draft, draftEntry, isEditing, onChange }: DoseF
   const isInCartridges = draftEntry.cartridgeCount !== null;
   // The presets are in the drug's first unit, and would be wrong by a factor of 1,000 in another.
   const bolusPresets = draft.unit === drug.doseUnits[0] ? drug.dosePresets : [];
+  // The label repeats the time, because on a small phone the wheel opens below the visible area.
+  const endsAtLabel =
+    draft.end === null
+      ? t('drugs.endModes.endsAt')
+      : t('drugs.endModes.endsAtTime', { time: formatTime(draft.end, timezone) });
 
   const changeDraft = (change: Partial<DoseDraft>) => onChange({ ...draft, ...change });
   const getDefaultEnd = () =>
@@ -83,9 +88,10 @@ export function DoseForm({ drug, draft, draftEntry, isEditing, onChange }: DoseF
       {isInfusion && (
         <SegmentedControl
           label={t('drugs.endMode')}
-          options={buildOptions(['untilEnded', 'endsAt'] as const, mode =>
-            t(`drugs.endModes.${mode}`),
-          )}
+          options={[
+            { value: 'untilEnded', label: t('drugs.endModes.untilEnded') },
+            { value: 'endsAt', label: endsAtLabel },
+          ]}
           value={draft.end === null ? 'untilEnded' : 'endsAt'}
           onChange={mode =>
             changeDraft({ end: mode === 'endsAt' ? (draft.end ?? getDefaultEnd()) : null })

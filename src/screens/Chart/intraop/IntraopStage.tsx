@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
 import { layoutStyles, Row, Stack } from '../../../components/common/Layout';
 import { ScreenContent, ScreenFooter } from '../../../components/common/Screen';
 import { useIsTablet } from '../../../hooks/useIsTablet';
@@ -21,7 +22,7 @@ import { GridFooter } from './GridFooter';
 export function IntraopStage() {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const { isReadOnly } = useChartContext();
+  const { chart, isReadOnly } = useChartContext();
   const grid = <VitalsGrid footer={<GridFooter />} />;
 
   if (!isTablet) {
@@ -41,6 +42,13 @@ export function IntraopStage() {
             {!isReadOnly && <RepeatDoseTiles />}
             <ThroatPackButton />
             <EventList title={t('events.title')} />
+            {!isReadOnly && chart.events.length === 0 && (
+              <EmptyState
+                icon={Flag}
+                title={t('events.emptyTitle')}
+                message={t('events.emptyMessage')}
+              />
+            )}
           </ScreenContent>
         </StageSwipeArea>
         <IntraopActions isStacked />

@@ -55,6 +55,7 @@ export function RecoveryScoresCard() {
           label={t('postop.scores.add')}
           icon={Plus}
           variant="tinted"
+          isCompact
           onPress={() => setOpenScoreId(generateId())}
         />
       )}

@@ -85,6 +85,7 @@ export function SubstancesCard() {
           label={t('substances.addDrug')}
           icon={Plus}
           variant="tinted"
+          isCompact
           onPress={() => setIsPickerOpen(true)}
         />
       )}
