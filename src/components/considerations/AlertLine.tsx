@@ -1,8 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { colors } from '../../styles/colors';
-import { textStyles } from '../../styles/typography';
+import { fontScaleLimits, textStyles } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { layoutStyles, Row, Stack } from '../common/Layout';
 
@@ -11,9 +12,9 @@ const MARKER_SIZE = 14;
 export function AlertLine({ text }: { text: string }) {
   return (
     <Row align="flex-start">
-      <Stack style={lineStyles.marker}>
+      <LineMarker>
         <TriangleAlert size={MARKER_SIZE} color={colors.danger} />
-      </Stack>
+      </LineMarker>
       <AppText variant="label" color="danger" style={layoutStyles.fill}>
         {text}
       </AppText>
@@ -21,12 +22,13 @@ export function AlertLine({ text }: { text: string }) {
   );
 }
 
-export const lineStyles = StyleSheet.create({
-  /** Centers an icon or a dot on the first line of the text beside it. */
-  marker: {
-    width: MARKER_SIZE,
-    height: textStyles.detail.lineHeight,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+/** Centers an icon or a dot on the first line of the text beside it, at any system text size. */
+export function LineMarker({ children }: { children: ReactNode }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.default);
+  const height = textStyles.detail.lineHeight * fontScale;
+  return (
+    <Stack align="center" justify="center" style={{ width: MARKER_SIZE, height }}>
+      {children}
+    </Stack>
+  );
+}

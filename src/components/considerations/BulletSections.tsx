@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AlertLine, lineStyles } from './AlertLine';
+import { AlertLine, LineMarker } from './AlertLine';
 import type { ConsiderationBullet, Considerations } from '../../domain/considerations';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
@@ -56,9 +56,9 @@ function BulletLine({ bullet: { text, isCritical, origin } }: { bullet: Consider
   }
   return (
     <Row align="flex-start">
-      <Stack style={lineStyles.marker}>
+      <LineMarker>
         <View style={styles.dot} />
-      </Stack>
+      </LineMarker>
       <Stack fill>
         <AppText variant="detail">{text}</AppText>
         {origin !== 'draft' && (

@@ -12,7 +12,11 @@ export function MinutesField({ name, label }: { name: keyof AppointmentValues; l
       label={label}
       inputMode="numeric"
       selectTextOnFocus
-      trailing={<AppText color="muted">{t('appointments.minuteUnit')}</AppText>}
+      trailing={
+        <AppText variant="label" color="primary">
+          {t('appointments.minuteUnit')}
+        </AppText>
+      }
     />
   );
 }

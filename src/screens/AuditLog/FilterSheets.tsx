@@ -30,7 +30,9 @@ export function PatientFilterSheet({ selectedId, onSelect, onClose }: FilterShee
       options={patients.map(({ id, name, dob }) => ({
         value: id,
         label: name,
-        description: t('security.audit.filters.patient.dob', { date: formatDate(dob, 'numeric') }),
+        description: t('security.audit.filters.patient.dob', {
+          date: formatDate(dob, 'shortDate'),
+        }),
       }))}
       selected={selectedId}
       onSelect={id => onSelect(patients.find(patient => patient.id === id))}

@@ -29,7 +29,7 @@ export function KioskHeader({ intake, onLanguageChange, onExit }: KioskHeaderPro
         <Row gap="xs" style={styles.titleRow}>
           <IconButton icon={X} label={t('kiosk.exit.action')} onPress={onExit} />
           <Stack fill>
-            <AppText variant="strong" numberOfLines={1}>
+            <AppText variant="strong" numberOfLines={2} isDense>
               {intake.patient.name}
             </AppText>
             <AppText variant="detail" color="muted">

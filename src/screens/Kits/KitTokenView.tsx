@@ -21,7 +21,7 @@ export function KitTokenView({
   const { t } = useTranslation();
   return (
     <Screen
-      header={<ScreenHeader title={t('kits.settings.tokenTitle', { kit: issuedToken.name })} />}
+      header={<ScreenHeader title={t('kits.settings.tokenTitle')} subtitle={issuedToken.name} />}
       footer={
         <ScreenFooter>
           <Button label={t('common.done')} onPress={onDone} />

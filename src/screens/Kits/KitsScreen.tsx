@@ -1,25 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import MonitorDot from 'lucide-react-native/icons/monitor-dot';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { KitActionsSheet } from './KitActionsSheet';
 import { type IssuedToken, KitTokenView } from './KitTokenView';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow, RowList } from '../../components/common/ListRow';
-import { QueryView } from '../../components/common/QueryView';
-import { Screen, ScreenContent } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { KitStatePill } from '../../components/kit/KitStatePill';
 import { joinDetails } from '../../domain/text';
 import type { Kit } from '../../domain/types';
 import { useKits } from '../../hooks/useKits';
 import { useOffices } from '../../hooks/useOffices';
+import { ListScreen } from '../Settings/ListScreen';
 
 export function KitsScreen() {
   const { t } = useTranslation();
@@ -29,10 +24,6 @@ export function KitsScreen() {
   const [selectedKitId, setSelectedKitId] = useState<string | null>(null);
   const [issuedToken, setIssuedToken] = useState<IssuedToken | null>(null);
   const selectedKit = kitsQuery.data?.find(kit => kit.id === selectedKitId);
-  const addAction = {
-    label: t('kits.settings.add'),
-    onPress: () => navigation.navigate('KitEditor', {}),
-  };
 
   function describeKit({ officeId, openSession }: Kit): string {
     return joinDetails(
@@ -45,43 +36,38 @@ export function KitsScreen() {
     return <KitTokenView issuedToken={issuedToken} onDone={() => setIssuedToken(null)} />;
   }
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('kits.settings.title')}
-          action={<IconButton icon={Plus} color="primary" {...addAction} />}
-        />
-      }
-    >
-      <QueryView query={kitsQuery}>
+    <>
+      <ListScreen
+        title={t('kits.settings.title')}
+        query={kitsQuery}
+        addLabel={t('kits.settings.add')}
+        onAdd={() => navigation.navigate('KitEditor', {})}
+      >
         {kits =>
           kits.length === 0 ? (
             <EmptyState
               icon={MonitorDot}
               title={t('kits.list.empty')}
               message={t('kits.settings.emptyDetail')}
-              action={<Button {...addAction} />}
             />
           ) : (
-            <ScreenContent onRefresh={kitsQuery.refetch}>
-              <Card isList>
-                <RowList>
-                  {kits.map(kit => (
-                    <ListRow
-                      key={kit.id}
-                      leading={<IconTile icon={MonitorDot} />}
-                      title={kit.name}
-                      subtitle={describeKit(kit)}
-                      trailing={<KitStatePill kit={kit} />}
-                      onPress={() => setSelectedKitId(kit.id)}
-                    />
-                  ))}
-                </RowList>
-              </Card>
-            </ScreenContent>
+            <Card isList>
+              <RowList>
+                {kits.map(kit => (
+                  <ListRow
+                    key={kit.id}
+                    leading={<IconTile icon={MonitorDot} />}
+                    title={kit.name}
+                    subtitle={describeKit(kit)}
+                    trailing={<KitStatePill kit={kit} />}
+                    onPress={() => setSelectedKitId(kit.id)}
+                  />
+                ))}
+              </RowList>
+            </Card>
           )
         }
-      </QueryView>
+      </ListScreen>
       {selectedKit && (
         <KitActionsSheet
           kit={selectedKit}
@@ -90,6 +76,6 @@ export function KitsScreen() {
           onClose={() => setSelectedKitId(null)}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -33,6 +33,7 @@ export function PatientScreen({ route }: StaticScreenProps<{ patientId: string }
       header={
         <ScreenHeader
           title={t('cases.patient')}
+          subtitle={patientQuery.data?.name}
           action={
             <IconButton
               icon={Pencil}

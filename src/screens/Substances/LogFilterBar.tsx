@@ -1,11 +1,11 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateRangeSheet } from '../../components/common/DateRangeSheet';
 import { FilterMenu } from '../../components/common/FilterMenu';
-import { layoutStyles } from '../../components/common/Layout';
+import { layoutStyles, Row } from '../../components/common/Layout';
 import { MenuButton } from '../../components/common/MenuButton';
 import { formatDateRange } from '../../domain/dateRange';
 import type { SubstanceLogFilter } from '../../domain/substances/types';
@@ -28,12 +28,7 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps) {
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={layoutStyles.centeredColumn}
-        contentContainerStyle={styles.content}
-      >
+      <Row wrap style={[layoutStyles.centeredColumn, styles.content]}>
         <MenuButton
           label={t('production.dates.title')}
           value={formatDateRange(filter, today)}
@@ -47,7 +42,7 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps) {
           selectedId={filter.providerId}
           onSelect={providerId => onChange({ ...filter, providerId })}
         />
-      </ScrollView>
+      </Row>
       {isDateSheetOpen && (
         <DateRangeSheet
           value={filter}
@@ -61,5 +56,5 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

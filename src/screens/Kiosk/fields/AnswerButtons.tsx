@@ -20,7 +20,7 @@ interface AnswerButtonsProps<Value extends OptionValue> {
 export function AnswerButtons<Value extends OptionValue>(props: AnswerButtonsProps<Value>) {
   const { label, options, selected, onSelect } = props;
   return (
-    <Row role="radiogroup" aria-label={label} wrap>
+    <Row role="radiogroup" aria-label={label} align="stretch" wrap>
       {options.map(option => (
         <Touchable
           key={option.label}
