@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends OptionValue>({
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
