@@ -81,7 +81,7 @@ export function WheelColumn({ label, items, selectedIndex, onSelect }: WheelColu
       >
         {items.map((item, index) => (
           <Pressable
-            key={item}
+            key={index}
             tabIndex={-1}
             onPress={() => selectIndex(index)}
             style={styles.item}
