@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import accounts from './accounts.json';
 import { Button } from '../src/components/common/Button';
 import { FieldError } from '../src/components/common/Field';
 import { Row } from '../src/components/common/Layout';
@@ -11,6 +10,8 @@ import { useRequestCode, useVerifyCode } from '../src/hooks/useEmailSignIn';
 import { useRuntime } from '../src/hooks/useRuntime';
 import { getErrorMessage } from '../src/network/apiError';
 import { sendRequest } from '../src/network/httpClient';
+
+import accounts from './accounts.json';
 
 /** One-tap sign-in for each test account, through the real email flow and the fake mailer. */
 export function DevSignIn() {

@@ -5,9 +5,10 @@ import { AppRegistry, TurboModuleRegistry } from 'react-native';
 import Config from 'react-native-config';
 
 import { name as appName } from '../app.json';
-import { DevSignIn } from './DevSignIn';
 import { App } from '../src/App';
 import { nativePlatform } from '../src/services/platform/native';
+
+import { DevSignIn } from './DevSignIn';
 
 const { scriptURL } = TurboModuleRegistry.getEnforcing('SourceCode').getConstants();
 const apiBaseUrl = `http://${new URL(scriptURL).hostname}:${Config.DEV_API_PORT || 8000}`;

@@ -4,6 +4,7 @@ import { connect, createServer } from 'node:net';
 import { urlToHttpOptions } from 'node:url';
 
 import { engines } from '../package.json';
+
 import type { DevSettings } from './devSettings';
 
 const MIN_POETRY_VERSION = '2.0';

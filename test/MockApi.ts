@@ -1,7 +1,8 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import { SERVER_TIME } from './fixtures';
 import { httpClient, SERVER_TIME_HEADER } from '../src/network/httpClient';
+
+import { SERVER_TIME } from './fixtures';
 
 export interface RecordedRequest {
   /** The method and path, such as "GET /schedule". */

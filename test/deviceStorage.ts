@@ -1,5 +1,3 @@
-import { buildUser } from './fixtures';
-import { buildSubstanceLine } from './fixtures/substances';
 import { createFakePlatform } from '../dev/fakes/platform';
 import type { LocalIntake } from '../src/domain/intake/types';
 import type { OutboxRequest } from '../src/domain/outbox';
@@ -7,6 +5,9 @@ import { createDraft } from '../src/domain/substances/drafts';
 import { IntakeStore } from '../src/services/storage/IntakeStore';
 import { OutboxStore } from '../src/services/storage/OutboxStore';
 import { SubstanceDraftStore } from '../src/services/storage/SubstanceDraftStore';
+
+import { buildUser } from './fixtures';
+import { buildSubstanceLine } from './fixtures/substances';
 
 export async function createPlatformWithIntake(intake: LocalIntake) {
   const platform = createFakePlatform();

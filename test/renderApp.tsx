@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { buildDrug, buildOffice, buildSchedule, buildUser, SERVER_TIME } from './fixtures';
-import { MockApi } from './MockApi';
 import { createFakePlatform } from '../dev/fakes/platform';
 import { App } from '../src/App';
 import type { ScheduledCase, User } from '../src/domain/types';
+
+import { buildDrug, buildOffice, buildSchedule, buildUser, SERVER_TIME } from './fixtures';
+import { MockApi } from './MockApi';
 
 export const API_BASE_URL = 'https://tidemark.test';
 

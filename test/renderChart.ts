@@ -1,8 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCase, buildChart, buildPatient, SERVER_TIME } from './fixtures';
-import { MockSocket } from './MockSocket';
-import { createPracticeApi, pressButton, renderSignedInApp } from './renderApp';
 import {
   COLUMN_MS,
   createMonitorReading,
@@ -11,6 +8,10 @@ import {
 } from '../src/domain/chart/cells';
 import type { Chart } from '../src/domain/chart/types';
 import { toIsoString } from '../src/domain/time';
+
+import { buildCase, buildChart, buildPatient, SERVER_TIME } from './fixtures';
+import { MockSocket } from './MockSocket';
+import { createPracticeApi, pressButton, renderSignedInApp } from './renderApp';
 
 const NORMAL_VALUES = { hr: 90, sbp: 95, dbp: 55, spo2: 99, etco2: 40, rr: 18, temp: 36.5 };
 

@@ -1,7 +1,8 @@
-import { buildUser } from './fixtures';
-import { API_BASE_URL } from './renderApp';
 import { createFakePlatform } from '../dev/fakes/platform';
 import { createRuntime } from '../src/services/runtime';
+
+import { buildUser } from './fixtures';
+import { API_BASE_URL } from './renderApp';
 
 const stopFunctions: (() => void)[] = [];
 

@@ -1,8 +1,9 @@
 import { useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import { encodePhoto } from './photoEncoding';
 import type { Camera, ViewfinderProps } from '../../src/services/platform/camera';
+
+import { encodePhoto } from './photoEncoding';
 
 const CARD_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
   <rect width="800" height="600" fill="#8d7b68"/>

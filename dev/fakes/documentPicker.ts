@@ -1,6 +1,7 @@
+import type { DocumentPicker } from '../../src/services/platform/documentPicker';
+
 import { toUploadableFile } from './fileTransfer';
 import { encodePhoto } from './photoEncoding';
-import type { DocumentPicker } from '../../src/services/platform/documentPicker';
 
 function openFileChooser(accept: string): Promise<File | null> {
   return new Promise(resolve => {

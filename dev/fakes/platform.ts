@@ -1,3 +1,6 @@
+import type { DevicePlatform } from '../../src/services/platform';
+import type { CacheStorage } from '../../src/services/platform/storage';
+
 import { createFakeBiometrics } from './biometrics';
 import { createFakeCamera } from './camera';
 import { createFakeDocumentPicker } from './documentPicker';
@@ -5,8 +8,6 @@ import { createFakeFileTransfer } from './fileTransfer';
 import { createFakeIdentityProvider } from './identity';
 import { createFakeNotifier } from './notifier';
 import { createMemoryStorage } from './storage';
-import type { DevicePlatform } from '../../src/services/platform';
-import type { CacheStorage } from '../../src/services/platform/storage';
 
 /** Returns a device for the browser preview and for tests. `setOnline` and `setInBackground` control it. */
 export function createFakePlatform(

@@ -6,6 +6,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
 import { DevSignIn } from '../DevSignIn';
+
 import { createBrowserPlatform } from './browserPlatform';
 
 const rootTag = document.getElementById('root');

@@ -1,6 +1,7 @@
-import type { AppDriver } from './AppDriver';
 import english from '../../src/translations/en/kiosk.json';
 import spanish from '../../src/translations/es/kiosk.json';
+
+import type { AppDriver } from './AppDriver';
 
 /** Pairs of fractions of the pad's width and height. */
 const SIGNATURE_POINTS = [

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { API_URL } from './environment';
-import { getTimeFromNow, MORNING_TIMEZONE } from './times';
 import type { Chart, ChartEdit, ChartFields } from '../../src/domain/chart/types';
 import type { Office, Patient, Schemas } from '../../src/domain/types';
+
+import { API_URL } from './environment';
+import { getTimeFromNow, MORNING_TIMEZONE } from './times';
 
 type Members = Record<
   'provider' | 'secondProvider' | 'anesAssistant' | 'officeStaff' | 'admin',

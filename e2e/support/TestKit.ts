@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
+import type { Schemas } from '../../src/domain/types';
+
 import type { AppDriver } from './AppDriver';
 import { API_URL } from './environment';
 import type { Practice } from './Practice';
 import { getTimeFromNow } from './times';
-import type { Schemas } from '../../src/domain/types';
 
 type Reading = Pick<Schemas['Reading'], 'kind' | 'value'> & Partial<Schemas['Reading']>;
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Billing } from '../../src/domain/billing/types';
+
 import type { AppDriver } from './AppDriver';
 import type { Appointment, Practice } from './Practice';
 import { setRate } from './rates';
 import { getTimeFromNow } from './times';
-import type { Billing } from '../../src/domain/billing/types';
 
 export const PATIENT_NAME = 'Noah Bennett';
 export const UNCONFIRMED_TEXT = "Couldn't confirm — check payment history";

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ChartEdit, ChartFields, DrugEntryInput } from '../../src/domain/chart/types';
+
 import type { Appointment, Practice } from './Practice';
 import { getTimeFromNow } from './times';
-import type { ChartEdit, ChartFields, DrugEntryInput } from '../../src/domain/chart/types';
 
 export async function scheduleCase(
   practice: Practice,

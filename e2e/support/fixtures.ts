@@ -1,9 +1,10 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { AppDriver } from './AppDriver';
-import { Practice } from './Practice';
 import accounts from '../../dev/accounts.json';
 import type { Role } from '../../src/domain/types';
+
+import { AppDriver } from './AppDriver';
+import { Practice } from './Practice';
 
 interface Fixtures {
   app: AppDriver;

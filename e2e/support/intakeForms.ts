@@ -1,6 +1,7 @@
+import type { Patient, Schemas } from '../../src/domain/types';
+
 import type { Practice } from './Practice';
 import { MORNING_TIMEZONE } from './times';
-import type { Patient, Schemas } from '../../src/domain/types';
 
 /** Submits signed forms without the kiosk. `answers` override those of a healthy patient. */
 export async function submitIntake(

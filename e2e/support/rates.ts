@@ -1,5 +1,6 @@
-import type { Practice } from './Practice';
 import type { Schemas } from '../../src/domain/types';
+
+import type { Practice } from './Practice';
 
 export async function getPayerId(practice: Practice, payerName: string): Promise<string> {
   const payers = await practice.callApi<Schemas['PayerResponse'][]>('GET', '/payers');

@@ -1,7 +1,8 @@
+import type { Schemas } from '../../src/domain/types';
+
 import type { AppDriver } from './AppDriver';
 import { buildDoseEdit, createFinishedCase } from './finishedCases';
 import type { Practice } from './Practice';
-import type { Schemas } from '../../src/domain/types';
 
 /** Charts a finished case with 20 mcg of fentanyl, and returns the chart's id. */
 export async function createFentanylCase(

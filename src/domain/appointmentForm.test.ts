@@ -1,10 +1,11 @@
+import { buildCase, buildOffice } from '../../test/fixtures';
+
 import {
   buildAppointmentFields,
   buildAppointmentValues,
   createAppointmentSchema,
 } from './appointmentForm';
 import { findFormErrors } from './validation';
-import { buildCase, buildOffice } from '../../test/fixtures';
 
 const office = buildOffice({ timezone: 'America/Los_Angeles' });
 const LATE_STARTS = [

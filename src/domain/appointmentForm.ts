@@ -1,13 +1,14 @@
 import Joi from 'joi';
 import moment from 'moment-timezone';
 
+import { t } from '../translations';
+
 import { getCaseDate } from './cases';
 import { getDeviceTimezone, ISO_DATE, type LocalDate } from './dates';
 import { formatMoney, parseMoney } from './money';
 import { type ClockTime, getClockTime } from './time';
 import type { Office, ScheduledCase } from './types';
 import { createOptionalTextSchema, createRuleSchema, setMessage } from './validation';
-import { t } from '../translations';
 
 const MAX_MINUTES = 24 * 60;
 

@@ -1,4 +1,5 @@
 import { t } from '../translations';
+
 import { addDays, getDayStart, type LocalDate } from './dates';
 import { toIsoString } from './time';
 import type { Schemas } from './types';

@@ -1,5 +1,6 @@
-import { filterByProvider } from './calendar';
 import { buildCase, buildSchedule } from '../../test/fixtures';
+
+import { filterByProvider } from './calendar';
 
 const { offices } = buildSchedule(
   buildCase({ id: 'own' }),

@@ -1,6 +1,7 @@
+import { buildCase, buildChart, buildTime } from '../../test/fixtures';
+
 import { buildCaseCard } from './caseCard';
 import { toIsoString, toMilliseconds } from './time';
-import { buildCase, buildChart, buildTime } from '../../test/fixtures';
 
 const buildSummary = (value, clockTime) => ({ value, measuredAt: buildTime(clockTime) });
 

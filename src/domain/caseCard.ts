@@ -1,4 +1,5 @@
 import { t } from '../translations';
+
 import { VITAL_KINDS } from './chart/cells';
 import { getLiveValue } from './chart/latestVitals';
 import type { MonitorSummaries } from './chart/types';

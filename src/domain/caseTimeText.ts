@@ -1,4 +1,5 @@
 import { t } from '../translations';
+
 import { formatTime, formatTimeRange } from './time';
 import type { ScheduledCase } from './types';
 

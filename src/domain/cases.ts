@@ -1,4 +1,5 @@
 import { t } from '../translations';
+
 import { countWholeMonths, getLocalDate, type LocalDate } from './dates';
 import { formatNumber } from './numbers';
 import type { AppointmentStatus, DaySchedule, ScheduledCase } from './types';

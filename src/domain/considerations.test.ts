@@ -1,5 +1,6 @@
-import { type ConsiderationBullet, listAlerts, type SectionKey } from './considerations';
 import { buildConsiderations, buildMedication } from '../../test/fixtures/considerations';
+
+import { type ConsiderationBullet, listAlerts, type SectionKey } from './considerations';
 
 function buildSection(key: SectionKey, text: string, isCritical: boolean) {
   const bullet: ConsiderationBullet = {

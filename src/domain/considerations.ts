@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
 import { t } from '../translations';
+
 import { formatDate } from './dates';
 import type { Schemas } from './types';
 import { createRequiredTextSchema } from './validation';

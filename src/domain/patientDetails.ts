@@ -1,9 +1,10 @@
+import { t } from '../translations';
+
 import { formatAge, formatWeight } from './cases';
 import { formatDate, type LocalDate } from './dates';
 import { joinDetails } from './text';
 import type { Detail, Patient } from './types';
 import { formatWeightInBothUnits } from './weight';
-import { t } from '../translations';
 
 export const SEXES = ['female', 'male', 'other'] as const;
 

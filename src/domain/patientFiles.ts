@@ -1,4 +1,5 @@
 import { t } from '../translations';
+
 import { formatDate, getDeviceTimezone, getLocalDate } from './dates';
 import { formatNumber } from './numbers';
 import { joinDetails } from './text';

@@ -1,6 +1,7 @@
+import { buildPatient } from '../../test/fixtures';
+
 import { buildPatientValues, createPatientSchema, splitAllergies } from './patientForm';
 import { findFormErrors } from './validation';
-import { buildPatient } from '../../test/fixtures';
 
 function findErrors(values) {
   return findFormErrors(createPatientSchema('2027-01-12'), {

@@ -1,5 +1,7 @@
 import Joi from 'joi';
 
+import { t } from '../translations';
+
 import { parseDateOfBirth } from './dateOfBirth';
 import { formatDate, type LocalDate } from './dates';
 import { formatNumber } from './numbers';
@@ -11,7 +13,6 @@ import {
   MAX_NAME_LENGTH,
 } from './validation';
 import { convertWeightText, MAX_WEIGHTS, parseWeight, type WeightUnit } from './weight';
-import { t } from '../translations';
 
 const MAX_ALLERGY_COUNT = 50;
 

@@ -1,4 +1,5 @@
 import { t } from '../translations';
+
 import type { DateRange } from './dateRange';
 import { formatMoney } from './money';
 import { formatAgeBand } from './rates';

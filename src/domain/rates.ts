@@ -1,4 +1,5 @@
 import { t } from '../translations';
+
 import { formatMoney } from './money';
 import type { Schemas } from './types';
 

@@ -1,5 +1,6 @@
-import { getAcknowledgmentKey, planCase } from './sendPlan';
 import { buildCase, buildChart } from '../../test/fixtures';
+
+import { getAcknowledgmentKey, planCase } from './sendPlan';
 
 const CLEAN_REVIEW = { version: 4, blockers: [], warnings: [] };
 const WARNING = { code: 'noAsaClass', columns: [] };

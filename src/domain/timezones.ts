@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 
-import { normalizeText } from './text';
 import { t } from '../translations';
+
+import { normalizeText } from './text';
 
 const COMMON_TIMEZONES = [
   'America/New_York',

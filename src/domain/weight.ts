@@ -1,7 +1,8 @@
+import { t } from '../translations';
+
 import { countWholeMonths, type LocalDate } from './dates';
 import { formatNumber, roundTo } from './numbers';
 import { POUNDS_PER_KG } from './units';
-import { t } from '../translations';
 
 export type WeightUnit = 'kg' | 'lb';
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { useToast } from './useToast';
 import { getErrorMessage } from '../network/apiError';
+
+import { useToast } from './useToast';
 
 /** For requests that take effect at once, outside a form's Save. */
 export function useActionRunner() {

@@ -1,12 +1,13 @@
-import { useCurrentUser, usePermission } from './useCurrentUser';
-import { useDaySchedule } from './useSchedule';
-import { useStoreSelector } from './useStore';
-import { useToday } from './useToday';
 import { isCaseRunning, isOnTeam, listCases } from '../domain/cases';
 import { addDays } from '../domain/dates';
 import { HOUR_MS, toMilliseconds } from '../domain/time';
 import type { ScheduledCase } from '../domain/types';
 import { getCurrentTime } from '../network/serverClock';
+
+import { useCurrentUser, usePermission } from './useCurrentUser';
+import { useDaySchedule } from './useSchedule';
+import { useStoreSelector } from './useStore';
+import { useToday } from './useToday';
 
 const MAX_ACTIVE_DURATION_MS = 12 * HOUR_MS;
 

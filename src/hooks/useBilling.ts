@@ -1,8 +1,6 @@
 import { useIsMutating, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getMoneyRequestKey } from './useBillingChanges';
-import { useStoreDispatch, useStoreSelector } from './useStore';
 import { getAttemptOutcome } from '../domain/billing/status';
 import type { Billing, BillingTotals } from '../domain/billing/types';
 import { getCaseDate } from '../domain/cases';
@@ -10,6 +8,9 @@ import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import type { ScheduledCase } from '../domain/types';
 import { getBillingQuery, getDayBillingQuery } from '../services/api/billing';
 import { paymentsActions } from '../shared/redux/paymentsSlice';
+
+import { getMoneyRequestKey } from './useBillingChanges';
+import { useStoreDispatch, useStoreSelector } from './useStore';
 
 const FAST_POLL_INTERVAL_MS = 3 * SECOND_MS;
 

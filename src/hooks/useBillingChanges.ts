@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 import { v4 as generateId } from 'uuid';
 
-import { useRuntime } from './useRuntime';
 import type { Billing, PaymentAttempt } from '../domain/billing/types';
 import { toIsoString } from '../domain/time';
 import { ApiError, isRefusal } from '../network/apiError';
@@ -15,6 +14,8 @@ import { getCurrentTime } from '../network/serverClock';
 import { getBillingQuery } from '../services/api/billing';
 import { SCHEDULE_KEY } from '../services/api/schedule';
 import { paymentsActions } from '../shared/redux/paymentsSlice';
+
+import { useRuntime } from './useRuntime';
 
 const ATTEMPT_LIFETIME_MS = 2 * REQUEST_TIMEOUT_MS;
 const REFUSAL_STATUS = 409;

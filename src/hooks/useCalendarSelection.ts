@@ -1,7 +1,8 @@
-import { useStoreDispatch, useStoreSelector } from './useStore';
-import { useToday } from './useToday';
 import type { LocalDate } from '../domain/dates';
 import { calendarActions } from '../shared/redux/calendarSlice';
+
+import { useStoreDispatch, useStoreSelector } from './useStore';
+import { useToday } from './useToday';
 
 /** The calendar's date and provider. The provider is remembered across launches. */
 export function useCalendarSelection() {

@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useLatestVitals } from './useLiveVitals';
-import { usePlatform } from './useRuntime';
 import { buildCaseCard } from '../domain/caseCard';
 import type { Chart } from '../domain/chart/types';
 import { SECOND_MS } from '../domain/time';
 import type { ScheduledCase } from '../domain/types';
 import { getClockOffset, getCurrentTime } from '../network/serverClock';
+
+import { useLatestVitals } from './useLiveVitals';
+import { usePlatform } from './useRuntime';
 
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 

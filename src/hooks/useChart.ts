@@ -1,10 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 
-import { useCurrentUser } from './useCurrentUser';
-import { usePendingEntries } from './useOutbox';
-import { useRuntime } from './useRuntime';
-import { useStoreSelector } from './useStore';
 import { createEmptyChart } from '../domain/chart/emptyChart';
 import { applyOperations } from '../domain/chart/overlay';
 import type { Chart, ChartEdit } from '../domain/chart/types';
@@ -14,6 +10,11 @@ import type { ScheduledCase } from '../domain/types';
 import { isRefusal } from '../network/apiError';
 import { getChartQuery } from '../services/api/charts';
 import { openChartStream } from '../services/sync/chartStream';
+
+import { useCurrentUser } from './useCurrentUser';
+import { usePendingEntries } from './useOutbox';
+import { useRuntime } from './useRuntime';
+import { useStoreSelector } from './useStore';
 
 /** Returns the server's chart with this device's pending edits applied. */
 export function useChart(scheduledCase: ScheduledCase) {

@@ -1,16 +1,17 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
+import { listCases } from '../domain/cases';
+import type { LocalDate } from '../domain/dates';
+import type { DownloadSource } from '../services/api/downloads';
+import { getChartPdfSource, getDayZipSource } from '../services/api/exports';
+
 import { useConfirmation } from './useConfirmation';
 import { useFileExport } from './useFileExport';
 import { useIsOnline } from './useIsOnline';
 import { useRuntime } from './useRuntime';
 import { useDaySchedule } from './useSchedule';
 import { useToast } from './useToast';
-import { listCases } from '../domain/cases';
-import type { LocalDate } from '../domain/dates';
-import type { DownloadSource } from '../services/api/downloads';
-import { getChartPdfSource, getDayZipSource } from '../services/api/exports';
 
 /** The server builds the file, so this asks first if the outbox holds edits that belong in it. */
 function useSyncedExport(source: DownloadSource, includesChart: (chartId: string) => boolean) {

@@ -1,6 +1,7 @@
-import { useStoreSelector } from './useStore';
 import { hasPermission, type Permission } from '../domain/permissions';
 import type { User } from '../domain/types';
+
+import { useStoreSelector } from './useStore';
 
 export function useCurrentUser(): User {
   const user = useStoreSelector(state => state.session.user);

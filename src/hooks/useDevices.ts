@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { getDevicesQuery, revokeDevice } from '../services/api/devices';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function useDevices() {
   return useQuery(getDevicesQuery());

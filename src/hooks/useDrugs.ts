@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { getDrugsQuery, saveDrug } from '../services/api/drugs';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function useDrugs() {
   return useQuery(getDrugsQuery());

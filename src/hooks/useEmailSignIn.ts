@@ -3,9 +3,10 @@ import { useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import { v4 as generateId } from 'uuid';
 
-import { usePlatform } from './useRuntime';
 import { isRefusal } from '../network/apiError';
 import { requestEmailCode, verifyEmailCode } from '../services/api/auth';
+
+import { usePlatform } from './useRuntime';
 
 /** A mutation that keeps its `requestId` while it repeats an input whose outcome is unknown. */
 function useIdempotentMutation<Input, Result>(

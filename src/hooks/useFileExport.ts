@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlatform } from './useRuntime';
-import { useToast } from './useToast';
 import { getErrorMessage } from '../network/apiError';
 import { downloadFile, type DownloadSource } from '../services/api/downloads';
+
+import { usePlatform } from './useRuntime';
+import { useToast } from './useToast';
 
 /** Downloads a file and opens the share sheet. A failure is shown as a toast. */
 export function useFileExport() {

@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
-import { useConfirmation } from './useConfirmation';
-import { usePlatform } from './useRuntime';
-import { useToast } from './useToast';
 import { MAX_FILE_BYTES } from '../domain/patientFiles';
 import { getErrorMessage, hasErrorCode, isRefusal } from '../network/apiError';
 import { getPatientFilesQuery } from '../services/api/files';
 import { uploadFile } from '../services/api/uploads';
 import type { UploadableFile } from '../services/platform/fileTransfer';
+
+import { useConfirmation } from './useConfirmation';
+import { usePlatform } from './useRuntime';
+import { useToast } from './useToast';
 
 /** Picks a file and adds it to a patient's files. The upload continues if the screen closes. */
 export function useFileUpload(patientId: string) {

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import {
   GATEWAY_SETTINGS_KEY,
   getGatewaySettingsQuery,
@@ -8,6 +7,8 @@ import {
   setGatewayKey,
 } from '../services/api/billing';
 import { SCHEDULE_KEY } from '../services/api/schedule';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function useGatewaySettings() {
   return useQuery(getGatewaySettingsQuery());

@@ -1,12 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { usePlatform } from './useRuntime';
 import { verifyIdentity } from '../services/api/auth';
 import {
   IDENTITY_PROVIDER_NAMES,
   type IdentityCredential,
   type IdentityProviderName,
 } from '../services/platform/identity';
+
+import { usePlatform } from './useRuntime';
 
 /** Lists the identity providers that can work on this device and build. */
 export function useAvailableProviders() {

@@ -2,10 +2,6 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
-import { useStoreSelector } from './useStore';
-import { useToast } from './useToast';
-import { useToday } from './useToday';
 import { listCases } from '../domain/cases';
 import type { Allergy } from '../domain/chart/allergies';
 import { compareSignedIntakes, findLocalIntake, listSubmissions } from '../domain/intake/status';
@@ -17,6 +13,11 @@ import {
   saveConsentText,
 } from '../services/api/intake';
 import { getDayScheduleQuery } from '../services/api/schedule';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
+import { useStoreSelector } from './useStore';
+import { useToast } from './useToast';
+import { useToday } from './useToday';
 
 const refetchInterval = 10 * MINUTE_MS;
 

@@ -1,11 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useIsOnline } from './useIsOnline';
-import { usePendingEntries } from './useOutbox';
 import type { KitSession } from '../domain/kits';
 import { SECOND_MS } from '../domain/time';
 import type { Kit } from '../domain/types';
 import { getKitSessionsQuery, getKitSignalQuery, getKitsQuery } from '../services/api/kits';
+
+import { useIsOnline } from './useIsOnline';
+import { usePendingEntries } from './useOutbox';
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 

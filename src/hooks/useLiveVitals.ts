@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { useStoreSelector } from './useStore';
 import {
   type ColumnCells,
   createMonitorReading,
@@ -13,6 +12,8 @@ import type { Chart, MonitorSummaries } from '../domain/chart/types';
 import { toIsoString } from '../domain/time';
 import type { ChartStreamState } from '../shared/redux/chartStreamSlice';
 import type { AppState } from '../shared/redux/store';
+
+import { useStoreSelector } from './useStore';
 
 function selectStream(
   state: AppState,

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { createOffice, deleteOffice, getOfficesQuery, updateOffice } from '../services/api/offices';
 import { SCHEDULE_KEY } from '../services/api/schedule';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 /** Includes archived offices, which old records still name. */
 export function useOffices() {

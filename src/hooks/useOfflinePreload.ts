@@ -1,8 +1,6 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { usePermission } from './useCurrentUser';
-import { useToday } from './useToday';
 import { listCases } from '../domain/cases';
 import { addDays, type LocalDate } from '../domain/dates';
 import { MINUTE_MS } from '../domain/time';
@@ -14,6 +12,9 @@ import { getOrganizationQuery } from '../services/api/organization';
 import { getDayScheduleQuery } from '../services/api/schedule';
 import { getStaffQuery } from '../services/api/staff';
 import { getTemplatesQuery } from '../services/api/templates';
+
+import { usePermission } from './useCurrentUser';
+import { useToday } from './useToday';
 
 const refetchInterval = 10 * MINUTE_MS;
 

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { getOrganizationQuery, updateOrganization } from '../services/api/organization';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function useOrganization() {
   return useQuery(getOrganizationQuery());

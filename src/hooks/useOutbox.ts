@@ -1,6 +1,5 @@
 import { shallowEqual } from 'react-redux';
 
-import { useStoreSelector } from './useStore';
 import {
   changesCaseTimes,
   isKitEntry,
@@ -8,6 +7,8 @@ import {
   listOperations,
   type OutboxEntry,
 } from '../domain/outbox';
+
+import { useStoreSelector } from './useStore';
 
 function useChartEntries(
   chartId: string,

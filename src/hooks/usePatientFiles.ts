@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { usePlatform } from './useRuntime';
 import { downloadFile } from '../services/api/downloads';
 import { getFileSource, getPatientFilesQuery } from '../services/api/files';
+
+import { usePlatform } from './useRuntime';
 
 export function usePatientFiles(patientId: string) {
   return useQuery(getPatientFilesQuery(patientId));

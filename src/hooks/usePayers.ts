@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { createPayer, getPayersQuery, updatePayer } from '../services/api/payers';
 import { SCHEDULE_KEY } from '../services/api/schedule';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function usePayers() {
   return useQuery(getPayersQuery());

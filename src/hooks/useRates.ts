@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { getOrganizationQuery, updateOrganization } from '../services/api/organization';
 import { PRODUCTION_KEY } from '../services/api/production';
 import {
@@ -11,6 +10,8 @@ import {
   setRate,
 } from '../services/api/rates';
 import { SCHEDULE_KEY } from '../services/api/schedule';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 const RATE_DEPENDENT_KEYS = [getRateTableQuery().queryKey, SCHEDULE_KEY];
 

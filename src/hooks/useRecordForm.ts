@@ -3,10 +3,11 @@ import type Joi from 'joi';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as generateId } from 'uuid';
 
-import { useScreenForm } from './useScreenForm';
-import { useToast } from './useToast';
 import { getChangedFields, hasChanges } from '../domain/changes';
 import { hasErrorCode } from '../network/apiError';
+
+import { useScreenForm } from './useScreenForm';
+import { useToast } from './useToast';
 
 interface VersionedRecord {
   id: string;

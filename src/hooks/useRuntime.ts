@@ -1,8 +1,9 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { DevicePlatform } from '../services/platform';
 import type { Runtime } from '../services/runtime';
+
+import { useRequiredContext } from './useRequiredContext';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 

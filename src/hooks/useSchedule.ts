@@ -1,7 +1,5 @@
 import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useCurrentUser } from './useCurrentUser';
-import { useStoreSelector } from './useStore';
 import { listCases } from '../domain/cases';
 import { overlayCase, overlaySchedule } from '../domain/chart/scheduleOverlay';
 import type { LocalDate } from '../domain/dates';
@@ -13,6 +11,9 @@ import {
   getMonthScheduleQuery,
   SCHEDULE_KEY,
 } from '../services/api/schedule';
+
+import { useCurrentUser } from './useCurrentUser';
+import { useStoreSelector } from './useStore';
 
 const POLL_INTERVAL_MS = 60 * SECOND_MS;
 

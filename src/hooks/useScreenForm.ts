@@ -2,9 +2,10 @@ import { type FormikValues, useFormik } from 'formik';
 import type Joi from 'joi';
 import { useState } from 'react';
 
+import { findFormErrors } from '../domain/validation';
+
 import { useDiscardGuard } from './useDiscardGuard';
 import { useToast } from './useToast';
-import { findFormErrors } from '../domain/validation';
 
 interface ScreenFormOptions<Values> {
   initialValues: Values;

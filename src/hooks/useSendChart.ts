@@ -7,8 +7,6 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { usePlatform } from './useRuntime';
-import { useStoreDispatch, useStoreSelector } from './useStore';
 import type { Chart } from '../domain/chart/types';
 import type { ChartReview } from '../domain/sendPlan';
 import { SECOND_MS } from '../domain/time';
@@ -18,6 +16,9 @@ import { fetchChart, getChartQuery } from '../services/api/charts';
 import { SCHEDULE_KEY } from '../services/api/schedule';
 import { getChartReviewQuery, sendChart } from '../services/api/submissions';
 import { sendsActions, type UnconfirmedSend } from '../shared/redux/sendsSlice';
+
+import { usePlatform } from './useRuntime';
+import { useStoreDispatch, useStoreSelector } from './useStore';
 
 const RECONCILE_INTERVAL_MS = 3 * SECOND_MS;
 // A chart that is still a draft this long after the request was not sent.

@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
+import { listSubmissions } from '../domain/intake/status';
+
 import { useConfirmation } from './useConfirmation';
 import { useUnsyncedCount } from './useOutbox';
 import { useRuntime } from './useRuntime';
 import { useStoreSelector } from './useStore';
 import { useStoredSubstanceDrafts } from './useSubstanceDrafts';
-import { listSubmissions } from '../domain/intake/status';
 
 /** Describes the work that only this device has. Returns an empty string if there is none. */
 function useUnsyncedWarning(): string {

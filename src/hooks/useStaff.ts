@@ -1,7 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
-import { useStoreDispatch } from './useStore';
 import type { Schemas } from '../domain/types';
 import {
   createStaffMember,
@@ -11,6 +9,9 @@ import {
   updateStaffMember,
 } from '../services/api/staff';
 import { sessionActions } from '../shared/redux/sessionSlice';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
+import { useStoreDispatch } from './useStore';
 
 export function useStaff() {
   return useQuery(getStaffQuery());

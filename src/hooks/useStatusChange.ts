@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useScheduleRefresh } from './useSchedule';
-import { useToast } from './useToast';
 import type { Appointment, ScheduledCase } from '../domain/types';
 import { getErrorMessage, isRefusal } from '../network/apiError';
 import { updateAppointment } from '../services/api/appointments';
+
+import { useScheduleRefresh } from './useSchedule';
+import { useToast } from './useToast';
 
 type StatusFields = Pick<Appointment, 'status' | 'cancelReason'>;
 

@@ -6,7 +6,6 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { useToday } from './useToday';
 import type { Chart } from '../domain/chart/types';
 import type { Schemas } from '../domain/types';
 import { SCHEDULE_KEY } from '../services/api/schedule';
@@ -16,6 +15,8 @@ import {
   getOutstandingChartsQuery,
   signAddendum,
 } from '../services/api/submissions';
+
+import { useToday } from './useToday';
 
 export function useOutstandingCharts() {
   return useQuery(getOutstandingChartsQuery(useToday()));

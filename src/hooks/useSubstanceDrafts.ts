@@ -1,9 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SubstanceDraft } from '../domain/substances/types';
+
 import { useRuntime } from './useRuntime';
 import { useToast } from './useToast';
-import type { SubstanceDraft } from '../domain/substances/types';
 
 /** The signed-in user's unsaved log entries on this device. */
 export function useStoredSubstanceDrafts(): readonly SubstanceDraft[] {

@@ -1,9 +1,6 @@
 import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
-import { useIsOnline } from './useIsOnline';
-import { useSubstanceDrafts } from './useSubstanceDrafts';
 import type { Chart } from '../domain/chart/types';
 import type { SubstanceDraft, SubstanceLogFilter } from '../domain/substances/types';
 import { SECOND_MS } from '../domain/time';
@@ -14,6 +11,10 @@ import {
   saveSubstanceEntry,
   SUBSTANCES_QUERY_KEY,
 } from '../services/api/substances';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
+import { useIsOnline } from './useIsOnline';
+import { useSubstanceDrafts } from './useSubstanceDrafts';
 
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;

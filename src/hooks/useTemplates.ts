@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { deleteTemplate, getTemplatesQuery, saveTemplate } from '../services/api/templates';
+
+import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function useTemplates() {
   return useQuery(getTemplatesQuery());

@@ -1,7 +1,8 @@
-import { useCurrentTime } from './useCurrentTime';
-import { useOffices } from './useOffices';
 import { getPracticeToday, type LocalDate } from '../domain/dates';
 import { MINUTE_MS } from '../domain/time';
+
+import { useCurrentTime } from './useCurrentTime';
+import { useOffices } from './useOffices';
 
 export function useToday(): LocalDate {
   const now = useCurrentTime(MINUTE_MS);

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePermission } from './useCurrentUser';
-import { usePayerName } from './usePayers';
-import { useStaffNames } from './useStaff';
 import { getCaseDate } from '../domain/cases';
 import { formatDate } from '../domain/dates';
 import { formatMoney } from '../domain/money';
 import { formatScheduledRange } from '../domain/scheduledRange';
 import type { Detail, ScheduledCase } from '../domain/types';
+
+import { usePermission } from './useCurrentUser';
+import { usePayerName } from './usePayers';
+import { useStaffNames } from './useStaff';
 
 /** Returns a function that lists an appointment's fields as users read them. */
 export function useVisitDetails(): (scheduledCase: ScheduledCase) => Detail[] {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from './useConfirmation';
 import { formatAge } from '../domain/cases';
 import type { LocalDate } from '../domain/dates';
 import { formatWeightInBothUnits, isWeightPlausible } from '../domain/weight';
+
+import { useConfirmation } from './useConfirmation';
 
 /** Returns a function that asks about a weight that is implausible for the age, and resolves to whether to keep it. */
 export function useWeightConfirmation() {

@@ -2,11 +2,12 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ActiveCaseTasks } from './ActiveCaseTasks';
 import { useIntakePreload, useIntakeRefusalToast } from '../hooks/useIntake';
 import { useOfflinePreload } from '../hooks/useOfflinePreload';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSubstanceDraftSync } from '../hooks/useSubstances';
+
+import { ActiveCaseTasks } from './ActiveCaseTasks';
 import { billingScreens } from './areas/billing';
 import { chartScreens } from './areas/chart';
 import { considerationScreens } from './areas/considerations';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SignedInContent } from './SignedInContent';
 import { ConfirmationProvider } from '../components/common/ConfirmationProvider';
 import { Stack } from '../components/common/Layout';
 import { Logo } from '../components/common/Logo';
@@ -12,6 +11,8 @@ import { LockScreen } from '../screens/Lock/LockScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import type { SignOutReason } from '../services/session/SessionManager';
 import { colors } from '../styles/colors';
+
+import { SignedInContent } from './SignedInContent';
 
 interface SessionGateProps {
   signInFooter: ReactNode;

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { RootStack } from './RootStack';
 import { ConfirmationProvider } from '../components/common/ConfirmationProvider';
 import { Stack } from '../components/common/Layout';
 import { ToastProvider } from '../components/common/ToastProvider';
 import { useStoreSelector } from '../hooks/useStore';
 import { KioskScreen } from '../screens/Kiosk/KioskScreen';
+
+import { RootStack } from './RootStack';
 
 interface SignedInContentProps {
   /** True beneath the lock and in the background. */

@@ -1,17 +1,19 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
-import type { DevicePlatform } from './platform';
 import { configureHttpClient } from '../network/httpClient';
 import { createQueryClient, createQueryPersister } from '../network/queryClient';
+import { type AppStore, createAppStore } from '../shared/redux/store';
+
 import { IntakeQueue } from './intake/IntakeQueue';
 import { Kiosk } from './intake/Kiosk';
+import type { DevicePlatform } from './platform';
 import { AutoLock } from './session/AutoLock';
 import { SessionManager, type SignOutReason } from './session/SessionManager';
 import { UserData } from './session/UserData';
 import { EncryptedCache } from './storage/EncryptedCache';
 import { SubstanceDraftStore } from './storage/SubstanceDraftStore';
 import { Outbox } from './sync/Outbox';
-import { type AppStore, createAppStore } from '../shared/redux/store';
+
 
 /** The stateful services of one sign-in. Signing out discards them, so nothing reaches the next user. */
 export interface Runtime {

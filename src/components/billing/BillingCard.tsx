@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow } from './AmountRow';
-import { BillingStatusPill } from './BillingStatusPill';
 import { getBalanceDue } from '../../domain/billing/status';
 import { describeOverage } from '../../domain/billing/text';
 import type { Billing } from '../../domain/billing/types';
@@ -15,6 +13,9 @@ import { getErrorMessage } from '../../network/apiError';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+
+import { AmountRow } from './AmountRow';
+import { BillingStatusPill } from './BillingStatusPill';
 
 interface BillingCardProps {
   scheduledCase: ScheduledCase;

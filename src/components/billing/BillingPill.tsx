@@ -1,7 +1,8 @@
-import { BillingStatusPill } from './BillingStatusPill';
 import type { ScheduledCase } from '../../domain/types';
 import { useBillingTotals } from '../../hooks/useBilling';
 import { usePermission } from '../../hooks/useCurrentUser';
+
+import { BillingStatusPill } from './BillingStatusPill';
 
 interface BillingPillProps {
   scheduledCase: ScheduledCase;

@@ -3,11 +3,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { ActualTime } from './ActualTime';
-import { AllergyPill } from './AllergyPill';
-import { DrawerActions } from './DrawerActions';
-import { RepeatBadgeButton } from './RepeatBadge';
-import { StatusSelector } from './StatusSelector';
 import { getCaseDate } from '../../domain/cases';
 import {
   formatDemographics,
@@ -30,6 +25,12 @@ import { Sheet, SheetTitle } from '../common/Sheet';
 import { ConsiderationsCard } from '../considerations/ConsiderationsCard';
 import { FilesCard } from '../files/FilesCard';
 import { IntakeCard } from '../intake/IntakeCard';
+
+import { ActualTime } from './ActualTime';
+import { AllergyPill } from './AllergyPill';
+import { DrawerActions } from './DrawerActions';
+import { RepeatBadgeButton } from './RepeatBadge';
+import { StatusSelector } from './StatusSelector';
 
 // On a small phone, a longer word fits beside the status selector only without the avatar.
 const MAX_WORD_LENGTH_WITH_AVATAR = 12;

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { VisitSummarySheet } from './VisitSummarySheet';
 import { formatDate } from '../../domain/dates';
 import type { VisitSummary } from '../../domain/types';
 import { usePermission } from '../../hooks/useCurrentUser';
@@ -15,6 +14,8 @@ import { AppText } from '../common/AppText';
 import { layoutStyles, Row, Stack } from '../common/Layout';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
+
+import { VisitSummarySheet } from './VisitSummarySheet';
 
 export function RepeatBadge({ visit }: { visit: VisitSummary }) {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CancellationSheet } from './CancellationSheet';
-import { STATUS_APPEARANCE } from './StatusPill';
 import { getDisplayStatus } from '../../domain/cases';
 import type { AppointmentStatus, ScheduledCase } from '../../domain/types';
 import { useStatusChange } from '../../hooks/useStatusChange';
@@ -10,6 +8,9 @@ import { Stack } from '../common/Layout';
 import { MenuButton } from '../common/MenuButton';
 import { buildOptions } from '../common/options';
 import { OptionSheet } from '../common/OptionSheet';
+
+import { CancellationSheet } from './CancellationSheet';
+import { STATUS_APPEARANCE } from './StatusPill';
 
 const STATUSES: AppointmentStatus[] = [
   'evaluation',

@@ -4,10 +4,11 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Row, Stack } from './Layout';
 import { type Tone, tones } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { Row, Stack } from './Layout';
 
 interface BannerProps {
   title: string;

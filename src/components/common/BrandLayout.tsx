@@ -10,11 +10,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
+import { colors } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Stack } from './Layout';
 import { Logo } from './Logo';
-import { colors } from '../../styles/colors';
-import { spacing } from '../../styles/metrics';
 
 const BREATH_WIDTH = 98;
 const BREATH_PATH =

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { colors, tones } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { layoutStyles } from './Layout';
 import { Touchable } from './Touchable';
-import { colors, tones } from '../../styles/colors';
-import { radii, sizes, spacing } from '../../styles/metrics';
 
 const VARIANT_COLORS = {
   primary: tones.solid,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { layoutStyles, Row, Stack, type StackProps } from './Layout';
 import { colors, shadows } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { layoutStyles, Row, Stack, type StackProps } from './Layout';
 
 interface CardProps extends StackProps {
   title?: string;

@@ -2,12 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { layoutStyles, Row, Stack } from './Layout';
 import { getErrorMessage } from '../../network/apiError';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { layoutStyles, Row, Stack } from './Layout';
 
 const LINE_WIDTHS = ['45%', '85%', '70%'] as const;
 

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
+import { colors } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Stack } from './Layout';
 import { Touchable } from './Touchable';
-import { colors } from '../../styles/colors';
-import { radii, sizes, spacing } from '../../styles/metrics';
 
 interface CheckRowProps {
   label: string;

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import { colors } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { Row } from './Layout';
 import type { Option, OptionValue } from './options';
 import { Touchable } from './Touchable';
-import { colors } from '../../styles/colors';
-import { radii, sizes, spacing } from '../../styles/metrics';
 
 export interface ChipGroupProps<Value extends OptionValue> extends FieldProps {
   options: readonly Option<Value>[];

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { ConfirmationContext, type ConfirmationOptions } from '../../hooks/useConfirmation';
+import { colors } from '../../styles/colors';
+import { radii, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Stack } from './Layout';
-import { ConfirmationContext, type ConfirmationOptions } from '../../hooks/useConfirmation';
-import { colors } from '../../styles/colors';
-import { radii, spacing } from '../../styles/metrics';
 
 interface ConfirmationRequest extends ConfirmationOptions {
   resolve: (isConfirmed: boolean) => void;

@@ -1,9 +1,10 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from './Banner';
 import type { Detail } from '../../domain/types';
 import type { EditConflict } from '../../hooks/useRecordForm';
+
+import { Banner } from './Banner';
 
 interface ConflictBannerProps<Stored> {
   conflict: EditConflict<Stored> | null;

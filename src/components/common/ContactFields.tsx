@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
+
 import { FormTextField } from './FormTextField';
 import type { TextFieldProps } from './TextField';
-import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
 
 export function NameField(fieldProps: TextFieldProps & { name: string }) {
   return (

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import type { LocalDate } from '../../domain/dates';
+import { useToday } from '../../hooks/useToday';
+
 import { Button } from './Button';
 import { MonthCalendar } from './MonthCalendar';
 import { Sheet } from './Sheet';
-import type { LocalDate } from '../../domain/dates';
-import { useToday } from '../../hooks/useToday';
 
 interface DatePickerSheetProps {
   title: string;

@@ -2,15 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { ChipGroup } from './ChipGroup';
-import { Stack } from './Layout';
-import { MonthGrid } from './MonthGrid';
-import { buildOptions } from './options';
-import { PagerRow } from './PagerRow';
-import { Sheet } from './Sheet';
-import { Touchable } from './Touchable';
 import {
   createDateRange,
   type DateRange,
@@ -25,6 +16,16 @@ import { addMonths, formatDate, type LocalDate } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ChipGroup } from './ChipGroup';
+import { Stack } from './Layout';
+import { MonthGrid } from './MonthGrid';
+import { buildOptions } from './options';
+import { PagerRow } from './PagerRow';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
 
 const MAX_WEEK_COUNT = 6;
 

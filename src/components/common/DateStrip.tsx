@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { SwipeArea } from './SwipeArea';
-import { Touchable } from './Touchable';
 import { addDays, formatDate, listWeekDates, type LocalDate } from '../../domain/dates';
 import { useBookedDates } from '../../hooks/useSchedule';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { SwipeArea } from './SwipeArea';
+import { Touchable } from './Touchable';
 
 interface DateStripProps {
   value: LocalDate;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Detail } from '../../domain/types';
+
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { DetailRow } from './DetailRow';
-import type { Detail } from '../../domain/types';
 
 interface DetailCardProps {
   title?: string;

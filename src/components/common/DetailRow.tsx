@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Row } from './Layout';
-import { spacing } from '../../styles/metrics';
 
 /** A read-only label and value. It renders nothing without a value. */
 export function DetailRow({ label, value }: { label: string; value: string | null | undefined }) {

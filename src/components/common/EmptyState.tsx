@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Tone } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Stack } from './Layout';
-import type { Tone } from '../../styles/colors';
-import { spacing } from '../../styles/metrics';
 
 interface EmptyStateProps {
   icon: LucideIcon;

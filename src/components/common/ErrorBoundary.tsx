@@ -1,10 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 
+import { t } from '../../translations';
+
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
-import { t } from '../../translations';
 
 interface ErrorBoundaryProps {
   onError?: () => void;

@@ -2,9 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { colors } from '../../styles/colors';
+
 import { AppText } from './AppText';
 import { layoutStyles, Row, Stack } from './Layout';
-import { colors } from '../../styles/colors';
 
 export interface FieldProps {
   label: string;

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { type ColorName, colors } from '../../styles/colors';
 import { radii, sizes } from '../../styles/metrics';
+
+import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   icon: LucideIcon;

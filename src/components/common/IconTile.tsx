@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 
-import { Stack } from './Layout';
 import { type Tone, tones } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+
+import { Stack } from './Layout';
 
 interface IconTileProps {
   icon: LucideIcon;

@@ -1,8 +1,9 @@
-import { AppText } from './AppText';
-import { Stack } from './Layout';
 import { getInitials } from '../../domain/text';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { Stack } from './Layout';
 
 export function InitialsAvatar({ name, size = 48 }: { name: string; size?: number }) {
   return (

@@ -2,15 +2,16 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Row, Stack } from './Layout';
-import { TextField, type TextFieldProps } from './TextField';
-import { Touchable } from './Touchable';
 import { applyKey, BACKSPACE_KEY } from '../../domain/keypad';
 import { usePlatform } from '../../hooks/useRuntime';
 import { colors } from '../../styles/colors';
 import { radii, sizes } from '../../styles/metrics';
 import { fontScaleLimits, textStyles } from '../../styles/typography';
+
+import { AppText } from './AppText';
+import { Row, Stack } from './Layout';
+import { TextField, type TextFieldProps } from './TextField';
+import { Touchable } from './Touchable';
 
 const KEY_ROWS = [
   ['1', '2', '3'],

@@ -2,11 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { type ColorName, colors } from '../../styles/colors';
+import { sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Divider, Row, Stack } from './Layout';
 import { Touchable } from './Touchable';
-import { type ColorName, colors } from '../../styles/colors';
-import { sizes, spacing } from '../../styles/metrics';
 
 interface ListRowProps {
   title: string;

@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { colors, type Tone, tones } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { layoutStyles } from './Layout';
 import { Touchable } from './Touchable';
-import { colors, type Tone, tones } from '../../styles/colors';
-import { radii, sizes, spacing } from '../../styles/metrics';
 
 interface MenuButtonProps {
   /** What the button chooses, for screen readers. */

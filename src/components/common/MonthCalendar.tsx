@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Stack } from './Layout';
-import { MonthGrid } from './MonthGrid';
-import { PagerRow } from './PagerRow';
-import { Touchable } from './Touchable';
 import { addMonths, formatDate, type LocalDate } from '../../domain/dates';
 import { useBookedDates } from '../../hooks/useSchedule';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { Stack } from './Layout';
+import { MonthGrid } from './MonthGrid';
+import { PagerRow } from './PagerRow';
+import { Touchable } from './Touchable';
 
 interface MonthCalendarProps {
   value: LocalDate;

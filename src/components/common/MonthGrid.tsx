@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from './AppText';
-import { layoutStyles, Row, Stack } from './Layout';
 import {
   formatDate,
   isSameMonth,
@@ -9,6 +7,9 @@ import {
   listWeekDates,
   type LocalDate,
 } from '../../domain/dates';
+
+import { AppText } from './AppText';
+import { layoutStyles, Row, Stack } from './Layout';
 
 interface MonthGridProps {
   /** Any date in the month. */

@@ -2,11 +2,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { colors, tones } from '../../styles/colors';
+import { radii, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { layoutStyles, Row } from './Layout';
 import { IsInSheetContext } from './Sheet';
-import { colors, tones } from '../../styles/colors';
-import { radii, spacing } from '../../styles/metrics';
 
 /** The thin bar above content that may be out of date. */
 export function NoticeBar({ message }: { message: string }) {

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
+import { colors } from '../../styles/colors';
+import { radii, spacing } from '../../styles/metrics';
+
 import { Divider, layoutStyles } from './Layout';
 import { QueryView } from './QueryView';
 import { PullToRefresh } from './Screen';
-import { colors } from '../../styles/colors';
-import { radii, spacing } from '../../styles/metrics';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { layoutStyles, Row, Stack } from './Layout';
 import { type Tone, tones } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { layoutStyles, Row, Stack } from './Layout';
 
 interface PillProps {
   label: string;

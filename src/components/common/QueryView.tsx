@@ -2,12 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../network/apiError';
+
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { NoticeBar } from './NoticeBar';
 import { CardListSkeleton } from './Skeleton';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { getErrorMessage } from '../../network/apiError';
 
 interface QueryState<Data> {
   data: Data | undefined;

@@ -4,12 +4,13 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFileExport } from '../../hooks/useFileExport';
+import type { DownloadSource } from '../../services/api/downloads';
+
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ListRow, RowList } from './ListRow';
 import { Sheet } from './Sheet';
-import { useFileExport } from '../../hooks/useFileExport';
-import type { DownloadSource } from '../../services/api/downloads';
 
 const FORMATS = ['pdf', 'csv'] as const;
 const FORMAT_ICONS = { pdf: FileText, csv: FileSpreadsheet };

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from './Banner';
 import { getErrorMessage, isRefusal } from '../../network/apiError';
+
+import { Banner } from './Banner';
 
 /** Tells a refused save apart from one whose outcome is unknown. */
 export function SaveErrorBanner({ error }: { error: unknown }) {

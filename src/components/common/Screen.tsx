@@ -9,9 +9,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { layoutStyles, Stack } from './Layout';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
+
+import { layoutStyles, Stack } from './Layout';
 
 interface ScreenProps {
   header?: ReactNode;

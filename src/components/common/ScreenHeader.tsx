@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { colors } from '../../styles/colors';
+import { sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles, Row, Stack } from './Layout';
-import { colors } from '../../styles/colors';
-import { sizes, spacing } from '../../styles/metrics';
 
 /** The white area under the status bar, for a header with its own layout. */
 export function HeaderSurface({ children }: { children: ReactNode }) {

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { colors, shadows } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { layoutStyles, Row, Stack } from './Layout';
 import type { Option, OptionValue } from './options';
 import { Touchable } from './Touchable';
-import { colors, shadows } from '../../styles/colors';
-import { radii, sizes, spacing } from '../../styles/metrics';
 
 interface SegmentedControlProps<Value extends OptionValue> {
   label: string;

@@ -4,13 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { colors } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { Row } from './Layout';
 import { inputStyles } from './TextField';
 import { Touchable } from './Touchable';
-import { colors } from '../../styles/colors';
-import { spacing } from '../../styles/metrics';
 
 interface SelectFieldProps extends FieldProps {
   valueText: string | null | undefined;

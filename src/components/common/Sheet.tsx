@@ -10,12 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { layoutStyles, Stack } from './Layout';
 import { useBackButton } from '../../hooks/useBackButton';
 import { ToastContext } from '../../hooks/useToast';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { layoutStyles, Stack } from './Layout';
 
 // Keeps the patient's name and allergies in view above the tallest sheet.
 const VISIBLE_HEADER_HEIGHT = 62;

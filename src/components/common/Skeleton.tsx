@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from './Card';
-import { layoutStyles, Row, Stack } from './Layout';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+
+import { Card } from './Card';
+import { layoutStyles, Row, Stack } from './Layout';
 
 export function CardListSkeleton({ cardCount = 4 }: { cardCount?: number }) {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { colors } from '../../styles/colors';
+
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
-import { colors } from '../../styles/colors';
 
 interface SwitchRowProps {
   title: string;

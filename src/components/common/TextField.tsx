@@ -3,12 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { Field, type FieldProps } from './Field';
-import { Row } from './Layout';
-import { IsInSheetContext } from './Sheet';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { fontScaleLimits, textStyles } from '../../styles/typography';
+
+import { Field, type FieldProps } from './Field';
+import { Row } from './Layout';
+import { IsInSheetContext } from './Sheet';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: LucideIcon;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { colors, type Tone, tones } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
 import { AppText } from './AppText';
 import { Row, Stack } from './Layout';
 import { Touchable } from './Touchable';
-import { colors, type Tone, tones } from '../../styles/colors';
-import { radii, sizes, spacing } from '../../styles/metrics';
 
 /** Lays out `Tile`s in two columns. */
 export function TileGrid({ children }: { children: ReactNode }) {

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDate, getDayStart, getLocalDate } from '../../domain/dates';
+import { addLocalDays, floorToMinute, formatTime } from '../../domain/time';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FieldError } from './Field';
@@ -8,8 +11,6 @@ import { Row } from './Layout';
 import { PagerRow } from './PagerRow';
 import { Sheet } from './Sheet';
 import { TimeWheel } from './TimeWheel';
-import { formatDate, getDayStart, getLocalDate } from '../../domain/dates';
-import { addLocalDays, floorToMinute, formatTime } from '../../domain/time';
 
 interface TimeSheetProps {
   title: string;

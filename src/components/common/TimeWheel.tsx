@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from './Layout';
-import { WHEEL_ITEM_HEIGHT, WheelColumn } from './WheelColumn';
 import { type ClockTime, getClockTime, resolveClockTime } from '../../domain/time';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+
+import { Row } from './Layout';
+import { WHEEL_ITEM_HEIGHT, WheelColumn } from './WheelColumn';
 
 // The hours run through the whole day, so scrolling from 11 AM to 12 also turns AM into PM.
 const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour % 12 || 12));

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { Row } from './Layout';
-import { Touchable } from './Touchable';
 import { usePlatform } from '../../hooks/useRuntime';
 import { ToastContext, type ToastOptions } from '../../hooks/useToast';
 import { colors, shadows } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
+
+import { AppText } from './AppText';
+import { Row } from './Layout';
+import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;

@@ -2,10 +2,11 @@ import { type ComponentRef, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { AppText } from './AppText';
 import { clampNumber } from '../../domain/numbers';
 import { usePlatform } from '../../hooks/useRuntime';
 import { sizes } from '../../styles/metrics';
+
+import { AppText } from './AppText';
 
 export const WHEEL_ITEM_HEIGHT = sizes.touchTarget;
 

@@ -2,13 +2,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AlertLine, LineMarker } from './AlertLine';
 import type { ConsiderationBullet, Considerations } from '../../domain/considerations';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Row, Stack } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+
+import { AlertLine, LineMarker } from './AlertLine';
 
 interface BulletSectionsProps {
   sections: Considerations['sections'];

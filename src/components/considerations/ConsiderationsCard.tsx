@@ -1,11 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { STATUS_TONES } from './appearance';
-import { BulletSections } from './BulletSections';
-import { ConsiderationsLink } from './ConsiderationsLink';
-import { DobBanner } from './DobBanner';
-import { MedicationTable } from './MedicationTable';
 import { getCaseDate } from '../../domain/cases';
 import { formatDate } from '../../domain/dates';
 import type { ScheduledCase } from '../../domain/types';
@@ -17,6 +12,12 @@ import { Card } from '../common/Card';
 import { CardPlaceholder } from '../common/CardPlaceholder';
 import { Pill } from '../common/Pill';
 import { QueryView } from '../common/QueryView';
+
+import { STATUS_TONES } from './appearance';
+import { BulletSections } from './BulletSections';
+import { ConsiderationsLink } from './ConsiderationsLink';
+import { DobBanner } from './DobBanner';
+import { MedicationTable } from './MedicationTable';
 
 /** Shows the considerations in full until anesthesia starts, and as a link afterwards. */
 export function ConsiderationsCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {

@@ -3,8 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 
-import { AlertLine } from './AlertLine';
-import { STATUS_TONES } from './appearance';
 import { formatIntakeSummary, listAlerts } from '../../domain/considerations';
 import type { ScheduledCase } from '../../domain/types';
 import { useConsiderations } from '../../hooks/useConsiderations';
@@ -15,6 +13,9 @@ import { IconTile } from '../common/IconTile';
 import { Row, Stack } from '../common/Layout';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
+
+import { AlertLine } from './AlertLine';
+import { STATUS_TONES } from './appearance';
 
 interface ConsiderationsLinkProps {
   scheduledCase: ScheduledCase;

@@ -2,9 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AlertLine } from './AlertLine';
-import { ACTION_TONES } from './appearance';
-import { SectionHeading } from './BulletSections';
 import type { ConsiderationMedication, Considerations } from '../../domain/considerations';
 import { formatDate } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
@@ -15,6 +12,10 @@ import { Row, Stack } from '../common/Layout';
 import { RowList } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
+
+import { AlertLine } from './AlertLine';
+import { ACTION_TONES } from './appearance';
+import { SectionHeading } from './BulletSections';
 
 interface MedicationTableProps {
   considerations: Considerations;

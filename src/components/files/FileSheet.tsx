@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
-import { ImagePreview } from './ImagePreview';
 import { formatFileDetails, isImage, type PatientFile } from '../../domain/patientFiles';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useFileExport } from '../../hooks/useFileExport';
@@ -12,6 +11,8 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Row } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
+
+import { ImagePreview } from './ImagePreview';
 
 export function FileSheet({ file, onClose }: { file: PatientFile; onClose: () => void }) {
   const { t } = useTranslation();

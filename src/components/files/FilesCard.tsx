@@ -3,9 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FileRow } from './FileRow';
-import { FileSheet } from './FileSheet';
-import { TransferProgress } from './TransferProgress';
 import type { PatientFile } from '../../domain/patientFiles';
 import { useFileExport } from '../../hooks/useFileExport';
 import { useFileUpload } from '../../hooks/useFileUpload';
@@ -18,6 +15,10 @@ import { Card } from '../common/Card';
 import { CardPlaceholder } from '../common/CardPlaceholder';
 import { Divider, Row, Stack } from '../common/Layout';
 import { RowList } from '../common/ListRow';
+
+import { FileRow } from './FileRow';
+import { FileSheet } from './FileSheet';
+import { TransferProgress } from './TransferProgress';
 
 const COLLAPSED_ROW_COUNT = 8;
 

@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { IntakeDiscrepancies } from './IntakeDiscrepancies';
-import { STATUS_APPEARANCES } from './IntakePill';
-import { IntakeSummary } from './IntakeSummary';
-import { LocalIntakeActions } from './LocalIntakeActions';
-import { StartIntakeButton } from './StartIntakeButton';
 import { getIntakeStatus } from '../../domain/intake/status';
 import type { Patient, ScheduledCase } from '../../domain/types';
 import { useLocalIntake, usePatientIntake } from '../../hooks/useIntake';
@@ -13,6 +8,12 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
+
+import { IntakeDiscrepancies } from './IntakeDiscrepancies';
+import { STATUS_APPEARANCES } from './IntakePill';
+import { IntakeSummary } from './IntakeSummary';
+import { LocalIntakeActions } from './LocalIntakeActions';
+import { StartIntakeButton } from './StartIntakeButton';
 
 interface IntakeCardProps {
   patient: Patient;

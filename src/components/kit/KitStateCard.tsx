@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { KitStatePill } from './KitStatePill';
 import { formatTimeAgo, SECOND_MS } from '../../domain/time';
 import type { Kit } from '../../domain/types';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { layoutStyles, Row } from '../common/Layout';
+
+import { KitStatePill } from './KitStatePill';
 
 export function KitStateCard({ kit }: { kit: Kit }) {
   const { t } = useTranslation();

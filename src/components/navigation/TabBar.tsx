@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActiveCaseBar } from './ActiveCaseBar';
-import { TABS } from './tabs';
 import { hasPermission } from '../../domain/permissions';
 import { useActiveCase } from '../../hooks/useActiveCase';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -13,6 +11,9 @@ import { spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { layoutStyles, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+
+import { ActiveCaseBar } from './ActiveCaseBar';
+import { TABS } from './tabs';
 
 /** The footer of each tab's screen. Choosing a tab makes its screen the root of the stack. */
 export function TabBar() {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingSheet, type SettingSheetProps } from './SettingSheet';
 import { formatMoney, parseMoney } from '../../domain/money';
+
+import { SettingSheet, type SettingSheetProps } from './SettingSheet';
 
 interface AmountSheetProps extends Omit<
   SettingSheetProps,

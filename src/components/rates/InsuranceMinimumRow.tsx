@@ -2,12 +2,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountSheet } from './AmountSheet';
 import { formatMoney, MAX_CENTS } from '../../domain/money';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSetInsuranceMinimum } from '../../hooks/useRates';
 import { colors } from '../../styles/colors';
 import { ListRow } from '../common/ListRow';
+
+import { AmountSheet } from './AmountSheet';
 
 export function InsuranceMinimumRow() {
   const { t } = useTranslation();

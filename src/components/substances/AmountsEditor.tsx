@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BalanceText } from './BalanceText';
 import { computeRemainder } from '../../domain/substances/balance';
 import { parseDraft } from '../../domain/substances/drafts';
 import {
@@ -18,6 +17,8 @@ import { Button } from '../common/Button';
 import { Keypad } from '../common/Keypad';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+
+import { BalanceText } from './BalanceText';
 
 interface AmountsEditorProps {
   draft: SubstanceDraft;

@@ -2,9 +2,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { AmountsEditor } from './AmountsEditor';
-import { useSubstanceForm } from './useSubstanceForm';
-import { WitnessSheet } from './WitnessSheet';
 import { formatConcentration } from '../../domain/chart/doseText';
 import {
   describeAuthorship,
@@ -26,6 +23,10 @@ import { SaveErrorBanner } from '../common/SaveErrorBanner';
 import { SelectField } from '../common/SelectField';
 import { Sheet, SheetTitle } from '../common/Sheet';
 import { TextField } from '../common/TextField';
+
+import { AmountsEditor } from './AmountsEditor';
+import { useSubstanceForm } from './useSubstanceForm';
+import { WitnessSheet } from './WitnessSheet';
 
 interface SubstanceSheetProps extends Pick<SubstanceCase, 'chartId' | 'patientName' | 'timezone'> {
   line: SubstanceLine;

@@ -1,8 +1,9 @@
+import { buildTime } from '../../../test/fixtures';
+import { buildBilling, buildPayment } from '../../../test/fixtures/billing';
+
 import { findAmountError } from './amountForm';
 import { getAttemptOutcome, getBillingStatus, getCredit, getPaymentStatus } from './status';
 import { formatOverageArithmetic } from './text';
-import { buildTime } from '../../../test/fixtures';
-import { buildBilling, buildPayment } from '../../../test/fixtures/billing';
 
 test.each([
   [{}, 'overageDue'],

@@ -1,5 +1,6 @@
-import type { Billing, BillingTotals, Payment, PaymentAttempt } from './types';
 import { toMilliseconds } from '../time';
+
+import type { Billing, BillingTotals, Payment, PaymentAttempt } from './types';
 
 export type BillingStatus =
   'unconfirmed' | 'depositDue' | 'overageDue' | 'invoiced' | 'credit' | 'depositPaid' | 'paid';

@@ -1,10 +1,11 @@
-import { getPaymentStatus } from './status';
-import type { Billing, Invoice, Payment } from './types';
 import { t } from '../../translations';
 import { formatDate, getLocalDate } from '../dates';
 import { formatMoney } from '../money';
 import { joinDetails } from '../text';
 import { formatTime } from '../time';
+
+import { getPaymentStatus } from './status';
+import type { Billing, Invoice, Payment } from './types';
 
 /** "Visa 4242" */
 export function formatCard({

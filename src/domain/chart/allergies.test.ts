@@ -1,5 +1,6 @@
-import { findMatchingAllergies, listAllergies } from './allergies';
 import { buildChart, buildPatient } from '../../../test/fixtures';
+
+import { findMatchingAllergies, listAllergies } from './allergies';
 
 const cefazolin = { name: 'Cefazolin', allergyTerms: ['penicillin', 'beta lactam'] };
 

@@ -1,5 +1,6 @@
 import { normalizeText } from '../text';
 import type { Patient } from '../types';
+
 import type { Chart, Drug } from './types';
 
 export type Allergy = NonNullable<Chart['allergies']>[number];

@@ -1,5 +1,6 @@
 import { buildCase, buildChart, buildTime } from '../../../test/fixtures';
 import { DAY_MS, toIsoString } from '../time';
+
 import { detectTwelveHourShift, getDefaultEntryTime } from './caseTimes';
 import { assessFasting } from './fasting';
 

@@ -1,5 +1,6 @@
 import { floorToMinute, HOUR_MS, MINUTE_MS, toMilliseconds } from '../time';
 import type { ScheduledCase } from '../types';
+
 import type { Chart, MonitorSummaries } from './types';
 
 const EARLIEST_OFFSET_MS = -6 * HOUR_MS;

@@ -1,3 +1,5 @@
+import { t } from '../../translations';
+
 import {
   type ColumnCells,
   formatCell,
@@ -8,7 +10,6 @@ import {
   type VitalRow,
 } from './cells';
 import type { Targets, VitalReading } from './types';
-import { t } from '../../translations';
 
 /** An artifact shows the monitor's value, which the grid strikes through. */
 function formatShownValue(cell: VitalReading | undefined): string {

@@ -1,7 +1,8 @@
 import Joi from 'joi';
 
-import type { VitalKind } from './types';
 import { t } from '../../translations';
+
+import type { VitalKind } from './types';
 
 const PLAUSIBLE_RANGES: Record<VitalKind, { min: number; max: number }> = {
   hr: { min: 0, max: 350 },

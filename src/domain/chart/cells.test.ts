@@ -1,7 +1,8 @@
+import { buildTime } from '../../../test/fixtures';
+
 import { describeRowCell } from './cellAppearance';
 import { parseCellInput, parseRowInput } from './cellInput';
 import { createMonitorReading, enterCell, receiveCell } from './cells';
-import { buildTime } from '../../../test/fixtures';
 
 const column = buildTime('10:05');
 

@@ -1,5 +1,6 @@
 import { formatNumber } from '../numbers';
 import { type Instant, MINUTE_MS, toMilliseconds } from '../time';
+
 import type { EnteredCell, MonitorSummary, Targets, VitalKind, VitalReading } from './types';
 
 export const COLUMN_MS = 5 * MINUTE_MS;

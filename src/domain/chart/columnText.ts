@@ -1,5 +1,6 @@
-import { COLUMN_MS } from './cells';
 import { formatTime, formatTimeRange, toMilliseconds } from '../time';
+
+import { COLUMN_MS } from './cells';
 
 /** Joins consecutive columns into ranges: "10:00–10:15 AM, 10:40 AM". */
 export function formatColumnRanges(columns: readonly string[], timezone: string): string {

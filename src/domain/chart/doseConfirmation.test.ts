@@ -1,5 +1,6 @@
-import { buildConfirmationEdits, findConfirmationObstacle } from './doseConfirmation';
 import { buildDrugEntry, buildTime } from '../../../test/fixtures';
+
+import { buildConfirmationEdits, findConfirmationObstacle } from './doseConfirmation';
 
 const CONTEXT = { weightKg: 20, anesEnd: buildTime('10:30'), now: Date.parse(buildTime('11:00')) };
 

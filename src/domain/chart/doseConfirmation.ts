@@ -1,4 +1,5 @@
 import { toMilliseconds } from '../time';
+
 import type { DoseContext } from './doseTotals';
 import type { ChartEdit, DrugEntry } from './types';
 

@@ -1,3 +1,5 @@
+import { buildChart, buildDrug, buildDrugEntry, buildTime } from '../../../test/fixtures';
+
 import {
   buildEntry,
   createDraft,
@@ -6,7 +8,6 @@ import {
   findReplacedInfusion,
 } from './doseDraft';
 import { formatEquivalents } from './doseText';
-import { buildChart, buildDrug, buildDrugEntry, buildTime } from '../../../test/fixtures';
 
 const propofol = buildDrug();
 const infusion = buildDrugEntry({

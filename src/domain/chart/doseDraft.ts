@@ -1,10 +1,11 @@
 import { t } from '../../translations';
 import { roundTo } from '../numbers';
 import { toIsoString, toMilliseconds } from '../time';
+import { MAX_DRUG_AMOUNT } from '../validation';
+
 import { isSameDrug } from './drugRows';
 import { completeDrugEntry } from './entries';
 import type { Chart, ChartEdit, Drug, DrugEntry } from './types';
-import { MAX_DRUG_AMOUNT } from '../validation';
 
 /** The drug sheet's form. */
 export interface DoseDraft {

@@ -1,6 +1,7 @@
 import { t } from '../../translations';
 import { formatApproximate, formatNumber } from '../numbers';
 import { joinDetails } from '../text';
+
 import {
   computeDoseTotals,
   isGiven,

@@ -3,6 +3,7 @@
 import { groupBy } from '../collections';
 import { roundTo } from '../numbers';
 import { MINUTE_MS, toMilliseconds } from '../time';
+
 import type { DrugEntry } from './types';
 
 const MG_PER_UNIT: Record<string, number | undefined> = { g: 1000, mg: 1, mcg: 0.001 };

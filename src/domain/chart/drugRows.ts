@@ -1,5 +1,6 @@
 import { groupBy } from '../collections';
 import { MINUTE_MS, toMilliseconds } from '../time';
+
 import { floorToColumn } from './cells';
 import type { Drug, DrugEntry } from './types';
 

@@ -1,4 +1,5 @@
 import type { ScheduledCase } from '../types';
+
 import type { Chart } from './types';
 
 /** Returns the chart that the server will create for this case, so that it can be started offline. */

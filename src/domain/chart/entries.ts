@@ -1,5 +1,6 @@
 import { roundTo } from '../numbers';
 import { MINUTE_MS, toIsoString, toMilliseconds } from '../time';
+
 import type { Chart, ChartEvent, ChartEventInput, DrugEntry, DrugEntryInput } from './types';
 
 export function completeDrugEntry(input: DrugEntryInput, authorId: string): DrugEntry {

@@ -1,5 +1,6 @@
-import type { ChartEventInput, RecoveryScore } from './types';
 import { t } from '../../translations';
+
+import type { ChartEventInput, RecoveryScore } from './types';
 
 export function describeEventDetails(event: ChartEventInput): string {
   const details = [

@@ -3,6 +3,7 @@ import type { en } from '../../translations/en';
 import { formatWeight } from '../cases';
 import { formatDayAndTime } from '../dayAndTime';
 import { formatNumber } from '../numbers';
+
 import { formatVitalValue } from './cells';
 import type { ChartFields, VitalKind } from './types';
 

@@ -2,6 +2,7 @@ import { groupBy } from '../collections';
 import { formatNumber } from '../numbers';
 import { DAY_MS, HOUR_MS, toMilliseconds } from '../time';
 import type { ScheduledCase } from '../types';
+
 import { getAnchorTime, isCaseCurrent } from './caseTimes';
 import { COLUMN_MS, type ColumnCells, floorToColumn } from './cells';
 import type { DrugRow } from './drugRows';

@@ -1,6 +1,7 @@
+import { buildDrugEntry, buildTime } from '../../../test/fixtures';
+
 import { formatColumnRanges } from './columnText';
 import { describeHistoryItem } from './history';
-import { buildDrugEntry, buildTime } from '../../../test/fixtures';
 
 const CONTEXT = {
   timezone: 'UTC',

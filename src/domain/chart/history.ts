@@ -3,6 +3,7 @@ import { groupBy } from '../collections';
 import { joinDetails } from '../text';
 import { formatTime, toMilliseconds } from '../time';
 import type { Schemas } from '../types';
+
 import { formatVitalValue } from './cells';
 import type { DescriptionContext } from './fieldText';
 import { describeOperation } from './operationText';

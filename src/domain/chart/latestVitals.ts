@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS, toMilliseconds } from '../time';
+
 import { formatVitalValue, getRowKinds, joinRowTexts, VITAL_KINDS, type VitalRow } from './cells';
 import type { MonitorSummaries, MonitorSummary, VitalReading } from './types';
 

@@ -1,6 +1,7 @@
 import { t } from '../../translations';
 import { joinDetails } from '../text';
 import { formatTime } from '../time';
+
 import { enterCell, formatCell } from './cells';
 import { formatDose } from './doseText';
 import { describeEventDetails, getScoreTotal } from './eventText';

@@ -1,6 +1,7 @@
+import { buildChart, buildDrugEntry, buildTime } from '../../../test/fixtures';
+
 import { createMonitorReading } from './cells';
 import { applyOperations } from './overlay';
-import { buildChart, buildDrugEntry, buildTime } from '../../../test/fixtures';
 
 const column = buildTime('10:05');
 const monitorReading = createMonitorReading(column, 'hr', {

@@ -1,4 +1,5 @@
 import { toMilliseconds } from '../time';
+
 import { clearCell, enterCell } from './cells';
 import {
   completeDrugEntry,

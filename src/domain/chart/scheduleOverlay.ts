@@ -1,5 +1,6 @@
 import { isPending, listOperations, type OutboxEntry } from '../outbox';
 import type { DaySchedule, ScheduledCase } from '../types';
+
 import { createEmptyChart } from './emptyChart';
 import { applyOperations } from './overlay';
 

@@ -1,9 +1,10 @@
 // The server's test suite runs the same cases.
+import rules from '../../../server/tests/shared_rules.json';
+
 import { parseCellInput } from './cellInput';
 import { computeDoseTotals, computeLimitFraction } from './doseTotals';
 import { completeDrugEntry } from './entries';
 import { shiftTime } from './timeShifts';
-import rules from '../../../server/tests/shared_rules.json';
 
 const FLAG_TEXTS = { plus: '+', sv: 'SV' };
 

@@ -1,7 +1,8 @@
+import { buildChart, buildDrug, buildTime } from '../../../test/fixtures';
+
 import { enterCell } from './cells';
 import { applyOperations } from './overlay';
 import { buildTemplateEdits, listDefaultCells } from './templateEdits';
-import { buildChart, buildDrug, buildTime } from '../../../test/fixtures';
 
 function buildTemplate(id, drug) {
   const doses = [{ drug, amount: 2, unit: 'mg', isPerKg: true, route: 'iv', offsetMin: 5 }];

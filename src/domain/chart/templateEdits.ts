@@ -1,11 +1,12 @@
 import { v5 as deriveId } from 'uuid';
 
+import { getDoseType } from '../practice/templateDoseForm';
 import { toIsoString, toMilliseconds } from '../time';
 import type { Schemas } from '../types';
+
 import { COLUMN_MS, floorToColumn, VITAL_KINDS } from './cells';
 import { isSameDrug } from './drugRows';
 import type { Chart, ChartEdit, Drug, DrugEntryInput, EnteredCell } from './types';
-import { getDoseType } from '../practice/templateDoseForm';
 
 type Template = Schemas['TemplateResponse'];
 

@@ -1,4 +1,5 @@
 import { HOUR_MS, toIsoString, toMilliseconds } from '../time';
+
 import type { TimeShift } from './types';
 
 // A time this close to the new start was entered correctly, so a shift leaves it in place.

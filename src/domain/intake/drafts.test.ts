@@ -1,7 +1,8 @@
-import { changeLanguage, changeValues, resumeDraft } from './drafts';
-import { buildAnswers } from './submission';
 import { buildPatient } from '../../../test/fixtures';
 import { buildDraft, buildSignedDraft, CONSENT_TEXTS } from '../../../test/fixtures/intake';
+
+import { changeLanguage, changeValues, resumeDraft } from './drafts';
+import { buildAnswers } from './submission';
 
 const ALBUTEROL = { name: 'Albuterol', dose: '2 puffs', lastTaken: 'today' };
 const YES = { isPresent: true, followUps: [], note: '' };

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../dates';
 import { normalizeText } from '../text';
 import type { Patient } from '../types';
+
 import type {
   AllergyValues,
   ConditionKey,

@@ -1,6 +1,7 @@
-import { listHealthQuestions } from './questions';
 import { buildPatient } from '../../../test/fixtures';
 import { buildDraft, buildSignedDraft } from '../../../test/fixtures/intake';
+
+import { listHealthQuestions } from './questions';
 
 const listKeys = draft =>
   listHealthQuestions(draft).flatMap(({ key, followUps }) => [key, ...followUps]);

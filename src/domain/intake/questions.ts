@@ -1,5 +1,6 @@
 import { parseDateOfBirth } from '../dateOfBirth';
 import { countWholeMonths, type LocalDate } from '../dates';
+
 import type { ConditionKey, FollowUpKey, LastTaken, LocalIntake, Relationship } from './types';
 
 const ADOLESCENT_AGE = 12;

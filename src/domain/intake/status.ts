@@ -1,4 +1,5 @@
 import { toMilliseconds } from '../time';
+
 import type { IntakeSubmission, LocalIntake, SignedIntake } from './types';
 
 export type IntakeStatus = 'needed' | 'draft' | 'pending' | 'refused' | 'complete';

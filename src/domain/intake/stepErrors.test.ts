@@ -1,5 +1,6 @@
-import { findStepErrors, getReachableStep } from './stepErrors';
 import { buildSignedDraft } from '../../../test/fixtures/intake';
+
+import { findStepErrors, getReachableStep } from './stepErrors';
 
 test.each([
   ['signer', { relationship: null }, { relationship: 'choice' }],

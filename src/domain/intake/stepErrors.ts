@@ -9,6 +9,7 @@ import {
   setMessage,
 } from '../validation';
 import { parseWeight } from '../weight';
+
 import { listConsents } from './drafts';
 import { isMinor, listHealthQuestions, parseEnteredDob } from './questions';
 import { isSignatureEmpty } from './signature';

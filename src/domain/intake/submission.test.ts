@@ -1,5 +1,6 @@
-import { buildAnswers, buildSubmission } from './submission';
 import { buildSignedDraft } from '../../../test/fixtures/intake';
+
+import { buildAnswers, buildSubmission } from './submission';
 
 test('a weight in pounds is submitted in kilograms', () => {
   expect(buildAnswers(buildSignedDraft({ weight: '46,5' })).details.weightKg).toBe(21.09);

@@ -1,5 +1,6 @@
 import { toIsoString } from '../time';
 import { convertWeightText, parseWeight } from '../weight';
+
 import { getSignerName, listConsents, REACTION_SEPARATOR } from './drafts';
 import { listHealthQuestions, parseEnteredDob } from './questions';
 import type { IntakeAnswers, IntakeSubmission, LocalIntake } from './types';

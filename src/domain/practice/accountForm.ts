@@ -1,9 +1,10 @@
 import Joi from 'joi';
 
-import { findNpiError } from './identifiers';
 import { t } from '../../translations';
 import type { Role, User } from '../types';
 import { createEmailSchema, createRequiredTextSchema, createRuleSchema } from '../validation';
+
+import { findNpiError } from './identifiers';
 
 export type AccountFormValues = Pick<
   User,

@@ -1,3 +1,6 @@
+import { buildDrug, buildTemplate } from '../../../test/fixtures';
+import { findFormErrors } from '../validation';
+
 import {
   applyUnitChange,
   buildDrugDefinition,
@@ -5,8 +8,6 @@ import {
   createDrugFormValues,
   type DrugFormValues,
 } from './drugForm';
-import { buildDrug, buildTemplate } from '../../../test/fixtures';
-import { findFormErrors } from '../validation';
 
 const propofol = buildDrug();
 const fentanyl = buildDrug({ name: 'Fentanyl', doseUnits: ['mcg'], concentrationMgPerMl: 0.05 });

@@ -1,14 +1,15 @@
 import Joi from 'joi';
 
-import { findAmountError, parseAmount, toFieldText } from './amounts';
-import { type ConcentrationUnit, getConcentrationUnit } from './drugList';
-import type { Template } from './types';
 import { t } from '../../translations';
 import { isSameDrug } from '../chart/drugRows';
 import type { Drug } from '../chart/types';
 import { roundTo } from '../numbers';
 import { normalizeText } from '../text';
 import { createRuleSchema, MAX_NAME_LENGTH, setMessage } from '../validation';
+
+import { findAmountError, parseAmount, toFieldText } from './amounts';
+import { type ConcentrationUnit, getConcentrationUnit } from './drugList';
+import type { Template } from './types';
 
 const MAX_DOSE_UNIT_COUNT = 3;
 const MAX_PRESET_COUNT = 5;

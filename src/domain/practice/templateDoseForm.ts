@@ -1,12 +1,13 @@
 import Joi from 'joi';
 
-import { findAmountError, parseAmount, toFieldText } from './amounts';
-import type { TemplateDose } from './types';
 import { t } from '../../translations';
 import type { Drug } from '../chart/types';
 import { formatNumber } from '../numbers';
 import { joinDetails } from '../text';
 import { createRuleSchema } from '../validation';
+
+import { findAmountError, parseAmount, toFieldText } from './amounts';
+import type { TemplateDose } from './types';
 
 const MAX_MINUTES_BY_TIMING = { before: 120, after: 600 };
 

@@ -1,3 +1,6 @@
+import { buildDrug, buildTemplate } from '../../../test/fixtures';
+import { findFormErrors } from '../validation';
+
 import {
   buildTemplateDose,
   createDoseFormValues,
@@ -10,8 +13,6 @@ import {
   createTemplateFormSchema,
   createTemplateFormValues,
 } from './templateForm';
-import { buildDrug, buildTemplate } from '../../../test/fixtures';
-import { findFormErrors } from '../validation';
 
 const values = createTemplateFormValues(buildTemplate());
 const doseValues = { ...createDoseFormValues(buildDrug()), amount: '30' };

@@ -1,12 +1,13 @@
 import Joi from 'joi';
 
-import { parseAmount, toFieldText } from './amounts';
-import type { Template, TemplateDose } from './types';
 import { t } from '../../translations';
 import { parseCellInput } from '../chart/cellInput';
 import { VITAL_KINDS } from '../chart/cells';
 import type { VitalKind } from '../chart/types';
 import { createRequiredTextSchema, createRuleSchema } from '../validation';
+
+import { parseAmount, toFieldText } from './amounts';
+import type { Template, TemplateDose } from './types';
 
 export const MAX_TEMPLATE_DOSE_COUNT = 30;
 export const TEMPLATE_VITAL_FIELDS = ['low', 'high', 'defaultValue'] as const;

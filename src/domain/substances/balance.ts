@@ -3,6 +3,7 @@
 import { computeDoseTotals, convertToMg, type DoseContext } from '../chart/doseTotals';
 import type { DrugEntry } from '../chart/types';
 import { roundTo } from '../numbers';
+
 import type { GivenAmount, SubstanceEntry, SubstanceProblem } from './types';
 
 export const INFUSION_TOLERANCE_PERCENT = 2;

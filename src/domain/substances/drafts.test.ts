@@ -1,6 +1,7 @@
+import { buildRevision, buildSubstanceLine } from '../../../test/fixtures/substances';
+
 import { computeRemainder } from './balance';
 import { createDraft, findConflict, findDraftError } from './drafts';
-import { buildRevision, buildSubstanceLine } from '../../../test/fixtures/substances';
 
 const draft = createDraft('case-1', buildSubstanceLine());
 const given = { amount: 20, tolerance: 0 };

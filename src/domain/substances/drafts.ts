@@ -1,3 +1,6 @@
+import { isSameDrug } from '../chart/drugRows';
+import { MAX_DRUG_AMOUNT } from '../validation';
+
 import { roundAmount } from './balance';
 import {
   AMOUNT_NAMES,
@@ -6,8 +9,6 @@ import {
   type SubstanceLine,
   type SubstanceRevision,
 } from './types';
-import { isSameDrug } from '../chart/drugRows';
-import { MAX_DRUG_AMOUNT } from '../validation';
 
 const ENTRY_FIELDS = [...AMOUNT_NAMES, 'witnessId', 'witnessName', 'note'] as const;
 

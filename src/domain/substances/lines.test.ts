@@ -1,7 +1,8 @@
-import { createDraft } from './drafts';
-import { listCaseLines } from './lines';
 import { buildChart, buildDrug, buildDrugEntry, SERVER_TIME } from '../../../test/fixtures';
 import { buildSubstanceLine } from '../../../test/fixtures/substances';
+
+import { createDraft } from './drafts';
+import { listCaseLines } from './lines';
 
 const fentanylDose = buildDrugEntry({ drug: 'Fentanyl', amount: 20, unit: 'mcg' });
 const unloggedLine = buildSubstanceLine({ revisions: [] });

@@ -2,6 +2,7 @@ import { getAmountUnit, isGiven } from '../chart/doseTotals';
 import { isSameDrug } from '../chart/drugRows';
 import type { Chart, Drug } from '../chart/types';
 import { toMilliseconds } from '../time';
+
 import { listProblems, sumGivenDoses } from './balance';
 import { findDraft } from './drafts';
 import type { ControlledDrug, SubstanceCase, SubstanceDraft, SubstanceLine } from './types';

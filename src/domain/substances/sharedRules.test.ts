@@ -1,7 +1,8 @@
-import { listProblems, sumGivenDoses } from './balance';
-import { isSameName } from './witness';
 import rules from '../../../server/tests/substances/shared_rules.json';
 import { buildDrugEntry, buildTime } from '../../../test/fixtures';
+
+import { listProblems, sumGivenDoses } from './balance';
+import { isSameName } from './witness';
 
 test.each(rules.givenAmounts)(
   'in a one-hour case, $name',

@@ -4,6 +4,7 @@ import { formatDate, getLocalDate } from '../dates';
 import { formatNumber } from '../numbers';
 import { joinDetails } from '../text';
 import { formatTime } from '../time';
+
 import { AMOUNT_NAMES, type ControlledDrug, type SubstanceRevision } from './types';
 
 export function formatAmount(amount: number | null | undefined, unit: string): string {

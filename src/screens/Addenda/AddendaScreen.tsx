@@ -2,8 +2,6 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { useTranslation } from 'react-i18next';
 
-import { AddendumCard } from './AddendumCard';
-import { LateEntryLines } from './LateEntryLines';
 import { CaseChartLoader } from '../../components/case/CaseChartLoader';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
@@ -18,6 +16,9 @@ import type { ScheduledCase } from '../../domain/types';
 import { usePermission } from '../../hooks/useCurrentUser';
 import { useStaffNames } from '../../hooks/useStaff';
 import { useAddenda } from '../../hooks/useSubmissions';
+
+import { AddendumCard } from './AddendumCard';
+import { LateEntryLines } from './LateEntryLines';
 
 export function AddendaScreen({ route }: StaticScreenProps<{ chartId: string }>) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { LateEntryLines } from './LateEntryLines';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
@@ -9,6 +8,8 @@ import { Divider, Stack } from '../../components/common/Layout';
 import { Pill } from '../../components/common/Pill';
 import { formatDayAndTime } from '../../domain/dayAndTime';
 import type { Schemas } from '../../domain/types';
+
+import { LateEntryLines } from './LateEntryLines';
 
 export function AddendumCard({
   addendum,

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
-import { TimeCorrectionCard, type TimeCorrections } from './TimeCorrectionCard';
 import { Card } from '../../components/common/Card';
 import { CheckRow } from '../../components/common/CheckRow';
 import { FormScreen } from '../../components/common/FormScreen';
@@ -26,6 +25,8 @@ import { useCase } from '../../hooks/useSchedule';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useStaffNames } from '../../hooks/useStaff';
 import { useAddenda, useSignAddendum } from '../../hooks/useSubmissions';
+
+import { TimeCorrectionCard, type TimeCorrections } from './TimeCorrectionCard';
 
 const READINGS_KEY = 'readings';
 

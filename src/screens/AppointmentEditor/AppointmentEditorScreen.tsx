@@ -2,7 +2,6 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Building from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 
-import { AppointmentForm } from './AppointmentForm';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryView } from '../../components/common/QueryView';
@@ -18,6 +17,8 @@ import { useOffices } from '../../hooks/useOffices';
 import { useCase } from '../../hooks/useSchedule';
 import { useStaff } from '../../hooks/useStaff';
 import { useToday } from '../../hooks/useToday';
+
+import { AppointmentForm } from './AppointmentForm';
 
 export type AppointmentEditorParams = {
   /** Absent for a new appointment. */

@@ -3,12 +3,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteAppointmentButton } from './DeleteAppointmentButton';
-import { OverlapWarnings } from './OverlapWarnings';
-import { PatientField } from './PatientField';
-import { PaymentCard } from './PaymentCard';
-import { ScheduleCard } from './ScheduleCard';
-import { StaffField } from './StaffField';
 import { Card } from '../../components/common/Card';
 import { ConflictBanner } from '../../components/common/ConflictBanner';
 import { FormScreen } from '../../components/common/FormScreen';
@@ -26,6 +20,13 @@ import { useScheduleRefresh } from '../../hooks/useSchedule';
 import { useVisitDetails } from '../../hooks/useVisitDetails';
 import { createAppointment, updateAppointment } from '../../services/api/appointments';
 import { getCaseQuery } from '../../services/api/schedule';
+
+import { DeleteAppointmentButton } from './DeleteAppointmentButton';
+import { OverlapWarnings } from './OverlapWarnings';
+import { PatientField } from './PatientField';
+import { PaymentCard } from './PaymentCard';
+import { ScheduleCard } from './ScheduleCard';
+import { StaffField } from './StaffField';
 
 interface AppointmentFormProps {
   scheduledCase?: ScheduledCase;

@@ -2,7 +2,6 @@ import { useFormikContext } from 'formik';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { PatientPickerSheet } from './PatientPickerSheet';
 import { Field } from '../../components/common/Field';
 import { SelectField } from '../../components/common/SelectField';
 import { PatientRow } from '../../components/patient/PatientRow';
@@ -11,6 +10,8 @@ import { formatDate } from '../../domain/dates';
 import type { Patient } from '../../domain/types';
 import { usePatient } from '../../hooks/usePatients';
 import { getErrorMessage } from '../../network/apiError';
+
+import { PatientPickerSheet } from './PatientPickerSheet';
 
 /** `fixedPatient` is the patient of a charted appointment, who cannot be replaced. */
 export function PatientField({ fixedPatient }: { fixedPatient?: Patient }) {

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { MinutesField } from './MinutesField';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { FieldPair } from '../../components/common/FieldPair';
@@ -10,6 +9,8 @@ import type { AppointmentValues } from '../../domain/appointmentForm';
 import { formatMoney } from '../../domain/money';
 import { usePayers } from '../../hooks/usePayers';
 import { getErrorMessage } from '../../network/apiError';
+
+import { MinutesField } from './MinutesField';
 
 export function PaymentCard() {
   const { t } = useTranslation();

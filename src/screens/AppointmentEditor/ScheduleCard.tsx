@@ -2,7 +2,6 @@ import { useFormikContext } from 'formik';
 import Building from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 
-import { MinutesField } from './MinutesField';
 import { Card } from '../../components/common/Card';
 import { DatePickerSheet } from '../../components/common/DatePickerSheet';
 import { FieldPair } from '../../components/common/FieldPair';
@@ -13,6 +12,8 @@ import { type AppointmentValues, findRemoteZoneName } from '../../domain/appoint
 import { formatDate } from '../../domain/dates';
 import { formatTime, getClockTime, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { useOffices } from '../../hooks/useOffices';
+
+import { MinutesField } from './MinutesField';
 
 // The wheel picks a clock time only, so it runs on the epoch's day in a zone without daylight saving.
 const WHEEL_TIMEZONE = 'UTC';

@@ -3,8 +3,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AuditEventRow } from './AuditEventRow';
-import { FilterBar } from './FilterBar';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
@@ -14,6 +12,9 @@ import type { AuditFilter } from '../../domain/auditLog';
 import { getDeviceTimezone } from '../../domain/dates';
 import { describeTimezone } from '../../domain/timezones';
 import { useAuditEvents } from '../../hooks/useAuditEvents';
+
+import { AuditEventRow } from './AuditEventRow';
+import { FilterBar } from './FilterBar';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();

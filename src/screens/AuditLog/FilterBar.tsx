@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PatientFilterSheet, UserFilterSheet } from './FilterSheets';
 import { DatePickerSheet } from '../../components/common/DatePickerSheet';
 import { IconButton } from '../../components/common/IconButton';
 import { layoutStyles, Row } from '../../components/common/Layout';
@@ -13,6 +12,8 @@ import { formatDate } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+
+import { PatientFilterSheet, UserFilterSheet } from './FilterSheets';
 
 const FILTER_NAMES = ['patient', 'user', 'date'] as const;
 

@@ -1,12 +1,13 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/common/Button';
+import { ScreenFooter } from '../../components/common/Screen';
+
 import type { BillingView } from './billingView';
 import { DepositActions } from './DepositActions';
 import { OverageActions } from './OverageActions';
 import { useMainAction } from './useMainAction';
-import { Button } from '../../components/common/Button';
-import { ScreenFooter } from '../../components/common/Screen';
 
 export function BillingFooter(props: BillingView & { onOpenPayment: (paymentId: string) => void }) {
   const { t } = useTranslation();

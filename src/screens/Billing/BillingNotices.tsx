@@ -5,8 +5,6 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
-import { useCanBillOverage } from './useMainAction';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
@@ -17,6 +15,9 @@ import { useHasUnsyncedTimes } from '../../hooks/useOutbox';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { paymentsActions } from '../../shared/redux/paymentsSlice';
 import type { en } from '../../translations/en';
+
+import type { BillingView } from './billingView';
+import { useCanBillOverage } from './useMainAction';
 
 function useNoticeText() {
   const { t } = useTranslation();

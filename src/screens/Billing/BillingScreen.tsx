@@ -2,6 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryView } from '../../components/common/QueryView';
+import { Screen, ScreenContent } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
+import type { ScheduledCase } from '../../domain/types';
+import { useBilling, usePaymentActivity } from '../../hooks/useBilling';
+import { useCase } from '../../hooks/useSchedule';
+
 import { BillingFooter } from './BillingFooter';
 import { BillingNotices } from './BillingNotices';
 import type { BillingView } from './billingView';
@@ -11,13 +19,6 @@ import { OverageCard } from './OverageCard';
 import { PaymentHistory } from './PaymentHistory';
 import { PaymentSheet } from './PaymentSheet';
 import { SuperbillCard } from './SuperbillCard';
-import { QueryView } from '../../components/common/QueryView';
-import { Screen, ScreenContent } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { ScreenLoader } from '../../components/common/ScreenLoader';
-import type { ScheduledCase } from '../../domain/types';
-import { useBilling, usePaymentActivity } from '../../hooks/useBilling';
-import { useCase } from '../../hooks/useSchedule';
 
 export function BillingScreen({ route }: StaticScreenProps<{ appointmentId: string }>) {
   const { t } = useTranslation();

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
-import { useGatewayAction } from './useGatewayAction';
 import { Button } from '../../components/common/Button';
 import { Stack } from '../../components/common/Layout';
 import { findDepositLink } from '../../domain/billing/status';
 import { collectDeposit } from '../../services/api/billing';
+
+import type { BillingView } from './billingView';
+import { useGatewayAction } from './useGatewayAction';
 
 interface DepositActionsProps extends BillingView {
   onOpenPayment: (paymentId: string) => void;

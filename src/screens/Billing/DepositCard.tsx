@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
-import { DepositActions } from './DepositActions';
-import { HeadlineAmount } from './HeadlineAmount';
-import { useMainAction } from './useMainAction';
 import { AmountRow } from '../../components/billing/AmountRow';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -12,6 +8,11 @@ import { Pill } from '../../components/common/Pill';
 import { describeOverage, formatCard } from '../../domain/billing/text';
 import type { Billing } from '../../domain/billing/types';
 import { formatMoney } from '../../domain/money';
+
+import type { BillingView } from './billingView';
+import { DepositActions } from './DepositActions';
+import { HeadlineAmount } from './HeadlineAmount';
+import { useMainAction } from './useMainAction';
 
 export function DepositCard(props: BillingView & { onOpenPayment: (paymentId: string) => void }) {
   const { t } = useTranslation();

@@ -4,12 +4,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeInvoice } from '../../domain/billing/text';
+import type { Invoice } from '../../domain/billing/types';
+
 import type { BillingView } from './billingView';
 import { HistoryCard } from './HistoryCard';
 import { HistoryRow, type RowAppearance } from './HistoryRow';
 import { InvoiceSheet } from './InvoiceSheet';
-import { describeInvoice } from '../../domain/billing/text';
-import type { Invoice } from '../../domain/billing/types';
 
 const APPEARANCES: Record<Invoice['state'], RowAppearance> = {
   open: { icon: FileText, tone: 'info' },

@@ -2,10 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
-import { ExportRow } from './ExportRow';
-import { HeadlineAmount } from './HeadlineAmount';
-import { useCanBillOverage } from './useMainAction';
 import { Button } from '../../components/common/Button';
 import { IconTile } from '../../components/common/IconTile';
 import { Row } from '../../components/common/Layout';
@@ -19,6 +15,11 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useBillingChange } from '../../hooks/useBillingChanges';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { getInvoiceSource, voidInvoice } from '../../services/api/billing';
+
+import type { BillingView } from './billingView';
+import { ExportRow } from './ExportRow';
+import { HeadlineAmount } from './HeadlineAmount';
+import { useCanBillOverage } from './useMainAction';
 
 interface InvoiceSheetProps extends BillingView {
   invoice: Invoice;

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
-import { useGatewayAction } from './useGatewayAction';
 import { Button, type ButtonProps } from '../../components/common/Button';
 import { Row, Stack } from '../../components/common/Layout';
 import { findFailedCharge, getBalanceDue } from '../../domain/billing/status';
@@ -13,6 +11,9 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { useHasUnsyncedTimes } from '../../hooks/useOutbox';
 import { useToast } from '../../hooks/useToast';
 import { collectOverage } from '../../services/api/billing';
+
+import type { BillingView } from './billingView';
+import { useGatewayAction } from './useGatewayAction';
 
 export function OverageActions({ scheduledCase, billing, activity }: BillingView) {
   const { t } = useTranslation();

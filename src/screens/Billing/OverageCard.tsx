@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { BillingView } from './billingView';
-import { HeadlineAmount } from './HeadlineAmount';
 import { AmountRow } from '../../components/billing/AmountRow';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -14,6 +12,9 @@ import { formatMoney } from '../../domain/money';
 import { formatTime } from '../../domain/time';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+
+import type { BillingView } from './billingView';
+import { HeadlineAmount } from './HeadlineAmount';
 
 export function OverageCard({ billing, scheduledCase }: BillingView) {
   const { t } = useTranslation();

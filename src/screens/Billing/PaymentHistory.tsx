@@ -7,14 +7,15 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
-import { HistoryCard } from './HistoryCard';
-import { HistoryRow, type RowAppearance } from './HistoryRow';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { getPaymentStatus, type PaymentStatus } from '../../domain/billing/status';
 import { formatPaymentSummary, formatPaymentTitle } from '../../domain/billing/text';
 import { getCurrentTime } from '../../network/serverClock';
+
+import type { BillingView } from './billingView';
+import { HistoryCard } from './HistoryCard';
+import { HistoryRow, type RowAppearance } from './HistoryRow';
 
 export const PAYMENT_APPEARANCES: Record<PaymentStatus, RowAppearance> = {
   checking: { icon: Loader, tone: 'warning' },

@@ -3,7 +3,6 @@ import Loader from 'lucide-react-native/icons/loader';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Row, Stack } from '../../components/common/Layout';
@@ -18,6 +17,8 @@ import { useFastBillingPoll } from '../../hooks/useBilling';
 import { useBillingChange } from '../../hooks/useBillingChanges';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { cancelDepositLink } from '../../services/api/billing';
+
+import type { BillingView } from './billingView';
 
 const QR_CODE_SIZE = 240;
 

@@ -1,11 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingView } from './billingView';
-import { HeadlineAmount } from './HeadlineAmount';
-import { PAYMENT_APPEARANCES } from './PaymentHistory';
-import { PaymentLinkSheet } from './PaymentLinkSheet';
-import { useCanBillOverage } from './useMainAction';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { DetailRow } from '../../components/common/DetailRow';
@@ -18,6 +13,12 @@ import type { Payment } from '../../domain/billing/types';
 import { formatDate, getLocalDate } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
 import { formatTime } from '../../domain/time';
+
+import type { BillingView } from './billingView';
+import { HeadlineAmount } from './HeadlineAmount';
+import { PAYMENT_APPEARANCES } from './PaymentHistory';
+import { PaymentLinkSheet } from './PaymentLinkSheet';
+import { useCanBillOverage } from './useMainAction';
 
 interface PaymentSheetProps extends BillingView {
   payment: Payment;

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ExportRow } from './ExportRow';
 import { Card } from '../../components/common/Card';
 import { getSuperbillSource } from '../../services/api/billing';
+
+import { ExportRow } from './ExportRow';
 
 export function SuperbillCard({ appointmentId }: { appointmentId: string }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
-import type { BillingView } from './billingView';
 import { getBalanceDue } from '../../domain/billing/status';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+
+import type { BillingView } from './billingView';
 
 /** Office staff and admins handle only deposits. */
 export function useCanBillOverage(): boolean {

@@ -3,8 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MonthTitle } from './MonthTitle';
-import { ProviderPicker } from './ProviderPicker';
 import { Button } from '../../components/common/Button';
 import { DateStrip } from '../../components/common/DateStrip';
 import { IconButton } from '../../components/common/IconButton';
@@ -18,6 +16,9 @@ import { useCalendarSelection } from '../../hooks/useCalendarSelection';
 import { usePermission } from '../../hooks/useCurrentUser';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../styles/metrics';
+
+import { MonthTitle } from './MonthTitle';
+import { ProviderPicker } from './ProviderPicker';
 
 const VIEWS: CalendarView[] = ['day', 'month'];
 

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
-import { CalendarHeader } from './CalendarHeader';
-import { DayView } from './DayView';
-import { MonthView } from './MonthView';
 import { Screen } from '../../components/common/Screen';
 import { TabBar } from '../../components/navigation/TabBar';
 import type { CalendarView } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/dates';
 import { useCalendarSelection } from '../../hooks/useCalendarSelection';
+
+import { CalendarHeader } from './CalendarHeader';
+import { DayView } from './DayView';
+import { MonthView } from './MonthView';
 
 export function CalendarScreen() {
   const [view, setView] = useState<CalendarView>('day');

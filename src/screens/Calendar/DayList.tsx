@@ -1,8 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
 
-import { CaseCard } from './CaseCard';
-import { EmptyDay } from './EmptyDay';
-import { OfficeLine } from './OfficeLine';
 import { AppText } from '../../components/common/AppText';
 import { layoutStyles, Stack } from '../../components/common/Layout';
 import { PullToRefresh } from '../../components/common/Screen';
@@ -10,6 +7,10 @@ import { formatDate, type LocalDate } from '../../domain/dates';
 import type { OfficeDay } from '../../domain/types';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../styles/metrics';
+
+import { CaseCard } from './CaseCard';
+import { EmptyDay } from './EmptyDay';
+import { OfficeLine } from './OfficeLine';
 
 interface DayListProps {
   date: LocalDate;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { DayList } from './DayList';
 import { PatientDrawer } from '../../components/case/PatientDrawer';
 import { Row, Stack } from '../../components/common/Layout';
 import { MonthCalendar } from '../../components/common/MonthCalendar';
@@ -13,6 +12,8 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useDaySchedule } from '../../hooks/useSchedule';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
+
+import { DayList } from './DayList';
 
 const SIDEBAR_WIDTH = 340;
 const MIN_COLUMN_WIDTH = 380;

@@ -4,7 +4,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { SetupGuide } from './SetupGuide';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Stack } from '../../components/common/Layout';
@@ -12,6 +11,8 @@ import { useCalendarSelection } from '../../hooks/useCalendarSelection';
 import { usePermission } from '../../hooks/useCurrentUser';
 import { useStaffNames } from '../../hooks/useStaff';
 import { getSetupProgressQuery } from '../../services/api/schedule';
+
+import { SetupGuide } from './SetupGuide';
 
 export function EmptyDay() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { MonthDayCell } from './MonthDayCell';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { layoutStyles, Row } from '../../components/common/Layout';
@@ -20,6 +19,8 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useMonthSchedule } from '../../hooks/useSchedule';
 import type { Tone } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
+
+import { MonthDayCell } from './MonthDayCell';
 
 const OFFICE_TONES: Tone[] = ['primary', 'designation', 'info', 'warning', 'success', 'neutral'];
 

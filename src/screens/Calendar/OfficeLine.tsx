@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { OfficeDaySheet } from './OfficeDaySheet';
 import { AppText } from '../../components/common/AppText';
 import { IconTile } from '../../components/common/IconTile';
 import { Row, Stack } from '../../components/common/Layout';
@@ -14,6 +13,8 @@ import type { LocalDate } from '../../domain/dates';
 import type { OfficeDay } from '../../domain/types';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/metrics';
+
+import { OfficeDaySheet } from './OfficeDaySheet';
 
 export function OfficeLine({ office, date }: { office: OfficeDay; date: LocalDate }) {
   const { t } = useTranslation();

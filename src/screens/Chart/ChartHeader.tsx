@@ -2,9 +2,6 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useChartContext } from './chartContext';
-import { StageTabs } from './StageTabs';
-import { useAllergyNames } from './useAllergyNames';
 import { AllergyPill } from '../../components/case/AllergyPill';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
@@ -18,6 +15,10 @@ import { countMinutes, formatShortTime, MINUTE_MS } from '../../domain/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../styles/metrics';
+
+import { useChartContext } from './chartContext';
+import { StageTabs } from './StageTabs';
+import { useAllergyNames } from './useAllergyNames';
 
 const MAX_FULL_SIZE_LENGTH = 22;
 

@@ -6,7 +6,6 @@ import ListClock from 'lucide-react-native/icons/list-clock';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
-import { useChartContext } from './chartContext';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow, RowList } from '../../components/common/ListRow';
 import { Sheet } from '../../components/common/Sheet';
@@ -15,6 +14,8 @@ import { hasLateEntries } from '../../domain/chart/history';
 import { formatDate } from '../../domain/dates';
 import { useChartExport, useDayExport } from '../../hooks/useChartExport';
 import { useAddenda } from '../../hooks/useSubmissions';
+
+import { useChartContext } from './chartContext';
 
 export function ChartMenuSheet() {
   const { t } = useTranslation();

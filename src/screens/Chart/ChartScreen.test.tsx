@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as chartHeaderModule from './ChartHeader';
-import * as vitalCellModule from './grid/VitalCellView';
 import { buildChart, buildDrugEntry, buildPatient, buildTime } from '../../../test/fixtures';
 import { pressButton } from '../../../test/renderApp';
 import { buildFilledChart, renderChart, streamHeartRate } from '../../../test/renderChart';
 import * as keypadModule from '../../components/common/Keypad';
 import * as timeWheelModule from '../../components/common/TimeWheel';
+
+import * as chartHeaderModule from './ChartHeader';
+import * as vitalCellModule from './grid/VitalCellView';
 
 const SIX_HOUR_COLUMN_COUNT = 72;
 

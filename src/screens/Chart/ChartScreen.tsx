@@ -3,6 +3,17 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { type CaseChart, CaseChartLoader } from '../../components/case/CaseChartLoader';
+import { Screen } from '../../components/common/Screen';
+import { isCaseCurrent } from '../../domain/chart/caseTimes';
+import { getInitialStage } from '../../domain/chart/stages';
+import type { ChartStage } from '../../domain/chart/types';
+import { useChartStream, useEditChart, useEnsureChart } from '../../hooks/useChart';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useStoreDispatch } from '../../hooks/useStore';
+import { getCurrentTime } from '../../network/serverClock';
+import { recentChartActions } from '../../shared/redux/recentChartSlice';
+
 import {
   ChartContext,
   type ChartContextValue,
@@ -15,16 +26,6 @@ import { KitNotices } from './kit/KitNotices';
 import { MonitorBar } from './MonitorBar';
 import { StageContent } from './StageContent';
 import { SyncNotices } from './sync/SyncNotices';
-import { type CaseChart, CaseChartLoader } from '../../components/case/CaseChartLoader';
-import { Screen } from '../../components/common/Screen';
-import { isCaseCurrent } from '../../domain/chart/caseTimes';
-import { getInitialStage } from '../../domain/chart/stages';
-import type { ChartStage } from '../../domain/chart/types';
-import { useChartStream, useEditChart, useEnsureChart } from '../../hooks/useChart';
-import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { getCurrentTime } from '../../network/serverClock';
-import { recentChartActions } from '../../shared/redux/recentChartSlice';
 
 export type ChartParams = {
   chartId: string;

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useChartContext } from './chartContext';
 import { ExportChartButton } from '../../components/case/ExportChartButton';
 import { Button, type ButtonProps } from '../../components/common/Button';
 import type { Chart } from '../../domain/chart/types';
+
+import { useChartContext } from './chartContext';
 
 function getNextStep(chart: Chart) {
   if (chart.anesStart === null) {

@@ -1,8 +1,9 @@
+import type { ChartStage } from '../../domain/chart/types';
+
 import { GeneralStage } from './general/GeneralStage';
 import { IntraopStage } from './intraop/IntraopStage';
 import { PostopStage } from './postop/PostopStage';
 import { PreopStage } from './preop/PreopStage';
-import type { ChartStage } from '../../domain/chart/types';
 
 const STAGE_COMPONENTS = {
   general: GeneralStage,

@@ -1,9 +1,10 @@
 import type { ViewProps } from 'react-native';
 
-import { useChartContext } from './chartContext';
 import { SwipeArea } from '../../components/common/SwipeArea';
 import { STAGES } from '../../domain/chart/stages';
 import type { ChartStage } from '../../domain/chart/types';
+
+import { useChartContext } from './chartContext';
 
 /** An area where a sideways swipe changes the stage. The grid is outside it, so the grid only scrolls. */
 export function StageSwipeArea({ stage, ...viewProps }: ViewProps & { stage: ChartStage }) {

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useChartContext } from './chartContext';
 import { AppText } from '../../components/common/AppText';
 import { Row } from '../../components/common/Layout';
 import { Touchable } from '../../components/common/Touchable';
@@ -10,6 +9,8 @@ import { isStageComplete, STAGES } from '../../domain/chart/stages';
 import type { ChartStage } from '../../domain/chart/types';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/metrics';
+
+import { useChartContext } from './chartContext';
 
 export function StageTabs({ stage: currentStage }: { stage: ChartStage }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
-import { useChartContext } from './chartContext';
 import { listAllergies, listAllergyNames } from '../../domain/chart/allergies';
 import { useUnsyncedAllergies } from '../../hooks/useIntake';
+
+import { useChartContext } from './chartContext';
 
 /** Names every allergy of the open chart's patient that this device knows of. */
 export function useAllergyNames(): string[] {

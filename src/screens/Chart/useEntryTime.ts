@@ -1,4 +1,3 @@
-import { useChartContext } from './chartContext';
 import {
   getDefaultEntryTime,
   getEntryWindowStart,
@@ -6,6 +5,8 @@ import {
 } from '../../domain/chart/caseTimes';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getCurrentTime } from '../../network/serverClock';
+
+import { useChartContext } from './chartContext';
 
 /** What a form needs in order to time an entry on this chart. */
 export function useEntryTime() {

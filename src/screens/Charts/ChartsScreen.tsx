@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayChartList } from './DayChartList';
 import { DatePickerSheet } from '../../components/common/DatePickerSheet';
 import { DateStrip } from '../../components/common/DateStrip';
 import { MenuButton } from '../../components/common/MenuButton';
@@ -13,6 +12,8 @@ import { getCaseDate } from '../../domain/cases';
 import { formatDate } from '../../domain/dates';
 import { useActiveCase } from '../../hooks/useActiveCase';
 import { useToday } from '../../hooks/useToday';
+
+import { DayChartList } from './DayChartList';
 
 export function ChartsScreen() {
   const { t } = useTranslation();

@@ -4,8 +4,6 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { ChartCard } from './ChartCard';
-import { OutstandingChartNotices } from './OutstandingChartNotices';
 import { ExportDayButton } from '../../components/case/ExportDayButton';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -19,6 +17,9 @@ import { usePermission } from '../../hooks/useCurrentUser';
 import { useDaySchedule } from '../../hooks/useSchedule';
 import { useOutstandingCharts } from '../../hooks/useSubmissions';
 import { spacing } from '../../styles/metrics';
+
+import { ChartCard } from './ChartCard';
+import { OutstandingChartNotices } from './OutstandingChartNotices';
 
 export function DayChartList({ date }: { date: LocalDate }) {
   const { t } = useTranslation();

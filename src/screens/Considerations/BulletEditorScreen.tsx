@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
-import { ResetEditButton } from './ResetEditButton';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
@@ -17,6 +16,8 @@ import { useInvalidatingMutation } from '../../hooks/useInvalidatingMutation';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useToastMutation } from '../../hooks/useToastMutation';
 import { CONSIDERATIONS_KEY, saveBullet } from '../../services/api/considerations';
+
+import { ResetEditButton } from './ResetEditButton';
 
 export type BulletEditorParams = { patient: Patient; bullet?: ConsiderationBullet };
 

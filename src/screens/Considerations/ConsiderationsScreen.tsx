@@ -2,9 +2,6 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { ApprovalFooter } from './ApprovalFooter';
-import { RemovedBulletsCard } from './RemovedBulletsCard';
-import { StatusCard } from './StatusCard';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { QueryView } from '../../components/common/QueryView';
@@ -21,6 +18,10 @@ import type { ScheduledCase } from '../../domain/types';
 import { useConsiderations } from '../../hooks/useConsiderations';
 import { usePermission } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
+
+import { ApprovalFooter } from './ApprovalFooter';
+import { RemovedBulletsCard } from './RemovedBulletsCard';
+import { StatusCard } from './StatusCard';
 
 export function ConsiderationsScreen({
   route,

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
-import { ResetEditButton } from './ResetEditButton';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
@@ -24,6 +23,8 @@ import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/validation'
 import { useInvalidatingMutation } from '../../hooks/useInvalidatingMutation';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { CONSIDERATIONS_KEY, saveMedication } from '../../services/api/considerations';
+
+import { ResetEditButton } from './ResetEditButton';
 
 export type MedicationEditorParams = { patient: Patient; medication?: ConsiderationMedication };
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { DeviceRow } from './DeviceRow';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { QueryView } from '../../components/common/QueryView';
@@ -10,6 +9,8 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
 import type { Schemas } from '../../domain/types';
 import { useDevices } from '../../hooks/useDevices';
+
+import { DeviceRow } from './DeviceRow';
 
 function renderDevice(device: Schemas['DeviceResponse']) {
   return <DeviceRow key={device.id} device={device} />;

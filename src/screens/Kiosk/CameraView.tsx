@@ -5,7 +5,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoImage } from './fields/PhotoImage';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { FieldError } from '../../components/common/Field';
@@ -17,6 +16,8 @@ import { usePlatform } from '../../hooks/useRuntime';
 import type { ViewfinderHandle } from '../../services/platform/camera';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+
+import { PhotoImage } from './fields/PhotoImage';
 
 const CARD_ASPECT_RATIO = 1.586;
 

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { KioskForm } from './useKioskForm';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/common/Layout';
 import { ScreenFooter } from '../../components/common/Screen';
+
+import type { KioskForm } from './useKioskForm';
 
 export function KioskFooter({ form }: { form: KioskForm }) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Stepper } from './Stepper';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
@@ -11,6 +10,8 @@ import { layoutStyles, Row, Stack } from '../../components/common/Layout';
 import { HeaderSurface } from '../../components/common/ScreenHeader';
 import { INTAKE_STEPS, type IntakeLanguage, type LocalIntake } from '../../domain/intake/types';
 import { spacing } from '../../styles/metrics';
+
+import { Stepper } from './Stepper';
 
 interface KioskHeaderProps {
   intake: LocalIntake;

@@ -3,6 +3,14 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
+import { ConfirmationProvider } from '../../components/common/ConfirmationProvider';
+import { layoutStyles } from '../../components/common/Layout';
+import { Screen } from '../../components/common/Screen';
+import type { LocalIntake } from '../../domain/intake/types';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useRuntime } from '../../hooks/useRuntime';
+import { spacing } from '../../styles/metrics';
+
 import { CameraView } from './CameraView';
 import { KioskContext } from './kioskContext';
 import { KioskFooter } from './KioskFooter';
@@ -11,13 +19,6 @@ import { KioskLanguageProvider } from './KioskLanguageProvider';
 import { StepCard } from './StepCard';
 import { type KioskForm, useKioskForm } from './useKioskForm';
 import { usePhotoCapture } from './usePhotoCapture';
-import { ConfirmationProvider } from '../../components/common/ConfirmationProvider';
-import { layoutStyles } from '../../components/common/Layout';
-import { Screen } from '../../components/common/Screen';
-import type { LocalIntake } from '../../domain/intake/types';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { useRuntime } from '../../hooks/useRuntime';
-import { spacing } from '../../styles/metrics';
 
 interface KioskScreenProps {
   initialDraft: LocalIntake;

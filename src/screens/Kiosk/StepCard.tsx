@@ -11,6 +11,13 @@ import { type ComponentType, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
+import { Card } from '../../components/common/Card';
+import { IconTile } from '../../components/common/IconTile';
+import { layoutStyles, Row, Stack } from '../../components/common/Layout';
+import type { IntakeStep } from '../../domain/intake/types';
+
 import { useKiosk } from './kioskContext';
 import { AllergiesStep } from './steps/AllergiesStep';
 import { ConsentsStep } from './steps/ConsentsStep';
@@ -20,12 +27,6 @@ import { MedicationsStep } from './steps/MedicationsStep';
 import { PhotosStep } from './steps/PhotosStep';
 import { ReviewStep } from './steps/ReviewStep';
 import { SignerStep } from './steps/SignerStep';
-import { AppText } from '../../components/common/AppText';
-import { Banner } from '../../components/common/Banner';
-import { Card } from '../../components/common/Card';
-import { IconTile } from '../../components/common/IconTile';
-import { layoutStyles, Row, Stack } from '../../components/common/Layout';
-import type { IntakeStep } from '../../domain/intake/types';
 
 const STEP_PARTS: Record<IntakeStep, { icon: LucideIcon; Fields: ComponentType }> = {
   signer: { icon: Users, Fields: SignerStep },

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { KioskForm } from './useKioskForm';
 import type { PhotoSlot } from '../../domain/intake/types';
 import { useRuntime } from '../../hooks/useRuntime';
+
+import type { KioskForm } from './useKioskForm';
 
 /** Fills a photo slot from the camera, or from the file picker if the camera is unavailable. */
 export function usePhotoCapture({ intake, setValues }: KioskForm) {

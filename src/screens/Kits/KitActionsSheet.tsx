@@ -4,7 +4,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import type { IssuedToken } from './KitTokenView';
 import { Button } from '../../components/common/Button';
 import { SaveErrorBanner } from '../../components/common/SaveErrorBanner';
 import { Sheet } from '../../components/common/Sheet';
@@ -14,6 +13,8 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { useKitMutation } from '../../hooks/useKits';
 import { useToast } from '../../hooks/useToast';
 import { revokeKitToken, rotateKitToken } from '../../services/api/kits';
+
+import type { IssuedToken } from './KitTokenView';
 
 interface KitActionsSheetProps {
   kit: Kit;

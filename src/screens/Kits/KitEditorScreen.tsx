@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
-import { type IssuedToken, KitTokenView } from './KitTokenView';
 import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/common/FormScreen';
 import { FormTextField } from '../../components/common/FormTextField';
@@ -16,6 +15,8 @@ import { useKitMutation } from '../../hooks/useKits';
 import { useOffices } from '../../hooks/useOffices';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { createKit, updateKit } from '../../services/api/kits';
+
+import { type IssuedToken, KitTokenView } from './KitTokenView';
 
 /** Without `kit`, the screen adds one. */
 export type KitEditorParams = { kit?: Pick<Kit, 'id' | 'name' | 'officeId'> };

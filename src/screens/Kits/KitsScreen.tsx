@@ -3,8 +3,6 @@ import MonitorDot from 'lucide-react-native/icons/monitor-dot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KitActionsSheet } from './KitActionsSheet';
-import { type IssuedToken, KitTokenView } from './KitTokenView';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconTile } from '../../components/common/IconTile';
@@ -15,6 +13,9 @@ import type { Kit } from '../../domain/types';
 import { useKits } from '../../hooks/useKits';
 import { useOffices } from '../../hooks/useOffices';
 import { ListScreen } from '../Settings/ListScreen';
+
+import { KitActionsSheet } from './KitActionsSheet';
+import { type IssuedToken, KitTokenView } from './KitTokenView';
 
 export function KitsScreen() {
   const { t } = useTranslation();

@@ -3,8 +3,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { IdentityCard } from './IdentityCard';
-import { VisitsCard } from './VisitsCard';
 import { Button } from '../../components/common/Button';
 import { DetailCard } from '../../components/common/DetailCard';
 import { IconButton } from '../../components/common/IconButton';
@@ -20,6 +18,9 @@ import {
 } from '../../domain/patientDetails';
 import { usePatient } from '../../hooks/usePatients';
 import { useScheduleRefresh } from '../../hooks/useSchedule';
+
+import { IdentityCard } from './IdentityCard';
+import { VisitsCard } from './VisitsCard';
 
 export function PatientScreen({ route }: StaticScreenProps<{ patientId: string }>) {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { PatientForm } from './PatientForm';
 import { ScreenLoader } from '../../components/common/ScreenLoader';
 import { buildPatientValues } from '../../domain/patientForm';
 import { usePatient } from '../../hooks/usePatients';
+
+import { PatientForm } from './PatientForm';
 
 export type PatientEditorParams = {
   /** Absent for a new patient. */

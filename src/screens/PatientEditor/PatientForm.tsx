@@ -2,8 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DuplicateSheet } from './DuplicateSheet';
-import { PatientFormCards } from './PatientFormCards';
 import { ConflictBanner } from '../../components/common/ConflictBanner';
 import { FormScreen } from '../../components/common/FormScreen';
 import type { LocalDate } from '../../domain/dates';
@@ -25,6 +23,9 @@ import {
   getPatientQuery,
   updatePatient,
 } from '../../services/api/patients';
+
+import { DuplicateSheet } from './DuplicateSheet';
+import { PatientFormCards } from './PatientFormCards';
 
 interface PatientFormProps {
   patient?: Patient;

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { WeightField } from './WeightField';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { FieldPair } from '../../components/common/FieldPair';
@@ -14,6 +13,8 @@ import { SEXES } from '../../domain/patientDetails';
 import type { PatientValues } from '../../domain/patientForm';
 import { joinDetails } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
+
+import { WeightField } from './WeightField';
 
 // Autofill would offer the details of the device's owner, not the patient's.
 const LITERAL_INPUT = { autoComplete: 'off', autoCorrect: false } as const;

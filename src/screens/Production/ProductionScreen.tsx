@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { ProductionHeader } from './ProductionHeader';
-import { WorksheetList } from './WorksheetList';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { TabBar } from '../../components/navigation/TabBar';
@@ -9,6 +7,9 @@ import { createDateRange, isSingleDay } from '../../domain/dateRange';
 import type { ProductionFilter } from '../../domain/production';
 import { useProduction } from '../../hooks/useProduction';
 import { useToday } from '../../hooks/useToday';
+
+import { ProductionHeader } from './ProductionHeader';
+import { WorksheetList } from './WorksheetList';
 
 export function ProductionScreen() {
   const [selection, setSelection] = useState<Partial<ProductionFilter>>({});

@@ -3,9 +3,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
-import { LineRow } from './LineRow';
-import { SubtotalsCard } from './SubtotalsCard';
-import { TotalCard } from './TotalCard';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -18,6 +15,10 @@ import { formatDate } from '../../domain/dates';
 import type { ProductionLine, ProductionWorksheet } from '../../domain/production';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+
+import { LineRow } from './LineRow';
+import { SubtotalsCard } from './SubtotalsCard';
+import { TotalCard } from './TotalCard';
 
 interface WorksheetListProps {
   worksheet: ProductionWorksheet;

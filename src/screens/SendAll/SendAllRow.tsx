@@ -7,8 +7,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CaseFindings } from './CaseFindings';
-import { DayOfSurgeryReasonSheet } from './DayOfSurgeryReasonSheet';
 import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
@@ -24,6 +22,9 @@ import { joinDetails } from '../../domain/text';
 import { useSendReconciliation } from '../../hooks/useSendChart';
 import { getErrorMessage } from '../../network/apiError';
 import { spacing } from '../../styles/metrics';
+
+import { CaseFindings } from './CaseFindings';
+import { DayOfSurgeryReasonSheet } from './DayOfSurgeryReasonSheet';
 
 const APPEARANCES = {
   sent: { tone: 'solid', icon: Lock },

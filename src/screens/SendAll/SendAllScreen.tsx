@@ -2,9 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
-import { SendAllFooter } from './SendAllFooter';
-import { SendAllRow } from './SendAllRow';
-import { useSendAll } from './useSendAll';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { RowList } from '../../components/common/ListRow';
@@ -15,6 +12,10 @@ import { Section } from '../../components/common/Section';
 import { groupBy } from '../../domain/collections';
 import { formatDate, type LocalDate } from '../../domain/dates';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+
+import { SendAllFooter } from './SendAllFooter';
+import { SendAllRow } from './SendAllRow';
+import { useSendAll } from './useSendAll';
 
 export function SendAllScreen({ route }: StaticScreenProps<{ date: LocalDate }>) {
   const { t } = useTranslation();

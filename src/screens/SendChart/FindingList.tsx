@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { useFindingLinks } from './useFindingLinks';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow, RowList } from '../../components/common/ListRow';
@@ -10,6 +9,8 @@ import { formatColumnRanges } from '../../domain/chart/columnText';
 import type { Finding } from '../../domain/sendPlan';
 import type { ScheduledCase } from '../../domain/types';
 import type { Tone } from '../../styles/colors';
+
+import { useFindingLinks } from './useFindingLinks';
 
 interface FindingListProps {
   title: string;

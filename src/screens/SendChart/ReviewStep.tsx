@@ -1,16 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { CaseSummaryCard } from './CaseSummaryCard';
-import { FindingList } from './FindingList';
-import { SendFooter } from './SendFooter';
-import { TemplateDoseList } from './TemplateDoseList';
 import type { CaseChart } from '../../components/case/CaseChartLoader';
 import { Banner } from '../../components/common/Banner';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen, ScreenContent } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useChartReview } from '../../hooks/useChartReview';
+
+import { CaseSummaryCard } from './CaseSummaryCard';
+import { FindingList } from './FindingList';
+import { SendFooter } from './SendFooter';
+import { TemplateDoseList } from './TemplateDoseList';
 
 export function ReviewStep({ scheduledCase, chart }: CaseChart) {
   const { t } = useTranslation();

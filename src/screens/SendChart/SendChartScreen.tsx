@@ -1,9 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CaseChartLoader } from '../../components/case/CaseChartLoader';
+
 import { ReviewStep } from './ReviewStep';
 import { SentStep } from './SentStep';
-import { CaseChartLoader } from '../../components/case/CaseChartLoader';
 
 export function SendChartScreen({ route }: StaticScreenProps<{ chartId: string }>) {
   const { t } = useTranslation();

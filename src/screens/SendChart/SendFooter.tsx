@@ -3,7 +3,6 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnseenChanges } from './useUnseenChanges';
 import { UnconfirmedSendBanner } from '../../components/case/UnconfirmedSendBanner';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
@@ -17,6 +16,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingEntries, useRejectedEntries } from '../../hooks/useOutbox';
 import { useSendChart } from '../../hooks/useSendChart';
 import { getErrorMessage } from '../../network/apiError';
+
+import { useUnseenChanges } from './useUnseenChanges';
 
 /** Returns why this device cannot send the chart now, whatever the chart holds. */
 function useSendObstacle(chartId: string) {

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { CaseSummaryCard } from './CaseSummaryCard';
 import { BillingCard } from '../../components/billing/BillingCard';
 import type { CaseChart } from '../../components/case/CaseChartLoader';
 import { ExportChartButton } from '../../components/case/ExportChartButton';
@@ -12,6 +11,8 @@ import { Screen, ScreenContent, ScreenFooter } from '../../components/common/Scr
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useSendReconciliation } from '../../hooks/useSendChart';
 import { useStaffNames } from '../../hooks/useStaff';
+
+import { CaseSummaryCard } from './CaseSummaryCard';
 
 export function SentStep({ scheduledCase, chart }: CaseChart) {
   const { t } = useTranslation();

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ChecklistSwitch } from './practice/ChecklistSwitch';
-import { CHARTING_LINKS, PRACTICE_LINKS, SECURITY_LINKS, type SettingsLink } from './settingsLinks';
-import { SignOutButton } from './SignOutButton';
 import { IconTile } from '../../components/common/IconTile';
 import { InitialsAvatar } from '../../components/common/InitialsAvatar';
 import { ListRow } from '../../components/common/ListRow';
@@ -15,6 +12,10 @@ import { hasPermission } from '../../domain/permissions';
 import { joinDetails } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOrganization } from '../../hooks/useOrganization';
+
+import { ChecklistSwitch } from './practice/ChecklistSwitch';
+import { CHARTING_LINKS, PRACTICE_LINKS, SECURITY_LINKS, type SettingsLink } from './settingsLinks';
+import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

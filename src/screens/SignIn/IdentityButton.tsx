@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { AppleMark, GoogleMark } from './IdentityMarks';
 import { AppText } from '../../components/common/AppText';
 import { layoutStyles, Row } from '../../components/common/Layout';
 import { Touchable } from '../../components/common/Touchable';
 import type { IdentityProviderName } from '../../services/platform/identity';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
+
+import { AppleMark, GoogleMark } from './IdentityMarks';
 
 const APPEARANCES = {
   apple: { Mark: AppleMark, textColor: 'inverse' },

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { IdentityButton } from './IdentityButton';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { FieldError } from '../../components/common/Field';
@@ -9,6 +8,8 @@ import type { Schemas } from '../../domain/types';
 import { useRequestCredential, useVerifyCredential } from '../../hooks/useIdentitySignIn';
 import { getErrorMessage, isRefusal } from '../../network/apiError';
 import type { IdentityProviderName } from '../../services/platform/identity';
+
+import { IdentityButton } from './IdentityButton';
 
 interface IdentityOptionsProps {
   providers: IdentityProviderName[];

@@ -1,10 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeStep } from './CodeStep';
-import { EmailStep } from './EmailStep';
-import { IdentityOptions } from './IdentityOptions';
-import { LockSetupStep } from './LockSetupStep';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { BrandLayout } from '../../components/common/BrandLayout';
@@ -12,6 +8,11 @@ import { Card } from '../../components/common/Card';
 import type { Schemas } from '../../domain/types';
 import { useAvailableProviders } from '../../hooks/useIdentitySignIn';
 import type { SignOutReason } from '../../services/session/SessionManager';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { IdentityOptions } from './IdentityOptions';
+import { LockSetupStep } from './LockSetupStep';
 
 interface SignInScreenProps {
   footer: ReactNode;

@@ -4,7 +4,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { LogCaseCard } from './LogCaseCard';
 import { EmptyState } from '../../components/common/EmptyState';
 import { layoutStyles, Stack } from '../../components/common/Layout';
 import { buildOptions } from '../../components/common/options';
@@ -15,6 +14,8 @@ import { UnsavedEntriesBanner } from '../../components/substances/UnsavedEntries
 import { filterIncompleteCases } from '../../domain/substances/lines';
 import type { SubstanceCase } from '../../domain/substances/types';
 import { useSubstanceDrafts } from '../../hooks/useSubstanceDrafts';
+
+import { LogCaseCard } from './LogCaseCard';
 
 const VIEWS = ['incomplete', 'all'] as const;
 

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LogFilterBar } from './LogFilterBar';
-import { LogList } from './LogList';
 import { QueryView } from '../../components/common/QueryView';
 import { ReportExportButton } from '../../components/common/ReportExportButton';
 import { Screen } from '../../components/common/Screen';
@@ -13,6 +11,9 @@ import type { SubstanceLogFilter } from '../../domain/substances/types';
 import { useSubstanceLog } from '../../hooks/useSubstances';
 import { useToday } from '../../hooks/useToday';
 import { getSubstanceLogSource } from '../../services/api/substances';
+
+import { LogFilterBar } from './LogFilterBar';
+import { LogList } from './LogList';
 
 const DEFAULT_DAY_COUNT = 30;
 

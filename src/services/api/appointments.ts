@@ -1,5 +1,6 @@
-import { callApi } from './callApi';
 import type { Schemas } from '../../domain/types';
+
+import { callApi } from './callApi';
 
 export function createAppointment(body: Schemas['AppointmentCreateRequest']) {
   return callApi('post', '/appointments', { body });

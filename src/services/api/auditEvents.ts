@@ -1,7 +1,8 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
 import type { AuditQuery } from '../../domain/auditLog';
+
+import { callApi } from './callApi';
 
 export function getAuditEventsQuery(query: AuditQuery) {
   return infiniteQueryOptions({

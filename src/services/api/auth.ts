@@ -1,6 +1,7 @@
-import { callApi } from './callApi';
 import type { Schemas } from '../../domain/types';
 import type { IdentityCredential, IdentityProviderName } from '../platform/identity';
+
+import { callApi } from './callApi';
 
 export function requestEmailCode(email: string, requestId?: string) {
   return callApi('post', '/auth/email/start', { body: { email, requestId } });

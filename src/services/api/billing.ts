@@ -1,11 +1,12 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
-import type { DownloadSource } from './downloads';
-import { SCHEDULE_KEY } from './schedule';
 import type { Debt } from '../../domain/billing/types';
 import type { LocalDate } from '../../domain/dates';
 import type { Schemas } from '../../domain/types';
+
+import { callApi } from './callApi';
+import type { DownloadSource } from './downloads';
+import { SCHEDULE_KEY } from './schedule';
 
 const NO_RETRY = { isRetryDisabled: true };
 

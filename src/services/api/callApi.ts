@@ -1,5 +1,6 @@
-import type { paths } from './schema.generated';
 import { sendRequest } from '../../network/httpClient';
+
+import type { paths } from './schema.generated';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

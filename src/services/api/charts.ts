@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
 import type { Chart, Operation } from '../../domain/chart/types';
 import type { ChartTarget } from '../../domain/outbox';
 import { hasErrorCode } from '../../network/apiError';
+
+import { callApi } from './callApi';
 
 /** Returns null for a case whose chart has not been started. */
 export async function fetchChart(chartId: string): Promise<Chart | null> {

@@ -1,10 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
-import { SCHEDULE_KEY } from './schedule';
 import type { LocalDate } from '../../domain/dates';
 import type { Schemas } from '../../domain/types';
 import { ApiError } from '../../network/apiError';
+
+import { callApi } from './callApi';
+import { SCHEDULE_KEY } from './schedule';
 
 /** Under `SCHEDULE_KEY`, because the draft depends on the patient and the appointment. */
 export const CONSIDERATIONS_KEY = [...SCHEDULE_KEY, 'considerations'] as const;

@@ -1,5 +1,6 @@
-import type { DownloadSource } from './downloads';
 import type { LocalDate } from '../../domain/dates';
+
+import type { DownloadSource } from './downloads';
 
 export function getChartPdfSource(chartId: string): DownloadSource {
   return { url: `/exports/chart/${chartId}` };

@@ -1,7 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
 import type { Schemas } from '../../domain/types';
+
+import { callApi } from './callApi';
 
 export function getConsentTextsQuery() {
   return queryOptions({

@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
 import type { TimeInterval } from '../../domain/kits';
 import { toIsoString } from '../../domain/time';
 import type { Schemas } from '../../domain/types';
+
+import { callApi } from './callApi';
 
 export function getKitsQuery() {
   return queryOptions({

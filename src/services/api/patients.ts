@@ -1,8 +1,9 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
+import type { Schemas } from '../../domain/types';
+
 import { callApi } from './callApi';
 import { SCHEDULE_KEY } from './schedule';
-import type { Schemas } from '../../domain/types';
 
 /** The key holds the search text, so this query must never be persisted. */
 export function getPatientSearchQuery(text: string) {

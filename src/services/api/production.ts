@@ -1,10 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import { isSingleDay } from '../../domain/dateRange';
+import type { ProductionFilter } from '../../domain/production';
+
 import { callApi } from './callApi';
 import type { DownloadSource } from './downloads';
 import { SCHEDULE_KEY } from './schedule';
-import { isSingleDay } from '../../domain/dateRange';
-import type { ProductionFilter } from '../../domain/production';
 
 export const PRODUCTION_KEY = [...SCHEDULE_KEY, 'production'] as const;
 

@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
-import type { DownloadSource } from './downloads';
 import { getMonthStart, type LocalDate } from '../../domain/dates';
 import type { Schemas } from '../../domain/types';
+
+import { callApi } from './callApi';
+import type { DownloadSource } from './downloads';
 
 /** The prefix of every query that shows appointments. Invalidate it after changing one. */
 export const SCHEDULE_KEY = ['schedule'] as const;

@@ -1,10 +1,11 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
-import { SCHEDULE_KEY } from './schedule';
 import { parseHistoryItem } from '../../domain/chart/history';
 import type { LocalDate } from '../../domain/dates';
 import type { Schemas } from '../../domain/types';
+
+import { callApi } from './callApi';
+import { SCHEDULE_KEY } from './schedule';
 
 export function getChartReviewQuery(chartId: string, version: number) {
   return queryOptions({

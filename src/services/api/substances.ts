@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { callApi } from './callApi';
-import type { DownloadSource } from './downloads';
 import { parseDraft } from '../../domain/substances/drafts';
 import type { SubstanceDraft, SubstanceLogFilter } from '../../domain/substances/types';
+
+import { callApi } from './callApi';
+import type { DownloadSource } from './downloads';
 
 export const SUBSTANCES_QUERY_KEY = ['substances'];
 

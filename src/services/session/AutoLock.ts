@@ -1,8 +1,9 @@
-import type { SessionManager } from './SessionManager';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import { sessionActions } from '../../shared/redux/sessionSlice';
 import type { AppStore } from '../../shared/redux/store';
 import type { DevicePlatform } from '../platform';
+
+import type { SessionManager } from './SessionManager';
 
 const IDLE_TIMEOUT_MS = 15 * MINUTE_MS;
 const BACKGROUND_TIMEOUT_MS = 5 * MINUTE_MS;

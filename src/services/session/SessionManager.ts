@@ -1,5 +1,3 @@
-import { type DeviceSecret, SessionVault, type StoredSession } from './SessionVault';
-import type { UserData } from './UserData';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Schemas } from '../../domain/types';
 import { ApiError, isRefusal } from '../../network/apiError';
@@ -9,6 +7,9 @@ import { sessionActions } from '../../shared/redux/sessionSlice';
 import type { AppStore } from '../../shared/redux/store';
 import { fetchCurrentUser, signOutDevice, unlockDevice } from '../api/auth';
 import type { DevicePlatform } from '../platform';
+
+import { type DeviceSecret, SessionVault, type StoredSession } from './SessionVault';
+import type { UserData } from './UserData';
 
 const MAX_OFFLINE_DURATION_MS = 72 * HOUR_MS;
 const CLOCK_TOLERANCE_MS = HOUR_MS;

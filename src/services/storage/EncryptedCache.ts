@@ -1,5 +1,6 @@
-import { EncryptedStore } from './EncryptedStore';
 import type { CacheStorage } from '../platform/storage';
+
+import { EncryptedStore } from './EncryptedStore';
 
 /** Adds the listing that the query persister needs in order to remove expired records. */
 export class EncryptedCache extends EncryptedStore {

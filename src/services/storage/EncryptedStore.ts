@@ -1,5 +1,6 @@
-import { decryptText, encryptText } from './cipher';
 import type { KeyValueStorage } from '../platform/storage';
+
+import { decryptText, encryptText } from './cipher';
 
 /** Encrypts each record of a storage separately. It is usable between `open` and `close`. */
 export class EncryptedStore implements KeyValueStorage {

@@ -1,8 +1,9 @@
+import type { LocalIntake } from '../../domain/intake/types';
+import type { DevicePlatform } from '../platform';
+
 import { EncryptedStore } from './EncryptedStore';
 import { loadOrCreateKey } from './persistentKey';
 import { WriteQueue } from './WriteQueue';
-import type { LocalIntake } from '../../domain/intake/types';
-import type { DevicePlatform } from '../platform';
 
 /**
  * One organization's intakes on disk, with one record per intake and per photo.

@@ -1,5 +1,6 @@
 import type { OutboxEntry } from '../../domain/outbox';
 import type { DevicePlatform } from '../platform';
+
 import { EncryptedStore } from './EncryptedStore';
 import { loadOrCreateKey } from './persistentKey';
 import { WriteQueue } from './WriteQueue';

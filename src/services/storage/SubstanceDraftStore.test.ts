@@ -1,7 +1,8 @@
-import { SubstanceDraftStore } from './SubstanceDraftStore';
 import { createFakePlatform } from '../../../dev/fakes/platform';
 import { buildSubstanceLine } from '../../../test/fixtures/substances';
 import { createDraft } from '../../domain/substances/drafts';
+
+import { SubstanceDraftStore } from './SubstanceDraftStore';
 
 let platform;
 

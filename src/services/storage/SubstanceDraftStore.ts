@@ -1,6 +1,7 @@
 import { findDraft } from '../../domain/substances/drafts';
 import type { SubstanceDraft } from '../../domain/substances/types';
 import type { DevicePlatform } from '../platform';
+
 import { EncryptedStore } from './EncryptedStore';
 import { loadOrCreateKey } from './persistentKey';
 

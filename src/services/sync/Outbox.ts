@@ -1,7 +1,6 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { v4 as generateId } from 'uuid';
 
-import { type Batch, deliverBatch, refreshCaches, takeBatch } from './deliverBatch';
 import type { ChartEdit } from '../../domain/chart/types';
 import {
   type ChartTarget,
@@ -16,6 +15,8 @@ import { getCurrentTime } from '../../network/serverClock';
 import { outboxActions } from '../../shared/redux/outboxSlice';
 import type { AppStore } from '../../shared/redux/store';
 import type { OutboxStore } from '../storage/OutboxStore';
+
+import { type Batch, deliverBatch, refreshCaches, takeBatch } from './deliverBatch';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;

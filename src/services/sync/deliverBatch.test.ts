@@ -1,5 +1,6 @@
-import { deliverBatch, takeBatch } from './deliverBatch';
 import { MockApi } from '../../../test/MockApi';
+
+import { deliverBatch, takeBatch } from './deliverBatch';
 
 test('a queued connect carries the time of its queued release', async () => {
   const api = new MockApi()

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionActions } from './sessionSlice';
 import type { IntakeLanguage, LocalIntake } from '../../domain/intake/types';
+
+import { sessionActions } from './sessionSlice';
 
 /** What the lock tells the person who still holds the device. */
 interface KioskExit {

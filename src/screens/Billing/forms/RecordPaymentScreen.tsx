@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useMoneyForm } from './useMoneyForm';
 import { AmountRow } from '../../../components/billing/AmountRow';
 import { Card } from '../../../components/common/Card';
 import { ChipGroup } from '../../../components/common/ChipGroup';
@@ -18,6 +17,8 @@ import { formatMoney } from '../../../domain/money';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useCase } from '../../../hooks/useSchedule';
 import { recordPayment } from '../../../services/api/billing';
+
+import { useMoneyForm } from './useMoneyForm';
 
 const METHODS: RecordedMethod[] = ['cash', 'check', 'terminal'];
 

@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { useMoneyForm } from './useMoneyForm';
 import { AmountRow } from '../../../components/billing/AmountRow';
 import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
@@ -14,6 +13,8 @@ import { formatMoney, parseMoney } from '../../../domain/money';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useCase } from '../../../hooks/useSchedule';
 import { refundPayment } from '../../../services/api/billing';
+
+import { useMoneyForm } from './useMoneyForm';
 
 export function RefundScreen({
   route,

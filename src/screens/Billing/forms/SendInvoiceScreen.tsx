@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Joi from 'joi';
 import { useTranslation } from 'react-i18next';
 
-import { useMoneyForm } from './useMoneyForm';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { EmailField } from '../../../components/common/ContactFields';
@@ -12,6 +11,8 @@ import { createEmailSchema } from '../../../domain/validation';
 import { useCase } from '../../../hooks/useSchedule';
 import { createInvoice } from '../../../services/api/billing';
 import { HeadlineAmount } from '../HeadlineAmount';
+
+import { useMoneyForm } from './useMoneyForm';
 
 export function SendInvoiceScreen({
   route,

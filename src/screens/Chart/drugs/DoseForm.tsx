@@ -12,6 +12,7 @@ import { floorToMinute, formatTime, MINUTE_MS } from '../../../domain/time';
 import { useChartContext } from '../chartContext';
 import { EntryTimeField } from '../fields/EntryTimeField';
 import { useEntryTime } from '../useEntryTime';
+
 import { AmountInput } from './AmountInput';
 
 const DEFAULT_INFUSION_MS = 30 * MINUTE_MS;

@@ -15,6 +15,7 @@ import { joinDetails } from '../../../domain/text';
 import { formatShortTime, toMilliseconds } from '../../../domain/time';
 import { spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
+
 import { useDoseActions } from './useDoseActions';
 import { useDoseContext } from './useDoseContext';
 

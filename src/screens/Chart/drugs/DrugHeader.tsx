@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDoseContext } from './useDoseContext';
-import { WeightPrompt } from './WeightPrompt';
 import { DrugMark } from '../../../components/case/DrugMark';
 import { AppText } from '../../../components/common/AppText';
 import { Row, Stack } from '../../../components/common/Layout';
@@ -11,6 +9,9 @@ import { formatConcentration, formatPerKg, formatTotals } from '../../../domain/
 import { computeDoseTotals } from '../../../domain/chart/doseTotals';
 import type { Drug, DrugEntry } from '../../../domain/chart/types';
 import { joinDetails } from '../../../domain/text';
+
+import { useDoseContext } from './useDoseContext';
+import { WeightPrompt } from './WeightPrompt';
 
 export function DrugHeader({ drug, entries }: { drug: Drug; entries: DrugEntry[] }) {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ import type { Drug } from '../../../domain/chart/types';
 import { normalizeText } from '../../../domain/text';
 import { useDrugs } from '../../../hooks/useDrugs';
 import { useChartContext } from '../chartContext';
+
 import { RepeatDoseTiles } from './RepeatDoseTiles';
 import { useDoseChecks } from './useDoseChecks';
 

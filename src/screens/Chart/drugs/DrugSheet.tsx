@@ -20,6 +20,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useDrugs } from '../../../hooks/useDrugs';
 import { useChartContext } from '../chartContext';
 import { useEntryTime } from '../useEntryTime';
+
 import { DoseForm } from './DoseForm';
 import { DoseList } from './DoseList';
 import { DrugHeader } from './DrugHeader';

@@ -7,6 +7,7 @@ import { computeLimitFraction } from '../../../domain/chart/doseTotals';
 import { upsertEntry } from '../../../domain/chart/entries';
 import type { DrugEntry } from '../../../domain/chart/types';
 import { useChartContext } from '../chartContext';
+
 import { useDoseContext } from './useDoseContext';
 
 /** The share of the local anesthetic limit that all agents use, with the dose being entered. */

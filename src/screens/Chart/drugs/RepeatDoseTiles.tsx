@@ -6,6 +6,7 @@ import { Tile, TileGrid } from '../../../components/common/TileGrid';
 import { formatDose } from '../../../domain/chart/doseText';
 import { listDrugRows } from '../../../domain/chart/drugRows';
 import { useChartContext } from '../chartContext';
+
 import { useDoseActions } from './useDoseActions';
 
 /** One tile for each drug's last bolus. A tap charts the same dose again. */

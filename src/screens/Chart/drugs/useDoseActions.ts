@@ -9,6 +9,7 @@ import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useToast } from '../../../hooks/useToast';
 import { useChartContext } from '../chartContext';
 import { useEntryTime } from '../useEntryTime';
+
 import { useDoseChecks } from './useDoseChecks';
 
 const describeEntry = (entry: DrugEntry) => `${entry.drug} ${formatDose(entry)}`;

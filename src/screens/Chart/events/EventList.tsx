@@ -11,6 +11,7 @@ import { describeEventDetails } from '../../../domain/chart/eventText';
 import { formatShortTime } from '../../../domain/time';
 import { sizes, spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
+
 import { EventNumber } from './EventNumber';
 
 export function EventList({ title }: { title: string }) {

@@ -17,6 +17,7 @@ import { Tile, TileGrid } from '../../../components/common/TileGrid';
 import type { EventKind } from '../../../domain/chart/events';
 import { colors } from '../../../styles/colors';
 import { useChartContext } from '../chartContext';
+
 import { EventList } from './EventList';
 import { useAddEvent } from './useAddEvent';
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AirwayDetails, IvDetails } from './EventDetails';
 import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Layout';
 import { Sheet } from '../../../components/common/Sheet';
@@ -12,6 +11,8 @@ import { MAX_LONG_TEXT_LENGTH } from '../../../domain/validation';
 import { useToast } from '../../../hooks/useToast';
 import { useChartContext } from '../chartContext';
 import { EntryTimeField } from '../fields/EntryTimeField';
+
+import { AirwayDetails, IvDetails } from './EventDetails';
 
 export function EventSheet({ eventId, isNew }: { eventId: string; isNew?: boolean }) {
   const { t } = useTranslation();

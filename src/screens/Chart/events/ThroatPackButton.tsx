@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { isThroatPackIn } from '../../../domain/chart/events';
 import { useChartContext } from '../chartContext';
+
 import { useAddEvent } from './useAddEvent';
 
 /** Shown only while a throat pack is in. */

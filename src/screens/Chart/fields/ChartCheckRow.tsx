@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '../../../components/common/CheckRow';
 import { useChartContext } from '../chartContext';
+
 import type { FieldName } from './fieldNames';
 
 export function ChartCheckRow({ name }: { name: FieldName<boolean> }) {

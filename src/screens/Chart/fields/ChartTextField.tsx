@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '../../../components/common/TextField';
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useAutosavedText } from '../../../hooks/useAutosavedText';
 import { useChartContext } from '../chartContext';
+
 import type { FieldName } from './fieldNames';
-import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 
 export function ChartTextField({
   name,

@@ -5,6 +5,7 @@ import { getCaseDate } from '../../../domain/cases';
 import { formatDate, getLocalDate } from '../../../domain/dates';
 import { formatTime, toIsoString, toMilliseconds } from '../../../domain/time';
 import { useChartContext } from '../chartContext';
+
 import { ChartSheetRow } from './ChartSheetRow';
 
 interface ChartTimeRowProps {

@@ -22,6 +22,7 @@ import { useLatestVitals } from '../../../hooks/useLiveVitals';
 import { colors, vitalColors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
+
 import { VitalKeypadSheet } from './VitalKeypadSheet';
 
 interface VitalSetProps {

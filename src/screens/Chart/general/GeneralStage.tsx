@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { SectionAnchor } from '../SectionAnchor';
-import { TeamCard } from './TeamCard';
-import { TemplateRow } from './TemplateRow';
-import { WeightRow } from './WeightRow';
 import { Card } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { RowList } from '../../../components/common/ListRow';
@@ -17,6 +13,11 @@ import { ChartChoiceField } from '../fields/ChartChoiceField';
 import { ChartTextField } from '../fields/ChartTextField';
 import { ChartValueRow } from '../fields/ChartValueRow';
 import { FormStage } from '../FormStage';
+import { SectionAnchor } from '../SectionAnchor';
+
+import { TeamCard } from './TeamCard';
+import { TemplateRow } from './TemplateRow';
+import { WeightRow } from './WeightRow';
 
 const ANESTHESIA_TYPES = ['general', 'deepSedation', 'moderateSedation'] as const;
 

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CellDetails } from './CellDetails';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
 import {
@@ -15,6 +14,8 @@ import { formatTime, toIsoString, toMilliseconds } from '../../../domain/time';
 import { usePlatform } from '../../../hooks/useRuntime';
 import { useChartContext } from '../chartContext';
 import { VitalKeypadSheet } from '../fields/VitalKeypadSheet';
+
+import { CellDetails } from './CellDetails';
 
 export function CellSheet({ row, columnTime }: { row: VitalRow; columnTime: number }) {
   const { t } = useTranslation();

@@ -10,6 +10,7 @@ import type { DrugRow } from '../../../domain/chart/drugRows';
 import type { GraphScale } from '../../../domain/chart/graphScale';
 import type { GridColumn } from '../../../domain/chart/gridColumns';
 import { useChartContext } from '../chartContext';
+
 import { ColumnView } from './ColumnView';
 import type { GridLayout } from './gridLayout';
 import { InfusionBars } from './InfusionBars';

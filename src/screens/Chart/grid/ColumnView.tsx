@@ -9,6 +9,7 @@ import { formatShortTime } from '../../../domain/time';
 import { useLiveCells } from '../../../hooks/useLiveVitals';
 import { colors } from '../../../styles/colors';
 import type { ChartSheet } from '../chartContext';
+
 import { DrugCellView } from './DrugCellView';
 import { EventCellView } from './EventCellView';
 import { GraphSlice } from './GraphSlice';

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { gridStyles } from './gridLayout';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { DrugCell } from '../../../domain/chart/gridColumns';
 import { colors, drugColors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/metrics';
 import { t } from '../../../translations';
+
+import { gridStyles } from './gridLayout';
 
 interface DrugCellViewProps {
   drugCell: DrugCell;

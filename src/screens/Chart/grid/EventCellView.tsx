@@ -1,7 +1,8 @@
-import { gridStyles } from './gridLayout';
 import { Touchable } from '../../../components/common/Touchable';
 import { t } from '../../../translations';
 import { EventNumber } from '../events/EventNumber';
+
+import { gridStyles } from './gridLayout';
 
 interface EventCellViewProps {
   /** Consecutive, because events are numbered in time order. */

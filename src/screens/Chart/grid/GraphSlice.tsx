@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { getGraphY, type GridLayout } from './gridLayout';
 import { COLUMN_MS, type ColumnCells } from '../../../domain/chart/cells';
 import type { GraphScale } from '../../../domain/chart/graphScale';
 import type { GridColumn } from '../../../domain/chart/gridColumns';
 import { useLiveCells } from '../../../hooks/useLiveVitals';
 import { colors, vitalColors } from '../../../styles/colors';
+
+import { getGraphY, type GridLayout } from './gridLayout';
 
 const PULSE_COLOR = vitalColors.hr.onLight;
 const PRESSURE_STROKE = {

@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { doseStyles } from './DrugCellView';
-import { getDrugRowTop, type GridLayout } from './gridLayout';
 import { AppText } from '../../../components/common/AppText';
 import { COLUMN_MS } from '../../../domain/chart/cells';
 import { formatDose } from '../../../domain/chart/doseText';
@@ -15,6 +13,9 @@ import { type Instant, toMilliseconds } from '../../../domain/time';
 import { drugColors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/metrics';
 import { useDoseContext } from '../drugs/useDoseContext';
+
+import { doseStyles } from './DrugCellView';
+import { getDrugRowTop, type GridLayout } from './gridLayout';
 
 const MIN_BAR_WIDTH = 10;
 const NUMBER_LABEL_WIDTH = 42;

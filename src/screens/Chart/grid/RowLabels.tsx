@@ -12,6 +12,7 @@ import { radii, spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
 import { useDoseContext } from '../drugs/useDoseContext';
 import { StageSwipeArea } from '../StageSwipeArea';
+
 import { getGraphY, type GridLayout, gridStyles } from './gridLayout';
 
 const MAX_FULL_SIZE_LENGTH = 11;

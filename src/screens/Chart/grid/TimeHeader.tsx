@@ -1,11 +1,12 @@
 import { memo, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import type { GridLayout } from './gridLayout';
 import { AppText } from '../../../components/common/AppText';
 import type { GridColumn } from '../../../domain/chart/gridColumns';
 import { formatShortTime } from '../../../domain/time';
 import { colors } from '../../../styles/colors';
+
+import type { GridLayout } from './gridLayout';
 
 interface TimeHeaderProps {
   columns: GridColumn[];

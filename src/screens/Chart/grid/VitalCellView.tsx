@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { gridStyles } from './gridLayout';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { describeRowCell } from '../../../domain/chart/cellAppearance';
@@ -9,6 +8,8 @@ import type { Targets } from '../../../domain/chart/types';
 import { colors, tones } from '../../../styles/colors';
 import { radii } from '../../../styles/metrics';
 import { t } from '../../../translations';
+
+import { gridStyles } from './gridLayout';
 
 const MAX_FULL_SIZE_LENGTH = 6;
 

@@ -19,6 +19,7 @@ import { useSharedStructure } from '../../../hooks/useSharedStructure';
 import { colors } from '../../../styles/colors';
 import { fontScaleLimits } from '../../../styles/typography';
 import { useChartContext } from '../chartContext';
+
 import { ColumnList } from './ColumnList';
 import { computeGridLayout, type GridLayout } from './gridLayout';
 import { RowLabels } from './RowLabels';

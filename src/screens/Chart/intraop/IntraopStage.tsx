@@ -17,6 +17,7 @@ import { ThroatPackButton } from '../events/ThroatPackButton';
 import { VitalsGrid } from '../grid/VitalsGrid';
 import { NextStepButton } from '../NextStepButton';
 import { StageSwipeArea } from '../StageSwipeArea';
+
 import { GridFooter } from './GridFooter';
 
 export function IntraopStage() {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useChartKit } from './useChartKit';
 import { AppText } from '../../../components/common/AppText';
 import { getKitState } from '../../../domain/kits';
+
+import { useChartKit } from './useChartKit';
 
 /** Shown on the live strip while this device or the connected kit is offline. */
 export function BufferingNote() {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatSessionTimes } from './sessionText';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Row, Stack } from '../../../components/common/Layout';
@@ -14,6 +13,8 @@ import type { Kit } from '../../../domain/types';
 import { useStaffNames } from '../../../hooks/useStaff';
 import { spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
+
+import { formatSessionTimes } from './sessionText';
 
 /** Names the patients whose charts hold the readings, above the patient of this chart. */
 export function CompetingCasesCard({ kit, sessions }: { kit: Kit; sessions: TrendSession[] }) {

@@ -1,12 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KitFailureBanner } from './KitFailureBanner';
-import { CaptionedButton, KitPanel } from './KitPanel';
-import { TrendPicker } from './TrendPicker';
-import { useKitConnection } from './useKitConnection';
-import { useKitStart } from './useKitStart';
-import { useKitTrend } from './useKitTrend';
 import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { QueryView } from '../../../components/common/QueryView';
@@ -15,6 +9,13 @@ import { KitStateCard } from '../../../components/kit/KitStateCard';
 import { formatTime, toMilliseconds } from '../../../domain/time';
 import type { Kit } from '../../../domain/types';
 import { useChartContext } from '../chartContext';
+
+import { KitFailureBanner } from './KitFailureBanner';
+import { CaptionedButton, KitPanel } from './KitPanel';
+import { TrendPicker } from './TrendPicker';
+import { useKitConnection } from './useKitConnection';
+import { useKitStart } from './useKitStart';
+import { useKitTrend } from './useKitTrend';
 
 export interface ConnectPanelProps {
   kit: Kit;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KitFailureBanner } from './KitFailureBanner';
-import { KitPanel } from './KitPanel';
-import { useKitConnection } from './useKitConnection';
 import { Button } from '../../../components/common/Button';
 import { KitStateCard } from '../../../components/kit/KitStateCard';
 import type { Kit } from '../../../domain/types';
 import { useChartContext } from '../chartContext';
+
+import { KitFailureBanner } from './KitFailureBanner';
+import { KitPanel } from './KitPanel';
+import { useKitConnection } from './useKitConnection';
 
 export function ConnectedPanel({ kit, children }: { kit: Kit; children: ReactNode }) {
   const { t } = useTranslation();

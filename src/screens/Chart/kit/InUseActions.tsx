@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
-import { CaptionedButton } from './KitPanel';
 import { Button } from '../../../components/common/Button';
 import { SaveErrorBanner } from '../../../components/common/SaveErrorBanner';
 import type { TimeInterval, TrendSession } from '../../../domain/kits';
@@ -12,6 +11,8 @@ import { useKitMutation } from '../../../hooks/useKits';
 import { useStaffNames } from '../../../hooks/useStaff';
 import { connectKit, endKitCase, takeOverKit } from '../../../services/api/kits';
 import { useChartContext } from '../chartContext';
+
+import { CaptionedButton } from './KitPanel';
 
 interface InUseActionsProps {
   kit: Kit;

@@ -1,13 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { CompetingCasesCard } from './CompetingCasesCard';
-import type { ConnectPanelProps } from './ConnectPanel';
-import { InUseActions } from './InUseActions';
-import { KitPanel } from './KitPanel';
-import { TrendPicker } from './TrendPicker';
-import { useKitConnection } from './useKitConnection';
-import { useKitStart } from './useKitStart';
-import { useKitTrend } from './useKitTrend';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { QueryView } from '../../../components/common/QueryView';
@@ -17,6 +9,15 @@ import { toMilliseconds } from '../../../domain/time';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useToast } from '../../../hooks/useToast';
 import { useChartContext } from '../chartContext';
+
+import { CompetingCasesCard } from './CompetingCasesCard';
+import type { ConnectPanelProps } from './ConnectPanel';
+import { InUseActions } from './InUseActions';
+import { KitPanel } from './KitPanel';
+import { TrendPicker } from './TrendPicker';
+import { useKitConnection } from './useKitConnection';
+import { useKitStart } from './useKitStart';
+import { useKitTrend } from './useKitTrend';
 
 interface InUsePanelProps extends ConnectPanelProps {
   conflict: KitConflict | null;

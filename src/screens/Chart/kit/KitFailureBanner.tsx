@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
-import { useChartKit } from './useChartKit';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { getKitState } from '../../../domain/kits';
 import type { Kit } from '../../../domain/types';
 import { useKits } from '../../../hooks/useKits';
+
+import { useChartKit } from './useChartKit';
 
 /** Says why no readings arrive: this device has no network, or the kit is offline. */
 export function KitFailureBanner({ kit }: { kit: Kit }) {

@@ -2,7 +2,6 @@ import MonitorDot from 'lucide-react-native/icons/monitor-dot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KitPanel, KitSection } from './KitPanel';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ListRow } from '../../../components/common/ListRow';
@@ -15,6 +14,8 @@ import { useIsKitListCurrent, useKitMutation, useKits } from '../../../hooks/use
 import { useOffices } from '../../../hooks/useOffices';
 import { moveKit } from '../../../services/api/kits';
 import { useChartContext } from '../chartContext';
+
+import { KitPanel, KitSection } from './KitPanel';
 
 interface KitListPanelProps {
   onSelect: (kit: Kit) => void;

@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KitNotice } from './KitNotice';
-import { OwnershipPrompt, StartPrompt } from './KitPrompts';
-import { useChartKit } from './useChartKit';
-import { useKitLifecycle } from './useKitLifecycle';
 import { findKitConflict, isStreaming } from '../../../domain/kits';
 import { formatTime, HOUR_MS, toMilliseconds } from '../../../domain/time';
 import { useKitSessions } from '../../../hooks/useKits';
@@ -13,6 +9,11 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useStaffNames } from '../../../hooks/useStaff';
 import { getMessageForCode } from '../../../translations/errorMessages';
 import { useChartContext } from '../chartContext';
+
+import { KitNotice } from './KitNotice';
+import { OwnershipPrompt, StartPrompt } from './KitPrompts';
+import { useChartKit } from './useChartKit';
+import { useKitLifecycle } from './useKitLifecycle';
 
 // The patient on the monitor now is not the patient of another day's chart.
 const PROMPT_WINDOW_MS = 12 * HOUR_MS;

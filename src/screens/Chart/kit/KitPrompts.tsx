@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { KitNotice } from './KitNotice';
-import { useKitConnection } from './useKitConnection';
-import { useKitStart } from './useKitStart';
 import { isUsedByOtherChart } from '../../../domain/kits';
 import { floorToMinute, formatTime, toIsoString } from '../../../domain/time';
 import type { Kit } from '../../../domain/types';
 import { useIsKitListCurrent } from '../../../hooks/useKits';
 import { useChartContext } from '../chartContext';
+
+import { KitNotice } from './KitNotice';
+import { useKitConnection } from './useKitConnection';
+import { useKitStart } from './useKitStart';
 
 interface PromptProps {
   kit: Kit;

@@ -2,13 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
-import { ConnectedPanel } from './ConnectedPanel';
-import { ConnectPanel } from './ConnectPanel';
-import { InUsePanel } from './InUsePanel';
-import { KitListPanel } from './KitListPanel';
-import { type SessionDraft, SessionEditorPanel } from './SessionEditorPanel';
-import { SessionList } from './SessionList';
-import { useChartKit } from './useChartKit';
 import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Layout';
 import { findKitConflict, isUsedByOtherChart } from '../../../domain/kits';
@@ -16,6 +9,14 @@ import { toMilliseconds } from '../../../domain/time';
 import type { Kit } from '../../../domain/types';
 import { useRejectedKitEntries } from '../../../hooks/useOutbox';
 import { useChartContext } from '../chartContext';
+
+import { ConnectedPanel } from './ConnectedPanel';
+import { ConnectPanel } from './ConnectPanel';
+import { InUsePanel } from './InUsePanel';
+import { KitListPanel } from './KitListPanel';
+import { type SessionDraft, SessionEditorPanel } from './SessionEditorPanel';
+import { SessionList } from './SessionList';
+import { useChartKit } from './useChartKit';
 
 export function KitSheet() {
   const { t } = useTranslation();

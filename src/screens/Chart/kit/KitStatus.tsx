@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useChartKit } from './useChartKit';
 import { AppText } from '../../../components/common/AppText';
 import { layoutStyles, Row } from '../../../components/common/Layout';
 import { StatusDot } from '../../../components/common/StatusDot';
@@ -14,6 +13,8 @@ import { useLatestVitals } from '../../../hooks/useLiveVitals';
 import type { ColorName } from '../../../styles/colors';
 import { sizes, spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
+
+import { useChartKit } from './useChartKit';
 
 interface KitStatusProps {
   /** Shown at the right of the status. */

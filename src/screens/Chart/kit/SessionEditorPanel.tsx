@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KitPanel } from './KitPanel';
-import { formatSessionTimes } from './sessionText';
-import { TrendPicker } from './TrendPicker';
-import { useKitTrend } from './useKitTrend';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { FieldError } from '../../../components/common/Field';
@@ -20,6 +16,11 @@ import { useKitMutation } from '../../../hooks/useKits';
 import { useToast } from '../../../hooks/useToast';
 import { saveKitSession } from '../../../services/api/kits';
 import { useChartContext } from '../chartContext';
+
+import { KitPanel } from './KitPanel';
+import { formatSessionTimes } from './sessionText';
+import { TrendPicker } from './TrendPicker';
+import { useKitTrend } from './useKitTrend';
 
 export interface SessionDraft {
   id: string;

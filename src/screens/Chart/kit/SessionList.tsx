@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { KitSection } from './KitPanel';
-import type { SessionDraft } from './SessionEditorPanel';
-import { formatSessionTimes } from './sessionText';
 import { ListRow } from '../../../components/common/ListRow';
 import { getSessionInterval } from '../../../domain/kits';
 import { joinDetails } from '../../../domain/text';
 import { useKits, useKitSessions } from '../../../hooks/useKits';
 import { useChartContext } from '../chartContext';
+
+import { KitSection } from './KitPanel';
+import type { SessionDraft } from './SessionEditorPanel';
+import { formatSessionTimes } from './sessionText';
 
 export function SessionList({ onEdit }: { onEdit: (draft: SessionDraft) => void }) {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { GRAPH_HEIGHT, TREND_KINDS, TrendGraph } from './TrendGraph';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Row, Stack } from '../../../components/common/Layout';
@@ -21,6 +20,8 @@ import { getCurrentTime } from '../../../network/serverClock';
 import { colors, vitalColors } from '../../../styles/colors';
 import { radii } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
+
+import { GRAPH_HEIGHT, TREND_KINDS, TrendGraph } from './TrendGraph';
 
 interface TrendPickerProps {
   trend: KitTrend;

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { useChartContext } from '../chartContext';
-import { DischargeCard } from './DischargeCard';
-import { RecoveryScoresCard } from './RecoveryScoresCard';
-import { SubstancesCard } from './SubstancesCard';
 import { BillingCard } from '../../../components/billing/BillingCard';
 import { Card } from '../../../components/common/Card';
 import { buildOptions } from '../../../components/common/options';
+import { useChartContext } from '../chartContext';
 import { ChartChoiceField } from '../fields/ChartChoiceField';
 import { ChartTextField } from '../fields/ChartTextField';
 import { CopyMonitorButton, VitalTiles } from '../fields/VitalTiles';
 import { FormStage } from '../FormStage';
 import { SectionAnchor } from '../SectionAnchor';
+
+import { DischargeCard } from './DischargeCard';
+import { RecoveryScoresCard } from './RecoveryScoresCard';
+import { SubstancesCard } from './SubstancesCard';
 
 const PAIN_OPTIONS = buildOptions(Array.from({ length: 11 }, (_, score) => score));
 

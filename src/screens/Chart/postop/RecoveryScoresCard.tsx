@@ -12,6 +12,7 @@ import { getScoreTotal } from '../../../domain/chart/eventText';
 import { ALDRETE_READY_TOTAL } from '../../../domain/chart/recoveryScores';
 import { formatTime } from '../../../domain/time';
 import { useChartContext } from '../chartContext';
+
 import { ScoreSheet } from './ScoreSheet';
 
 export function RecoveryScoresCard() {

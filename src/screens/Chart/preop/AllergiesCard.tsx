@@ -8,9 +8,10 @@ import { Row } from '../../../components/common/Layout';
 import { ListRow, RowList } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
 import { type Allergy, includesAllergy, listAllergies } from '../../../domain/chart/allergies';
-import { useChartContext } from '../chartContext';
-import { AllergySheet } from './AllergySheet';
 import { useLatestIntake, useUnsyncedAllergies } from '../../../hooks/useIntake';
+import { useChartContext } from '../chartContext';
+
+import { AllergySheet } from './AllergySheet';
 
 export function AllergiesCard() {
   const { t } = useTranslation();

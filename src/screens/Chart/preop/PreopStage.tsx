@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '../../../components/common/Card';
+import { RowList } from '../../../components/common/ListRow';
 import { ConsiderationsLink } from '../../../components/considerations/ConsiderationsLink';
+import { useOrganization } from '../../../hooks/useOrganization';
 import { useChartContext } from '../chartContext';
+import { ChartCheckRow } from '../fields/ChartCheckRow';
+import { ChartTextField } from '../fields/ChartTextField';
+import { CopyMonitorButton, VitalTiles } from '../fields/VitalTiles';
+import { FormStage } from '../FormStage';
+import { WeightRow } from '../general/WeightRow';
 import { SectionAnchor } from '../SectionAnchor';
+
 import { AllergiesCard } from './AllergiesCard';
 import { ChecklistCard } from './ChecklistCard';
 import { CopyMedicationsButton } from './CopyMedicationsButton';
 import { ExamCard, PhysicalStatusCard } from './ExamCards';
 import { FastingCard } from './FastingCard';
 import { HeightRow } from './HeightRow';
-import { Card } from '../../../components/common/Card';
-import { RowList } from '../../../components/common/ListRow';
-import { useOrganization } from '../../../hooks/useOrganization';
-import { ChartCheckRow } from '../fields/ChartCheckRow';
-import { ChartTextField } from '../fields/ChartTextField';
-import { CopyMonitorButton, VitalTiles } from '../fields/VitalTiles';
-import { FormStage } from '../FormStage';
-import { WeightRow } from '../general/WeightRow';
 
 export function PreopStage() {
   const { t } = useTranslation();

@@ -3,12 +3,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Panel } from './Panel';
-import { YesNoQuestion } from './YesNoQuestion';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { Row } from '../../../components/common/Layout';
+
+import { Panel } from './Panel';
+import { YesNoQuestion } from './YesNoQuestion';
 
 interface ItemListQuestionProps<Item> {
   name: 'medications' | 'allergies';

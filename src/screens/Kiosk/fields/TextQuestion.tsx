@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Question, type QuestionProps, useFieldError } from './Question';
 import { TextField, type TextFieldProps } from '../../../components/common/TextField';
 import { MAX_NAME_LENGTH } from '../../../domain/validation';
 import { textStyles } from '../../../styles/typography';
+
+import { Question, type QuestionProps, useFieldError } from './Question';
 
 /** Autofill, word suggestions and Paste are off, because they would show what staff typed or copied. */
 export function KioskTextField(fieldProps: TextFieldProps) {

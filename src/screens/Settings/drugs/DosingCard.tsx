@@ -1,8 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { DOSE_UNITS, RATE_UNITS, ROUTES } from './drugOptions';
-import { OptionalChipGroup } from './OptionalChipGroup';
 import { Card } from '../../../components/common/Card';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { FormTextField } from '../../../components/common/FormTextField';
@@ -18,6 +16,9 @@ import {
 import { getConcentrationUnit } from '../../../domain/practice/drugList';
 import { joinDetails } from '../../../domain/text';
 import { NumberField } from '../NumberField';
+
+import { DOSE_UNITS, RATE_UNITS, ROUTES } from './drugOptions';
+import { OptionalChipGroup } from './OptionalChipGroup';
 
 export function DosingCard() {
   const { t } = useTranslation();

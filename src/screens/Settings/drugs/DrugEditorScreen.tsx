@@ -2,10 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 
-import { DosingCard } from './DosingCard';
-import { CATEGORIES, SCHEDULES } from './drugOptions';
-import { LocalAnestheticCard } from './LocalAnestheticCard';
-import { OptionalChipGroup } from './OptionalChipGroup';
 import { Card } from '../../../components/common/Card';
 import { NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
@@ -28,6 +24,11 @@ import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useTemplates } from '../../../hooks/useTemplates';
 import { useRouteParams } from '../useRouteParams';
 import { useVersionedSave } from '../useVersionedSave';
+
+import { DosingCard } from './DosingCard';
+import { CATEGORIES, SCHEDULES } from './drugOptions';
+import { LocalAnestheticCard } from './LocalAnestheticCard';
+import { OptionalChipGroup } from './OptionalChipGroup';
 
 export function DrugEditorScreen() {
   const { t } = useTranslation();

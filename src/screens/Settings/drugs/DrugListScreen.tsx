@@ -3,7 +3,6 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DrugRow } from './DrugRow';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { buildOptions } from '../../../components/common/options';
@@ -13,6 +12,8 @@ import type { Drug } from '../../../domain/chart/types';
 import { searchDrugs } from '../../../domain/practice/drugList';
 import { useDrugs } from '../../../hooks/useDrugs';
 import { ListScreen } from '../ListScreen';
+
+import { DrugRow } from './DrugRow';
 
 const FILTER_NAMES = ['inUse', 'favorites', 'archived'] as const;
 const FILTERS = {

@@ -4,8 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { OfficeActions } from './OfficeActions';
-import { TimezoneSheet } from './TimezoneSheet';
 import { Card } from '../../../components/common/Card';
 import { AddressField, NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
@@ -20,6 +18,9 @@ import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useCreateOffice, useOffices, useUpdateOffice } from '../../../hooks/useOffices';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useRouteParams } from '../useRouteParams';
+
+import { OfficeActions } from './OfficeActions';
+import { TimezoneSheet } from './TimezoneSheet';
 
 export function OfficeEditorScreen() {
   const { t } = useTranslation();

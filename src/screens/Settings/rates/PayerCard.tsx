@@ -4,7 +4,6 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RateSheet } from './RateSheet';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
@@ -18,6 +17,8 @@ import {
   type RateTable,
 } from '../../../domain/rates';
 import { colors } from '../../../styles/colors';
+
+import { RateSheet } from './RateSheet';
 
 interface PayerCardProps {
   payer: Payer;

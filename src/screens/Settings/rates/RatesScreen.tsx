@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AgeBandList } from './AgeBandList';
-import { PayerCard } from './PayerCard';
 import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
@@ -11,6 +9,9 @@ import { InsuranceMinimumRow } from '../../../components/rates/InsuranceMinimumR
 import { usePayers } from '../../../hooks/usePayers';
 import { useRateTable } from '../../../hooks/useRates';
 import { ListScreen } from '../ListScreen';
+
+import { AgeBandList } from './AgeBandList';
+import { PayerCard } from './PayerCard';
 
 export function RatesScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProviderCard } from './ProviderCard';
 import { Card } from '../../../components/common/Card';
 import { EmailField, NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
@@ -14,6 +13,8 @@ import {
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useUpdateAccount } from '../../../hooks/useStaff';
+
+import { ProviderCard } from './ProviderCard';
 
 export function AccountScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { ProviderCard } from './ProviderCard';
-import { AccessActions, DeactivateAction } from './StaffActions';
 import { Card } from '../../../components/common/Card';
 import { CheckRow } from '../../../components/common/CheckRow';
 import { EmailField, NameField } from '../../../components/common/ContactFields';
@@ -21,6 +19,9 @@ import type { StaffMember } from '../../../domain/practice/types';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useCreateStaffMember, useStaff, useUpdateStaffMember } from '../../../hooks/useStaff';
 import { useRouteParams } from '../useRouteParams';
+
+import { ProviderCard } from './ProviderCard';
+import { AccessActions, DeactivateAction } from './StaffActions';
 
 export function StaffEditorScreen() {
   const { t } = useTranslation();

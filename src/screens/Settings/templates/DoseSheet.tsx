@@ -1,7 +1,6 @@
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { DoseFields } from './DoseFields';
 import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Layout';
 import { Sheet } from '../../../components/common/Sheet';
@@ -14,6 +13,8 @@ import {
 } from '../../../domain/practice/templateDoseForm';
 import type { TemplateDose } from '../../../domain/practice/types';
 import { findFormErrors } from '../../../domain/validation';
+
+import { DoseFields } from './DoseFields';
 
 interface DoseSheetProps {
   drug: Drug;

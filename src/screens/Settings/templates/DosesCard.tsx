@@ -3,8 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoseSheet } from './DoseSheet';
-import { DrugChoiceSheet } from './DrugChoiceSheet';
 import { DrugMark } from '../../../components/case/DrugMark';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -22,6 +20,9 @@ import { MAX_TEMPLATE_DOSE_COUNT, sortDoses } from '../../../domain/practice/tem
 import type { TemplateDose } from '../../../domain/practice/types';
 import { joinDetails } from '../../../domain/text';
 import { useDrugs } from '../../../hooks/useDrugs';
+
+import { DoseSheet } from './DoseSheet';
+import { DrugChoiceSheet } from './DrugChoiceSheet';
 
 type OpenSheet = { name: 'drugChoice' } | { name: 'dose'; drug: Drug; dose?: TemplateDose };
 

@@ -1,8 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { DosesCard } from './DosesCard';
-import { VitalsCard } from './VitalsCard';
 import { Card } from '../../../components/common/Card';
 import { NameField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
@@ -24,6 +22,9 @@ import { useDeleteTemplate, useSaveTemplate, useTemplates } from '../../../hooks
 import { ActionRow } from '../ActionRow';
 import { useRouteParams } from '../useRouteParams';
 import { useVersionedSave } from '../useVersionedSave';
+
+import { DosesCard } from './DosesCard';
+import { VitalsCard } from './VitalsCard';
 
 export function TemplateEditorScreen() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 
 import type { Biometrics } from '../biometrics';
+
 import { hasNativeErrorCode } from './nativeError';
 
 const service = 'device-credentials';

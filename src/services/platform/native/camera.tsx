@@ -9,6 +9,7 @@ import {
 } from 'react-native-vision-camera';
 
 import type { Camera, ViewfinderProps } from '../camera';
+
 import { encodePhoto } from './photoEncoding';
 
 function Viewfinder({ ref, onError }: ViewfinderProps) {

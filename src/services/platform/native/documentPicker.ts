@@ -2,6 +2,7 @@ import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/
 import { Images } from 'react-native-nitro-image';
 
 import type { DocumentPicker } from '../documentPicker';
+
 import { hasNativeErrorCode } from './nativeError';
 import { encodePhoto } from './photoEncoding';
 import { getFilePath, removeLocalCopy, toUploadableFile } from './uploadableFile';

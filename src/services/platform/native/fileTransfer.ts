@@ -3,6 +3,7 @@ import Share from 'react-native-share';
 import { v4 as generateId } from 'uuid';
 
 import type { DownloadRequest, FileTransfer } from '../fileTransfer';
+
 import { toUploadableFile } from './uploadableFile';
 
 const IDLE_TIMEOUT_MS = 120_000;

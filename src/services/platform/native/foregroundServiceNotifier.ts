@@ -12,6 +12,7 @@ import { joinDetails } from '../../../domain/text';
 import { colors } from '../../../styles/colors';
 import { t } from '../../../translations';
 import type { Notifier } from '../notifier';
+
 import { PressEmitter } from './PressEmitter';
 
 const CHANNEL_ID = 'case-card';

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
 import type { IdentityProvider } from '../identity';
+
 import { hasNativeErrorCode } from './nativeError';
 
 const { GOOGLE_WEB_CLIENT_ID: webClientId, GOOGLE_IOS_CLIENT_ID: iosClientId } = Config;

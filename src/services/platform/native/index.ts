@@ -5,6 +5,7 @@ import { getDeviceName } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
 
 import type { DevicePlatform } from '..';
+
 import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { documentPicker } from './documentPicker';

@@ -1,6 +1,7 @@
 import { Linking, NativeModules } from 'react-native';
 
 import type { Notifier } from '../notifier';
+
 import { PressEmitter } from './PressEmitter';
 
 const CHART_URL_PATTERN = /^tidemark:\/\/charts\/([\w-]+)$/;

@@ -4,6 +4,7 @@ import EncryptedStorage from 'react-native-encrypted-storage';
 import * as Keychain from 'react-native-keychain';
 
 import type { CacheStorage, KeyValueStorage } from '../storage';
+
 import { hasNativeErrorCode } from './nativeError';
 import { createStagedStorage } from './stagedStorage';
 
