@@ -5,15 +5,13 @@ from pydantic.alias_generators import to_snake
 
 from tests.access.billing_ids import BillingIds
 from tests.access.file_ids import FileIds
-from tests.access.intake_ids import IntakeIds
-from tests.access.rate_ids import RateIds
 from tests.access.substance_ids import SubstanceIds
 from tests.support.chart_client import ChartClient
 from tests.support.kit_client import KitClient
 from tests.support.practice import generate_id
 
 
-class RecordIds(BillingIds, FileIds, IntakeIds, RateIds, SubstanceIds):
+class RecordIds(BillingIds, FileIds, SubstanceIds):
     """One practice's records, created on first use. A property is named after the fields that take it."""
 
     def __init__(self, practice):
