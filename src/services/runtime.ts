@@ -14,7 +14,6 @@ import { EncryptedCache } from './storage/EncryptedCache';
 import { SubstanceDraftStore } from './storage/SubstanceDraftStore';
 import { Outbox } from './sync/Outbox';
 
-
 /** The stateful services of one sign-in. Signing out discards them, so nothing reaches the next user. */
 export interface Runtime {
   platform: DevicePlatform;
