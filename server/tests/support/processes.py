@@ -11,7 +11,9 @@ from pathlib import Path
 from tests.support.live_server import TIMEOUT_SECONDS, wait_until
 from tidemark_kit.buffer import open_buffer
 
-SCRIPT_DIRECTORY = Path(sys.executable).parent
+# The interpreter is named, because `poetry -C server install` gives scripts a relative shebang.
+SERVER_COMMAND = [sys.executable, Path(sys.executable).with_name("tidemark")]
+KIT_COMMAND = [sys.executable, Path(sys.executable).with_name("tidemark-kit")]
 
 
 def find_free_port():
@@ -111,7 +113,7 @@ class KitProcess(ManagedProcess):
         super().__init__(directory, environment)
 
     def build_command(self):
-        return [SCRIPT_DIRECTORY / "tidemark-kit", "run", "--listen-port", self.port]
+        return [*KIT_COMMAND, "run", "--listen-port", self.port]
 
     def is_buffer_empty(self):
         with open_buffer(self.buffer_path, self._kit_id, boot_id="observer") as buffer:

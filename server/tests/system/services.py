@@ -7,7 +7,7 @@ import signal
 import subprocess
 from email import message_from_bytes, policy
 
-from tests.support.processes import SCRIPT_DIRECTORY, ManagedProcess
+from tests.support.processes import SERVER_COMMAND, ManagedProcess
 
 COMMAND_TIMEOUT_SECONDS = 120
 
@@ -25,7 +25,7 @@ def run_command(*arguments, environment=None):
 
 
 def run_tidemark(environment, *arguments):
-    return run_command(SCRIPT_DIRECTORY / "tidemark", *arguments, environment=environment)
+    return run_command(*SERVER_COMMAND, *arguments, environment=environment)
 
 
 class MysqlProcess(ManagedProcess):
@@ -73,12 +73,12 @@ class ServerProcess(ManagedProcess):
         return f"http://127.0.0.1:{self.port}"
 
     def build_command(self):
-        return [SCRIPT_DIRECTORY / "tidemark", "serve", "--host", "127.0.0.1", "--port", self.port]
+        return [*SERVER_COMMAND, "serve", "--host", "127.0.0.1", "--port", self.port]
 
 
 class WorkerProcess(ManagedProcess):
     def build_command(self):
-        return [SCRIPT_DIRECTORY / "tidemark", "worker"]
+        return [*SERVER_COMMAND, "worker"]
 
     def is_ready(self):
         return " ready." in self.read_log()
