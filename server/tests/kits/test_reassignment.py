@@ -126,3 +126,13 @@ def test_unassigned_readings_attach_while_the_kit_is_in_use(connected_kit, next_
     connected_kit.save_session(next_chart, generate_id(), "09:00", "09:05").raise_for_status()
 
     assert list_values(next_chart) == [60]
+
+
+def test_takeover_from_inside_the_charts_earlier_session_takes_the_kit_back(
+    provider, connected_kit, chart, next_chart
+):
+    connected_kit.take_over(next_chart, "10:30")
+
+    connected_kit.take_over(chart, "10:20").raise_for_status()
+
+    assert get_open_session(provider)["chartId"] == chart.id

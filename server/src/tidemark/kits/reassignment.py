@@ -39,7 +39,8 @@ def take_over_kit(db: Session, actor: Actor, kit_id: str, request: KitTakeoverRe
     if request.id:
         repeated_session = _find_session(db, request.id, kit_id, chart)
     else:
-        repeated_session = overlaps[0] if overlaps and overlaps[0].chart_id == chart.id else None
+        is_owned = overlaps and all(overlap.chart_id == chart.id for overlap in overlaps)
+        repeated_session = overlaps[0] if is_owned else None
     if repeated_session:
         return [repeated_session]
 
