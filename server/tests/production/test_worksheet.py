@@ -20,6 +20,14 @@ def test_every_scheduled_patient_has_a_line_in_time_order(charted_practice):
     ]
 
 
+def test_every_batch_of_cases_is_priced(charted_practice, monkeypatch):
+    monkeypatch.setattr("tidemark.core.batches.BATCH_SIZE", 1)
+
+    lines = get_worksheet(charted_practice)["lines"]
+
+    assert [line["amountCents"] for line in lines] == [93_750, 80_000, None]
+
+
 def test_total_counts_only_charted_cases(charted_practice):
     total = get_worksheet(charted_practice)["total"]
 

@@ -35,6 +35,14 @@ def test_log_omits_cases_outside_the_range(practice):
     assert list_patient_names(practice.provider) == ["Maya Torres"]
 
 
+def test_log_keeps_time_order_across_batches(practice, monkeypatch):
+    monkeypatch.setattr("tidemark.core.batches.BATCH_SIZE", 2)
+    for name, time in [("Third", "11:00"), ("First", "09:00"), ("Second", "10:00")]:
+        create_case(practice, name, scheduledStart=build_time(time))
+
+    assert list_patient_names(practice.provider) == ["First", "Second", "Third"]
+
+
 def test_log_omits_cases_without_a_controlled_drug(provider, chart):
     chart.add_drug(drug="Propofol")
 

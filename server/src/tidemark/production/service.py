@@ -2,13 +2,14 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, contains_eager
+from sqlalchemy.orm import Session, contains_eager, load_only
 
 from tidemark.accounts.models import User
 from tidemark.accounts.service import list_users
 from tidemark.appointments.date_ranges import build_date_range_filter
 from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart
+from tidemark.core.batches import split_into_batches
 from tidemark.core.queries import get_record
 from tidemark.offices.models import Office
 from tidemark.patients.models import Patient
@@ -23,10 +24,12 @@ class ProductionCase(NamedTuple):
 
 
 def load_worksheet(db: Session, filters: ProductionFilter) -> ProductionWorksheet:
-    cases = _list_cases(db, filters)
-    prices = price_cases(db, [case.appointment for case in cases])
     user_names = {user.id: user.display_name for user in list_users(db)}
-    return build_worksheet([_build_line(case, prices[case.appointment.id], user_names) for case in cases])
+    lines = []
+    for cases in split_into_batches(_list_cases(db, filters)):
+        prices = price_cases(db, [case.appointment for case in cases])
+        lines += [_build_line(case, prices[case.appointment.id], user_names) for case in cases]
+    return build_worksheet(lines)
 
 
 def _list_cases(db: Session, filters: ProductionFilter) -> list[ProductionCase]:
@@ -36,6 +39,13 @@ def _list_cases(db: Session, filters: ProductionFilter) -> list[ProductionCase]:
         .join(Appointment.office)
         .outerjoin(Chart, Chart.id == Appointment.id)
         .options(
+            load_only(
+                Appointment.org_id,
+                Appointment.patient_id,
+                Appointment.payer_id,
+                Appointment.provider_ids,
+                Appointment.scheduled_start,
+            ),
             contains_eager(Appointment.patient).load_only(Patient.name),
             contains_eager(Appointment.office).load_only(Office.name, Office.timezone),
         )
