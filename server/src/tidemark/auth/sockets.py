@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager, suppress
+from random import SystemRandom
 from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, status
@@ -22,7 +23,7 @@ from tidemark.core.context import AppContext
 from tidemark.core.errors import DomainError
 
 CREDENTIALS_TIMEOUT_SECONDS = 10
-SESSION_CHECK_INTERVAL_SECONDS = 10
+SESSION_CHECK_INTERVAL_SECONDS = 60
 # A refusal closes the socket with this base plus the HTTP status, and its error code as the reason.
 CLOSE_CODE_BASE = 4000
 
@@ -119,8 +120,10 @@ async def _monitor_access(
 ) -> None:
     """Check after each access change, and periodically, since sessions expire and events can be lost."""
     while True:
+        # The jitter spreads the checks of sockets that opened together, as after a restart.
+        delay_seconds = SystemRandom().uniform(0.5, 1) * SESSION_CHECK_INTERVAL_SECONDS
         with suppress(TimeoutError):
-            async with asyncio.timeout(SESSION_CHECK_INTERVAL_SECONDS):
+            async with asyncio.timeout(delay_seconds):
                 await access_changes.get_message()
         await context.run_transaction(check_access)
 
