@@ -4,8 +4,8 @@ from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 
 from tidemark.charts.models import ChartEntry, EntryType, MonitorColumn
-from tidemark.charts.monitor_cells import SUMMARIES_ADAPTER, Summaries, build_shifted_cells, merge_summaries
-from tidemark.charts.schemas.cells import CellAddress, EnteredCell, MonitorSummary, VitalReading
+from tidemark.charts.monitor_cells import build_shifted_cells, merge_summaries
+from tidemark.charts.schemas.cells import CellAddress, EnteredCell, MonitorSummary, Summaries, VitalReading
 from tidemark.charts.schemas.chart import TimeShift
 from tidemark.charts.time_shifts import shift_time
 from tidemark.charts.vitals import VitalKind
@@ -16,7 +16,7 @@ CellKey = tuple[datetime, VitalKind]
 def resolve_cells(
     monitor_columns: Iterable[MonitorColumn], entries: Sequence[ChartEntry], shifts: Sequence[TimeShift]
 ) -> list[VitalReading]:
-    columns = {row.column_start: SUMMARIES_ADAPTER.validate_python(row.summaries) for row in monitor_columns}
+    columns = {row.column_start: row.summaries for row in monitor_columns}
     monitor_cells = merge_shifted_columns(columns, shifts)
     manual_cells = _collect_entered_cells(entries, EntryType.MANUAL_CELL, shifts)
     default_cells = _collect_entered_cells(entries, EntryType.DEFAULT_CELL, shifts)

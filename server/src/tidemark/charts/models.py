@@ -2,9 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tidemark.charts.schemas.cells import Summaries
+from tidemark.core.column_types import ValidatedJson
 from tidemark.core.models import TABLE_OPTIONS, Base, JsonObject, OrganizationOwned
 
 
@@ -63,7 +66,7 @@ class MonitorColumn(OrganizationOwned, Base):
 
     chart_id: Mapped[UUID] = mapped_column(ForeignKey("charts.id"), primary_key=True)
     column_start: Mapped[datetime] = mapped_column(primary_key=True)
-    summaries: Mapped[JsonObject] = mapped_column(doc="A `MonitorSummary` for each `VitalKind`.")
+    summaries: Mapped[Summaries] = mapped_column(ValidatedJson(TypeAdapter(Summaries)))
 
 
 class ChartOperation(OrganizationOwned, Base):

@@ -8,21 +8,17 @@ from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import bindparam, delete, select, tuple_
 from sqlalchemy.orm import Session
 
 from tidemark.charts.models import Chart, MonitorColumn
-from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
+from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary, Summaries
 from tidemark.charts.schemas.chart import TimeShift
 from tidemark.charts.stream import publish_cells, publish_version
 from tidemark.charts.time_shifts import get_time_shifts, shift_time
 from tidemark.charts.vitals import VitalKind, floor_to_column
 from tidemark.core.models import JsonObject
 from tidemark.core.queries import build_upsert
-
-Summaries = dict[VitalKind, MonitorSummary]
-SUMMARIES_ADAPTER = TypeAdapter(Summaries)
 
 SELECT_COLUMNS = select(MonitorColumn.chart_id, MonitorColumn.column_start, MonitorColumn.summaries).where(
     tuple_(MonitorColumn.chart_id, MonitorColumn.column_start).in_(bindparam("keys"))
@@ -107,20 +103,12 @@ def summarize_by_column(measurements: Iterable[Measurement]) -> dict[datetime, S
 
 
 def _load_columns(db: Session, keys: list[tuple[UUID, datetime]]) -> dict[tuple[UUID, datetime], Summaries]:
-    rows = db.execute(SELECT_COLUMNS, {"keys": keys}).all()
-    return {
-        (chart_id, column): SUMMARIES_ADAPTER.validate_python(summaries)
-        for chart_id, column, summaries in rows
-    }
+    rows = db.connection().execute(SELECT_COLUMNS, {"keys": keys}).all()
+    return {(chart_id, column): summaries for chart_id, column, summaries in rows}
 
 
 def _build_row(chart: Chart, column: datetime, summaries: Summaries) -> JsonObject:
-    return {
-        "org_id": chart.org_id,
-        "chart_id": chart.id,
-        "column_start": column,
-        "summaries": SUMMARIES_ADAPTER.dump_python(summaries, mode="json", by_alias=True),
-    }
+    return {"org_id": chart.org_id, "chart_id": chart.id, "column_start": column, "summaries": summaries}
 
 
 def _upsert_rows(db: Session, rows: list[JsonObject]) -> None:

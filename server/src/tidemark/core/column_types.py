@@ -1,8 +1,13 @@
+from collections.abc import Callable
 from datetime import UTC, datetime
+from typing import Generic, TypeVar
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import JSON, Dialect, String, TypeDecorator
 from sqlalchemy.dialects.mysql import DATETIME
+
+ValueT = TypeVar("ValueT")
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -34,6 +39,23 @@ class UuidList(TypeDecorator[list[UUID]]):
 
     def process_result_value(self, value: list[str] | None, dialect: Dialect) -> list[UUID]:
         return [UUID(item) for item in value or []]
+
+
+class ValidatedJson(TypeDecorator[ValueT], Generic[ValueT]):
+    """A JSON column that `adapter` converts directly from and to text, with no intermediate dictionary."""
+
+    impl = JSON
+    cache_ok = True
+
+    def __init__(self, adapter: TypeAdapter[ValueT]) -> None:
+        super().__init__(none_as_null=True)
+        self.adapter = adapter
+
+    def bind_processor(self, dialect: Dialect) -> Callable[..., str]:
+        return lambda value: self.adapter.dump_json(value).decode()
+
+    def result_processor(self, dialect: Dialect, coltype: object) -> Callable[[str], ValueT]:
+        return self.adapter.validate_json
 
 
 def create_binary_string(length: int) -> String:

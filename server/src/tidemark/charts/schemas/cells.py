@@ -41,6 +41,9 @@ class MonitorSummary(ApiModel):
     highest: float
 
 
+Summaries = dict[VitalKind, MonitorSummary]
+
+
 class MonitorCell(ApiModel):
     column: datetime
     kind: VitalKind
