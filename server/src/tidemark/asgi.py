@@ -9,6 +9,7 @@ from tidemark.adapters.mailer import SmtpMailer
 from tidemark.adapters.redis_event_bus import RedisEventBus
 from tidemark.adapters.task_queue import create_task_queue
 from tidemark.core.context import Adapters
+from tidemark.core.garbage_collection import tune_garbage_collector
 from tidemark.core.log_redaction import install_log_redaction
 from tidemark.core.settings import ProductionSettings
 from tidemark.main import create_app
@@ -41,4 +42,6 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
 def create_production_app() -> FastAPI:
     install_log_redaction()
     settings = ProductionSettings()
-    return create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_production_adapters(settings))
+    tune_garbage_collector()
+    return app
