@@ -12,6 +12,8 @@ from tidemark.charts.vitals import VitalKind
 from tidemark.core.models import JsonObject
 from tidemark.kits.models import KitReading
 
+MeasurementsByKit = Mapping[str, Sequence[Measurement]]
+
 KIND_COLUMNS = {kind.value: KitReading.__table__.c[kind.value] for kind in VitalKind}
 EMPTY_VALUES = dict.fromkeys(KIND_COLUMNS)
 INSERT_READINGS = insert(KitReading)
@@ -20,7 +22,7 @@ UPSERT_READINGS = INSERT_READINGS.on_duplicate_key_update(
 )
 
 
-def store_measurements(db: Session, measurements_by_kit: Mapping[str, Sequence[Measurement]]) -> None:
+def store_measurements(db: Session, measurements_by_kit: MeasurementsByKit) -> None:
     rows: dict[tuple[str, datetime], JsonObject] = {}
     for kit_id, measurements in measurements_by_kit.items():
         for measured_at, kind, value in measurements:
