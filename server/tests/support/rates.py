@@ -12,3 +12,8 @@ def set_rate(practice, amount_cents=1250, unit="minute", payer_name="Self-pay", 
 
 def set_insurance_minimum(practice, minimum_cents):
     practice.provider.patch("/organization", {"insuranceMinimum": minimum_cents}).raise_for_status()
+
+
+def set_overage_permission(practice, can_bill_overage, payer_name="Self-pay"):
+    path = f"/payers/{get_payer_id(practice, payer_name)}"
+    practice.provider.patch(path, {"canBillOverage": can_bill_overage}).raise_for_status()

@@ -9,7 +9,7 @@ from tidemark.billing import settlement
 from tidemark.billing.errors import IdempotencyKeyReusedError, InvoiceClosedError
 from tidemark.billing.gateway_accounts import Merchant, require_merchant
 from tidemark.billing.guards import check_confirmation
-from tidemark.billing.ledger import Debt, lock_ledger
+from tidemark.billing.ledger import Debt, lock_ledger, unfreeze_unbilled_rate
 from tidemark.billing.models import Invoice, InvoiceCounter, InvoiceState
 from tidemark.billing.schemas import InvoiceRequest
 from tidemark.core.clock import get_current_time
@@ -52,6 +52,7 @@ def void_invoice(db: Session, actor: AuditActor, merchant: Merchant | None, invo
         void_invoice(db, actor, merchant, invoice)
     else:
         invoice.voided_at = get_current_time()
+        unfreeze_unbilled_rate(db, ledger.appointment)
         record_access(db, actor, AuditAction.PAYMENT, "invoiceVoid", ledger.appointment.patient_id)
 
 

@@ -13,8 +13,8 @@ from sqlalchemy.orm import Session
 
 from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.appointments.service import lock_appointment
-from tidemark.billing.models import Invoice, InvoiceState, Payment, PaymentKind
-from tidemark.rates.pricing import CasePrice, compute_charge_cents, price_cases
+from tidemark.billing.models import Invoice, InvoiceState, Payment, PaymentKind, PaymentState
+from tidemark.rates.pricing import CasePrice, compute_charge_cents, price_cases, unfreeze_case_rate
 
 RowT = TypeVar("RowT", Payment, Invoice)
 
@@ -114,6 +114,14 @@ class Ledger:
         return any(payment.is_unconfirmed for payment in self.payments)
 
     @property
+    def is_overage_billed(self) -> bool:
+        """A failed charge and a void invoice bill nothing."""
+        return any(invoice.voided_at is None for invoice in self.invoices) or any(
+            payment.kind is not PaymentKind.DEPOSIT and payment.state is not PaymentState.FAILED
+            for payment in self.payments
+        )
+
+    @property
     def saved_card(self) -> SavedCard | None:
         for link in self.payments:
             if (
@@ -171,6 +179,12 @@ def load_ledger(db: Session, appointment: Appointment) -> Ledger:
 
 def lock_ledger(db: Session, appointment_id: UUID) -> Ledger:
     return load_ledger(db, lock_appointment(db, appointment_id))
+
+
+def unfreeze_unbilled_rate(db: Session, appointment: Appointment) -> None:
+    """`appointment` must be locked."""
+    if not load_ledger(db, appointment).is_overage_billed:
+        unfreeze_case_rate(db, appointment.id)
 
 
 def _group_by_appointment(

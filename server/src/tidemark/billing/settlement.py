@@ -1,6 +1,6 @@
 """Sends payments to the gateway and stores its answers.
 
-These functions commit. A payment must be durable before the gateway hears of it, and no row lock may be
+These functions commit. A payment must be durable before the gateway receives it, and no row lock may be
 held while the gateway answers, because charting also locks the appointment.
 """
 
@@ -25,7 +25,7 @@ from tidemark.adapters.payment_gateway import (
 from tidemark.appointments.models import Appointment
 from tidemark.billing.errors import LinkAlreadyPaidError, LinkNotCancelledError
 from tidemark.billing.gateway_accounts import Merchant, find_merchant
-from tidemark.billing.ledger import Debt, load_ledger
+from tidemark.billing.ledger import Debt, load_ledger, unfreeze_unbilled_rate
 from tidemark.billing.models import UNSETTLED_STATES, Payment, PaymentFailure, PaymentKind, PaymentState
 from tidemark.core.clock import get_current_time
 from tidemark.core.context import AppContext
@@ -84,7 +84,7 @@ def submit_refund(db: Session, merchant: Merchant, refund: Payment, payment: Pay
 def cancel_link(db: Session, merchant: Merchant, link: Payment) -> None:
     """Return only when it is certain that `link` is unpaid and cannot be paid."""
     with _lock_payment(db, link):
-        # Nobody has been given its address.
+        # No payer has received link_url.
         if link.is_open_link and link.link_url is None:
             link.mark_settled(PaymentFailure.CANCELLED)
     if link.is_open_link:
@@ -158,7 +158,7 @@ def _settle_payment(db: Session, merchant: Merchant, payment: Payment) -> None:
 def _is_link_obsolete(db: Session, link: Payment) -> bool:
     if _is_older_than(link, LINK_LIFETIME):
         return True
-    # The process that created it died before it stored the address.
+    # The process that created it exited before it stored link_url.
     if link.link_url is None:
         return _is_older_than(link, NOT_FOUND_DEADLINE)
     ledger = load_ledger(db, get_record(db, Appointment, link.appointment_id))
@@ -203,7 +203,7 @@ def _store_error(db: Session, payment: Payment, error: GatewayError) -> None:
         if isinstance(error, GatewayRejectionError):
             payment.mark_settled(PaymentFailure.REJECTED)
         elif payment.is_link:
-            # Even if the gateway created the link, nobody has its address.
+            # Even if the gateway created the link, no payer has its link_url.
             payment.mark_settled(PaymentFailure.NOT_RECEIVED)
         else:
             payment.state = PaymentState.UNKNOWN
@@ -211,10 +211,12 @@ def _store_error(db: Session, payment: Payment, error: GatewayError) -> None:
 
 @contextmanager
 def _lock_payment(db: Session, payment: Payment) -> Iterator[Appointment]:
-    """Refresh `payment` under its appointment's row lock, and commit."""
+    """Refresh `payment` under its appointment's row lock, and commit. A failed charge unfreezes the rate."""
     appointment = lock_record(db, Appointment, payment.appointment_id)
     db.refresh(payment)
     yield appointment
+    if payment.kind is PaymentKind.OVERAGE and payment.state is PaymentState.FAILED:
+        unfreeze_unbilled_rate(db, appointment)
     db.commit()
 
 

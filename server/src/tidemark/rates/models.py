@@ -44,3 +44,4 @@ class FrozenRate(OrganizationOwned, Base):
     amount_cents: Mapped[int]
     unit: Mapped[RateUnit]
     minimum_cents: Mapped[int]
+    can_bill_overage: Mapped[bool]

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from tidemark.accounts.models import Organization
@@ -20,6 +20,7 @@ from tidemark.rates.models import FrozenRate, RateUnit
 from tidemark.rates.rate_table import load_rate_table
 from tidemark.rates.schemas import AgeBand, Rate
 from tidemark.submissions.billable_times import load_billable_times
+from tidemark.submissions.models import Submission
 
 MINUTES_BY_UNIT = {RateUnit.MINUTE: 1, RateUnit.QUARTER_HOUR: 15}
 
@@ -43,10 +44,7 @@ class CasePrice:
     age_band: AgeBand
     rate: Rate | None
     minimum_cents: int
-
-    @property
-    def can_bill_overage(self) -> bool:
-        return self.payer.can_bill_overage
+    can_bill_overage: bool
 
     @property
     def minutes(self) -> int | None:
@@ -106,13 +104,14 @@ def price_cases(db: Session, appointments: Sequence[Appointment]) -> dict[UUID, 
             age_band=age_band,
             rate=Rate(amount_cents=rate.amount_cents, unit=rate.unit) if rate else None,
             minimum_cents=minimum_cents,
+            can_bill_overage=(frozen or payer).can_bill_overage,
         )
 
     return {appointment.id: price_case(appointment) for appointment in appointments}
 
 
 def freeze_case_rate(db: Session, appointment: Appointment) -> None:
-    """Keep the case's current rate and minimum. Does nothing if the rate is frozen already, or missing."""
+    """Store the case's current terms. Does nothing if the rate is frozen already, or missing."""
     freeze_case_rates(db, [appointment])
 
 
@@ -123,10 +122,17 @@ def freeze_case_rates(db: Session, appointments: Sequence[Appointment]) -> None:
                 appointment_id=appointment_id,
                 payer_id=price.payer.id,
                 minimum_cents=price.minimum_cents,
+                can_bill_overage=price.can_bill_overage,
                 **dict(price.age_band),
                 **dict(price.rate),
             )
             insert_once(db, frozen, (appointment_id, price.payer.id))
+
+
+def unfreeze_case_rate(db: Session, appointment_id: UUID) -> None:
+    """Make the case follow the current terms again, unless its chart was sent."""
+    if db.get(Submission, appointment_id) is None:
+        db.execute(delete(FrozenRate).where(FrozenRate.appointment_id == appointment_id))
 
 
 def _load_ages(db: Session, appointment_ids: list[UUID]) -> dict[UUID, int]:
