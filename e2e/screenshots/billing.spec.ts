@@ -1,6 +1,7 @@
 import { BillingCase, PATIENT_NAME, UNCONFIRMED_TEXT } from '../support/billing';
 import { getSeededEmail, test } from '../support/fixtures';
-import { getPayerId } from '../support/rates';
+import { chartCaseTimes } from '../support/production';
+import { getPayerId, setRate } from '../support/rates';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
@@ -99,4 +100,27 @@ test('card payment settings', async ({ app, practice }) => {
   await app.page.getByLabel('API key').fill(practice.members.admin.user.id);
   await app.pressButtons('Turn on card payments', /^Card payments/);
   await app.saveScreenshot('billing-settings-on');
+});
+
+test('billing with no deposit', async ({ app, practice }) => {
+  await setRate(practice);
+  await chartCaseTimes(practice, PATIENT_NAME, 38);
+  await chartCaseTimes(practice, LONG_NAME, 80, 'Medicaid');
+  await app.signIn(practice.members.provider.user.email);
+  await app.getText('$475.00 due').waitFor();
+  await app.saveScreenshot('billing-no-deposit-calendar');
+
+  await app.openTab('Production');
+  await app.page.route('**/billing', () => {});
+  await app.pressButtons(new RegExp(`^${LONG_NAME}`));
+  await app.saveScreenshot('billing-loading');
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.pressButtons('Back', new RegExp(`^${PATIENT_NAME}`));
+  await app.getText('Anesthesia fee').waitFor();
+  await app.saveScreenshot('billing-no-deposit');
+
+  await app.pressButtons('Back', new RegExp(`^${LONG_NAME}`));
+  await app.getText('Not billed').waitFor();
+  await app.setOffline(true);
+  await app.saveScreenshot('billing-not-billed-offline');
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getBalanceDue } from '../../domain/billing/status';
-import { describeOverage } from '../../domain/billing/text';
+import { describeOverage, formatOverageAmount, getOverageTitle } from '../../domain/billing/text';
 import type { Billing } from '../../domain/billing/types';
 import { formatMoney } from '../../domain/money';
 import type { ScheduledCase } from '../../domain/types';
@@ -40,7 +40,7 @@ function BillingSummary({ scheduledCase, isOutlined }: BillingCardProps) {
     <Card
       title={t('billing.title')}
       isOutlined={isOutlined}
-      accessory={billing && <BillingStatusPill appointmentId={appointmentId} totals={billing} />}
+      accessory={billing && <BillingStatusPill scheduledCase={scheduledCase} totals={billing} />}
     >
       {billing ? (
         <SummaryRows billing={billing} />
@@ -80,11 +80,9 @@ function SummaryRows({ billing }: { billing: Billing }) {
       {minutes !== null && (
         <AmountRow
           isTotal={balanceDue > 0 && balanceDue === overageCents}
-          label={t('billing.kinds.overage')}
+          label={getOverageTitle(billing)}
           detail={describeOverage(billing)}
-          value={
-            overageCents === null ? t('billing.overage.rateMissing') : formatMoney(overageCents)
-          }
+          value={formatOverageAmount(billing)}
         />
       )}
       {balanceDue > 0 && balanceDue !== overageCents && (

@@ -15,5 +15,5 @@ export function BillingPill(props: BillingPillProps) {
 
 function DayTotalsPill({ scheduledCase }: BillingPillProps) {
   const totals = useBillingTotals(scheduledCase);
-  return totals ? <BillingStatusPill appointmentId={scheduledCase.id} totals={totals} /> : null;
+  return totals ? <BillingStatusPill scheduledCase={scheduledCase} totals={totals} /> : null;
 }

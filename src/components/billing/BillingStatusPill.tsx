@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type BillingStatus, getBalanceDue, getBillingStatus } from '../../domain/billing/status';
 import type { BillingTotals } from '../../domain/billing/types';
 import { formatMoney } from '../../domain/money';
+import type { ScheduledCase } from '../../domain/types';
 import { usePaymentActivity } from '../../hooks/useBilling';
 import type { Tone } from '../../styles/colors';
 import { Pill } from '../common/Pill';
@@ -11,26 +12,27 @@ const TONES: Record<BillingStatus, Tone> = {
   unconfirmed: 'warning',
   depositDue: 'warning',
   overageDue: 'warning',
+  feeDue: 'warning',
+  rateMissing: 'warning',
   invoiced: 'info',
   credit: 'info',
   depositPaid: 'neutral',
   paid: 'success',
 };
 
-export function BillingStatusPill({
-  appointmentId,
-  totals,
-}: {
-  appointmentId: string;
+interface BillingStatusPillProps {
+  scheduledCase: ScheduledCase;
   totals: BillingTotals;
-}) {
+}
+
+export function BillingStatusPill({ scheduledCase, totals }: BillingStatusPillProps) {
   const { t } = useTranslation();
-  const isUnconfirmed = usePaymentActivity(appointmentId, totals) === 'unconfirmed';
-  const status = isUnconfirmed ? 'unconfirmed' : getBillingStatus(totals);
+  const isUnconfirmed = usePaymentActivity(scheduledCase.id, totals) === 'unconfirmed';
+  const status = isUnconfirmed ? 'unconfirmed' : getBillingStatus(totals, scheduledCase);
   if (status === null) {
     return null;
   }
-  const amount = formatMoney(totals.depositDueCents + getBalanceDue(totals));
+  const amount = formatMoney(Math.max(0, totals.depositDueCents) + getBalanceDue(totals));
   return (
     <Pill
       tone={TONES[status]}

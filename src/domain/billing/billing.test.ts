@@ -3,7 +3,7 @@ import { buildBilling, buildPayment } from '../../../test/fixtures/billing';
 
 import { findAmountError } from './amountForm';
 import { getAttemptOutcome, getBillingStatus, getCredit, getPaymentStatus } from './status';
-import { formatOverageArithmetic } from './text';
+import { formatOverageArithmetic, formatPaymentTitle } from './text';
 
 test.each([
   [{}, 'overageDue'],
@@ -16,7 +16,18 @@ test.each([
   [{ balanceCents: 0, overageStatus: 'notEnded' }, 'depositPaid'],
   [{ balanceCents: 0, depositPaidCents: 0 }, null],
 ])('totals with %j have status %s', (fields, expected) => {
-  expect(getBillingStatus(buildBilling(fields))).toBe(expected);
+  expect(getBillingStatus(buildBilling(fields), { depositCoversMin: 60 })).toBe(expected);
+});
+
+test.each([
+  [{}, 'feeDue'],
+  [{ overageStatus: 'rateMissing', balanceCents: null }, 'rateMissing'],
+])('with no deposit, totals with %j have status %s', (fields, expected) => {
+  expect(getBillingStatus(buildBilling(fields), { depositCoversMin: 0 })).toBe(expected);
+});
+
+test('with no deposit, a payment is not called an overage', () => {
+  expect(formatPaymentTitle(buildPayment(), { depositCoversMin: 0 })).toBe('Fee · Visa 4242');
 });
 
 test.each([

@@ -1,23 +1,42 @@
 import { toMilliseconds } from '../time';
 
-import type { Billing, BillingTotals, Payment, PaymentAttempt } from './types';
+import type { Billing, BillingTotals, DepositCoverage, Payment, PaymentAttempt } from './types';
 
 export type BillingStatus =
-  'unconfirmed' | 'depositDue' | 'overageDue' | 'invoiced' | 'credit' | 'depositPaid' | 'paid';
+  | 'unconfirmed'
+  | 'depositDue'
+  | 'overageDue'
+  | 'feeDue'
+  | 'rateMissing'
+  | 'invoiced'
+  | 'credit'
+  | 'depositPaid'
+  | 'paid';
 
 export type PaymentStatus =
   'checking' | 'waiting' | 'paid' | 'refunded' | NonNullable<Payment['failure']>;
 
+/** Otherwise the overage is the fee of the whole case, and no text calls it extra time. */
+export function hasCoveredTime({ depositCoversMin }: DepositCoverage): boolean {
+  return depositCoversMin > 0;
+}
+
 /** Returns the most urgent fact about a case's money, or null if there is none. */
-export function getBillingStatus(totals: BillingTotals): BillingStatus | null {
+export function getBillingStatus(
+  totals: BillingTotals,
+  coverage: DepositCoverage,
+): BillingStatus | null {
   if (totals.hasUnconfirmedPayment) {
     return 'unconfirmed';
   }
   if (totals.depositDueCents > 0) {
     return 'depositDue';
   }
-  if (getBalanceDue(totals) > 0 || totals.overageStatus === 'rateMissing') {
-    return 'overageDue';
+  if (totals.overageStatus === 'rateMissing') {
+    return hasCoveredTime(coverage) ? 'overageDue' : 'rateMissing';
+  }
+  if (getBalanceDue(totals) > 0) {
+    return hasCoveredTime(coverage) ? 'overageDue' : 'feeDue';
   }
   if (totals.invoicedCents > 0) {
     return 'invoiced';

@@ -4,8 +4,8 @@ import { formatMoney } from '../money';
 import { joinDetails } from '../text';
 import { formatTime } from '../time';
 
-import { getPaymentStatus } from './status';
-import type { Billing, Invoice, Payment } from './types';
+import { getPaymentStatus, hasCoveredTime } from './status';
+import type { Billing, DepositCoverage, Invoice, Payment } from './types';
 
 /** "Visa 4242" */
 export function formatCard({
@@ -19,9 +19,14 @@ function formatPaymentMethod(payment: Payment): string {
   return payment.cardLast4 ? formatCard(payment) : t(`billing.methods.${payment.method}`);
 }
 
+export function getOverageTitle(coverage: DepositCoverage): string {
+  return t(hasCoveredTime(coverage) ? 'billing.kinds.overage' : 'billing.overage.wholeFee');
+}
+
 /** "Overage · Visa 4242" */
-export function formatPaymentTitle(payment: Payment): string {
-  const kind = payment.refundedPaymentId ? 'refund' : payment.kind;
+export function formatPaymentTitle(payment: Payment, coverage: DepositCoverage): string {
+  const chargeKind = payment.kind === 'overage' && !hasCoveredTime(coverage) ? 'fee' : payment.kind;
+  const kind = payment.refundedPaymentId ? 'refund' : chargeKind;
   return joinDetails(t(`billing.kinds.${kind}`), formatPaymentMethod(payment));
 }
 
@@ -37,7 +42,7 @@ export function formatPaymentSummary(payment: Payment, timezone: string, now: nu
   );
 }
 
-/** "15 min × $12.50", or "2 started 15 min × $200.00" */
+/** "15 min × $12.50", or "2 units of 15 min × $200.00" */
 export function formatOverageArithmetic({ rate, overageUnitCount }: Billing): string {
   if (rate === null || overageUnitCount === null) {
     return '';
@@ -48,11 +53,18 @@ export function formatOverageArithmetic({ rate, overageUnitCount }: Billing): st
   });
 }
 
-/** One line on how the overage came about, or on why there is none. */
+/** Returns the overage's arithmetic, or the reason that there is none. */
 export function describeOverage(billing: Billing): string {
+  if (billing.overageStatus === 'notEnded' && !hasCoveredTime(billing)) {
+    return t('billing.overage.feeNotEnded');
+  }
   return billing.overageStatus === 'billable'
     ? formatOverageArithmetic(billing)
     : t(`billing.overage.reasons.${billing.overageStatus}`, { payer: billing.payerName });
+}
+
+export function formatOverageAmount({ overageCents }: Billing): string {
+  return overageCents === null ? t('rates.missing') : formatMoney(overageCents);
 }
 
 /** Describes the newest email of an invoice or a payment link. */

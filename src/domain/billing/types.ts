@@ -2,6 +2,7 @@ import type { Schemas } from '../types';
 
 export type Billing = Schemas['BillingResponse'];
 export type BillingTotals = Schemas['BillingTotals'];
+export type DepositCoverage = Pick<Billing, 'depositCoversMin'>;
 export type Payment = Schemas['PaymentResponse'];
 export type Invoice = Schemas['InvoiceResponse'];
 export type RecordedMethod = Schemas['InvoicePaymentRequest']['method'];

@@ -58,13 +58,23 @@ test('a charge that never arrived is offered again after its expiry', async () =
 });
 
 test('the cards of a day share one billing request', async () => {
-  const api = createPracticeApi({ cases: [buildCase(), buildCase({ id: 'case-2' })] });
+  const cases = ['case-1', 'case-2'].map(id => buildCase({ id, depositCoversMin: 60 }));
+  const api = createPracticeApi({ cases });
   api.setResponse(DAY_ROUTE, { 'case-1': buildBilling(), 'case-2': buildBilling() });
 
   await renderSignedInApp();
 
   expect(await screen.findAllByText('15 min over')).toHaveLength(2);
   expect(api.listRequests(DAY_ROUTE)).toHaveLength(1);
+});
+
+test('the card of a case with no deposit shows the amount due, not minutes over', async () => {
+  const api = createPracticeApi({ cases: [buildCase({ depositCoversMin: 0 })] });
+  api.setResponse(DAY_ROUTE, { 'case-1': buildBilling({ depositPaidCents: 0 }) });
+
+  await renderSignedInApp();
+
+  expect(await screen.findByText('$187.50 due')).toBeVisible();
 });
 
 test("an assistant's calendar and drawer request no billing", async () => {

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountSkeleton } from '../../components/billing/AmountSkeleton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen, ScreenContent } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -46,7 +47,7 @@ function CaseBilling({ scheduledCase }: { scheduledCase: ScheduledCase }) {
       header={<ScreenHeader title={t('billing.title')} subtitle={scheduledCase.patient.name} />}
       footer={view && <BillingFooter {...view} onOpenPayment={setOpenPaymentId} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<AmountSkeleton />}>
         {billing => (
           <ScreenContent onRefresh={query.refetch}>
             <BillingCards

@@ -5,6 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Divider, Stack } from '../../components/common/Layout';
 import { Pill } from '../../components/common/Pill';
+import { hasCoveredTime } from '../../domain/billing/status';
 import { describeOverage, formatCard } from '../../domain/billing/text';
 import type { Billing } from '../../domain/billing/types';
 import { formatMoney } from '../../domain/money';
@@ -18,7 +19,7 @@ export function DepositCard(props: BillingView & { onOpenPayment: (paymentId: st
   const { t } = useTranslation();
   const { billing } = props;
   const { depositCents, depositPaidCents, depositDueCents, depositCoversMin, savedCard } = billing;
-  const isFooterTaken = useMainAction(props) === 'overage';
+  const isOverageInFooter = useMainAction(props) === 'overage';
   const hasEnded = billing.minutes !== null;
 
   return (
@@ -41,10 +42,12 @@ export function DepositCard(props: BillingView & { onOpenPayment: (paymentId: st
       {!hasEnded && (
         <Stack gap="sm">
           <Divider />
-          <AmountRow
-            label={t('billing.deposit.covers')}
-            value={t('common.minutes', { count: depositCoversMin })}
-          />
+          {hasCoveredTime(billing) && (
+            <AmountRow
+              label={t('billing.deposit.covers')}
+              value={t('common.minutes', { count: depositCoversMin })}
+            />
+          )}
           {savedCard && (
             <AmountRow label={t('billing.methods.savedCard')} value={formatCard(savedCard)} />
           )}
@@ -53,7 +56,7 @@ export function DepositCard(props: BillingView & { onOpenPayment: (paymentId: st
           </AppText>
         </Stack>
       )}
-      {isFooterTaken && depositDueCents > 0 && <DepositActions {...props} isInCard />}
+      {isOverageInFooter && depositDueCents > 0 && <DepositActions {...props} isInCard />}
     </Card>
   );
 }

@@ -6,7 +6,8 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Divider, Row, Stack } from '../../components/common/Layout';
 import { Pill } from '../../components/common/Pill';
-import { describeOverage } from '../../domain/billing/text';
+import { hasCoveredTime } from '../../domain/billing/status';
+import { describeOverage, formatOverageAmount, getOverageTitle } from '../../domain/billing/text';
 import type { Billing } from '../../domain/billing/types';
 import { formatMoney } from '../../domain/money';
 import { formatTime } from '../../domain/time';
@@ -18,14 +19,13 @@ import { HeadlineAmount } from './HeadlineAmount';
 
 export function OverageCard({ billing, scheduledCase }: BillingView) {
   const { t } = useTranslation();
-  const { overageCents, overageStatus, minutes, depositCoversMin } = billing;
-  const amount =
-    overageCents === null ? t('billing.overage.rateMissing') : formatMoney(overageCents);
+  const { overageStatus, minutes, depositCoversMin } = billing;
+  const amount = formatOverageAmount(billing);
 
   return (
     <Card>
       <HeadlineAmount
-        label={t('billing.kinds.overage')}
+        label={getOverageTitle(billing)}
         amount={amount}
         accessory={<OveragePill billing={billing} />}
       >
@@ -37,11 +37,15 @@ export function OverageCard({ billing, scheduledCase }: BillingView) {
           value={t('common.minutes', { count: minutes ?? 0 })}
         />
         <Divider />
-        <AmountRow
-          label={t('billing.deposit.covers')}
-          value={t('common.minutes', { count: depositCoversMin })}
-        />
-        <Divider />
+        {hasCoveredTime(billing) && (
+          <>
+            <AmountRow
+              label={t('billing.deposit.covers')}
+              value={t('common.minutes', { count: depositCoversMin })}
+            />
+            <Divider />
+          </>
+        )}
         {overageStatus === 'billable' ? (
           <AmountRow isTotal label={describeOverage(billing)} value={amount} />
         ) : (
@@ -55,23 +59,33 @@ export function OverageCard({ billing, scheduledCase }: BillingView) {
 
 function OveragePill({ billing }: { billing: Billing }) {
   const { t } = useTranslation();
-  const { overageMinutes, overageCents, overagePaidCents } = billing;
+  const { overageStatus, overageMinutes, overageCents, overagePaidCents } = billing;
+  if (overageStatus === 'cancelled' || overageStatus === 'notBillable') {
+    return <Pill label={t('billing.overage.notBilled')} />;
+  }
+  if (overageCents && overagePaidCents >= overageCents) {
+    return <Pill tone="success" label={t('billing.statuses.paid')} />;
+  }
+  if (billing.invoicedCents > 0 && billing.balanceCents === 0) {
+    return <Pill tone="info" label={t('billing.statuses.invoiced')} />;
+  }
+  if (!hasCoveredTime(billing)) {
+    return <Pill label={t('billing.overage.noDeposit')} />;
+  }
   if (overageMinutes === 0) {
     return <Pill tone="success" label={t('billing.overage.none')} />;
   }
-  return overageCents && overagePaidCents >= overageCents ? (
-    <Pill tone="success" label={t('billing.statuses.paid')} />
-  ) : (
+  return (
     <Pill tone="warning" label={t('billing.statuses.overageDue', { minutes: overageMinutes })} />
   );
 }
 
 function TimeBar({ billing, timezone }: { billing: Billing; timezone: string }) {
-  const { anesStart, anesEnd, minutes, overageMinutes } = billing;
-  const coveredMinutes = (minutes ?? 0) - overageMinutes;
+  const { anesStart, anesEnd, minutes } = billing;
+  const extraMinutes = hasCoveredTime(billing) ? billing.overageMinutes : 0;
   const segments = [
-    { flex: coveredMinutes, backgroundColor: colors.brand },
-    { flex: overageMinutes, backgroundColor: colors.attention },
+    { flex: (minutes ?? 0) - extraMinutes, backgroundColor: colors.brand },
+    { flex: extraMinutes, backgroundColor: colors.attention },
   ].filter(({ flex }) => flex > 0);
 
   return (

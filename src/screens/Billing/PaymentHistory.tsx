@@ -41,7 +41,7 @@ export function PaymentHistory({
         <HistoryRow
           key={payment.id}
           {...PAYMENT_APPEARANCES[getPaymentStatus(payment)]}
-          title={formatPaymentTitle(payment)}
+          title={formatPaymentTitle(payment, billing)}
           subtitle={formatPaymentSummary(payment, scheduledCase.office.timezone, getCurrentTime())}
           amountCents={payment.refundedPaymentId ? -payment.amountCents : payment.amountCents}
           onPress={() => onOpenPayment(payment.id)}

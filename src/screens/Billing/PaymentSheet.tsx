@@ -25,7 +25,7 @@ interface PaymentSheetProps extends BillingView {
   onClose: () => void;
 }
 
-/** An open link shows its QR code, which gives way to the receipt when the payer has paid. */
+/** An open link shows its QR code, and the receipt replaces it when the payer has paid. */
 export function PaymentSheet(props: PaymentSheetProps) {
   const { linkUrl } = props.payment;
   return linkUrl ? <PaymentLinkSheet {...props} linkUrl={linkUrl} /> : <ReceiptSheet {...props} />;
@@ -52,7 +52,7 @@ function ReceiptSheet({ scheduledCase, billing, activity, payment, onClose }: Pa
 
   return (
     <Sheet
-      title={formatPaymentTitle(payment)}
+      title={formatPaymentTitle(payment, billing)}
       subtitle={scheduledCase.patient.name}
       onClose={onClose}
       footer={

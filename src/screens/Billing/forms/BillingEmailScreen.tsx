@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Joi from 'joi';
+import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v5 as deriveId, v4 as generateId } from 'uuid';
@@ -7,6 +8,8 @@ import { v5 as deriveId, v4 as generateId } from 'uuid';
 import { Card } from '../../../components/common/Card';
 import { EmailField } from '../../../components/common/ContactFields';
 import { FormScreen } from '../../../components/common/FormScreen';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
 import { createEmailSchema } from '../../../domain/validation';
 import { useBillingChange } from '../../../hooks/useBillingChanges';
 import { useCase } from '../../../hooks/useSchedule';
@@ -38,6 +41,13 @@ export function BillingEmailScreen({
       submitLabel={t('billing.email.submit')}
       form={form}
     >
+      <Card isList>
+        <ListRow
+          leading={<IconTile icon={Mail} />}
+          title={t(`billing.email.contents.${subject}.title`)}
+          subtitle={t(`billing.email.contents.${subject}.message`)}
+        />
+      </Card>
       <Card>
         <EmailField hint={t('billing.email.hint')} />
       </Card>

@@ -56,7 +56,12 @@ export function RefundScreen({
       form={form}
     >
       <Card>
-        <AmountRow label={formatPaymentTitle(payment)} value={formatMoney(payment.amountCents)} />
+        {scheduledCase && (
+          <AmountRow
+            label={formatPaymentTitle(payment, scheduledCase)}
+            value={formatMoney(payment.amountCents)}
+          />
+        )}
         <AmountRow
           isTotal
           label={t('billing.refund.available')}
