@@ -84,3 +84,19 @@ test('rates and payers', async ({ app, practice }) => {
   await app.pressButtons(new RegExp(LONG_PAYER_NAME));
   await app.saveScreenshot('rates-payer');
 });
+
+test('rate list states', async ({ app, practice }) => {
+  await app.page.route('**/rates', route => route.abort());
+  await app.signIn(practice.members.officeStaff.user.email);
+  await app.openTab('Settings');
+  await app.pressButtons('Rates and payers');
+  await app.getButton('Retry').waitFor();
+  await app.saveScreenshot('rates-error');
+
+  await app.page.unrouteAll();
+  await app.pressButtons('Retry', /^Under 13.*Rate missing/);
+  await app.setOffline(true);
+  await app.pressButtons('9', 'Save');
+  await app.getText(/^Can't reach Tidemark/).waitFor();
+  await app.saveScreenshot('rates-offline-save');
+});

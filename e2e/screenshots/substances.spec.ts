@@ -50,6 +50,19 @@ test('the report', async ({ app }) => {
   await app.saveScreenshot('substances-log-export');
 });
 
+test('the report offline, as office staff read it', async ({ app, practice }) => {
+  await saveLogEntry(practice, await createFentanylCase(practice, LONG_NAME), {
+    wasted: 70,
+    witnessName: LONG_NAME,
+    note: 'The syringe was dropped, and part of it spilled.',
+  });
+  await app.signIn(practice.members.officeStaff.user.email);
+  await openSubstanceLog(app);
+  await app.getText(/unaccounted for/).waitFor();
+  await app.setOffline(true);
+  await app.saveScreenshot('substances-log-offline');
+});
+
 test('the report without content', async ({ app, practice }) => {
   await app.signIn(practice.members.officeStaff.user.email);
   await app.page.route(LOG_URL, () => {});

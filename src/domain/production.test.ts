@@ -1,4 +1,4 @@
-import { explainLine } from './production';
+import { explainLine, formatRangeName } from './production';
 
 const LINE = {
   payerName: 'Self-pay',
@@ -27,4 +27,12 @@ test('a quarter-hour rate shows the unit count', () => {
 
 test('a missing rate shows only the minutes', () => {
   expect(explainLine({ ...LINE, rate: null, unitCount: null })).toBe('Self-pay, under 13 · 75 min');
+});
+
+test.each([
+  ['2027-01-12', '2027-01-12', 'Tue, Jan 12'],
+  ['2026-12-01', '2026-12-31', 'Last month'],
+  ['2026-12-22', '2027-01-20', 'Custom'],
+])('the range from %s to %s is named "%s"', (firstDate, lastDate, expected) => {
+  expect(formatRangeName({ firstDate, lastDate }, '2027-01-12')).toBe(expected);
 });

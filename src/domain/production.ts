@@ -1,6 +1,7 @@
 import { t } from '../translations';
 
-import type { DateRange } from './dateRange';
+import { type DateRange, findRangePreset, formatDateRange, isSingleDay } from './dateRange';
+import { formatDate, type LocalDate } from './dates';
 import { formatMoney } from './money';
 import { formatAgeBand } from './rates';
 import { joinDetails } from './text';
@@ -23,6 +24,20 @@ type LinePricing = Pick<
   ProductionLine,
   'payerName' | 'ageBand' | 'minutes' | 'rate' | 'unitCount' | 'isRaisedToMinimum'
 >;
+
+/** "Tue, Jan 12", "This month" or "Custom". Two dates do not fit beside the title on a phone. */
+export function formatRangeName(range: DateRange, today: LocalDate): string {
+  if (isSingleDay(range)) {
+    return formatDateRange(range, today);
+  }
+  const preset = findRangePreset(range, today);
+  return preset ? t(`production.dates.presets.${preset}`) : t('production.dates.custom');
+}
+
+/** "Dec 22, 2026 – Jan 20, 2027" */
+export function formatFullRange({ firstDate, lastDate }: DateRange): string {
+  return `${formatDate(firstDate, 'shortDate')} – ${formatDate(lastDate, 'shortDate')}`;
+}
 
 /** "Self-pay, under 13 · 75 min × $12.50" */
 export function explainLine(line: LinePricing): string {

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { IconTile } from '../../components/common/IconTile';
-import { Row, Stack } from '../../components/common/Layout';
+import { layoutStyles, Row, Stack } from '../../components/common/Layout';
 import { type AuditEvent, describeAuditEvent } from '../../domain/auditLog';
 import { formatDate, getLocalDate } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
@@ -31,20 +31,21 @@ const ACTION_TILES: Record<AuditEvent['action'], { icon: LucideIcon; tone: Tone 
 };
 
 export function AuditEventRow({ event, timezone }: { event: AuditEvent; timezone: string }) {
+  const dateText = formatDate(getLocalDate(event.occurredAt, timezone), 'shortDate');
+
   return (
     <Row accessible gap="md" align="flex-start" style={styles.row}>
       <IconTile {...ACTION_TILES[event.action]} />
       <Stack fill>
-        <AppText weight="semibold">{describeAuditEvent(event)}</AppText>
+        <Row align="baseline">
+          <AppText weight="semibold" style={layoutStyles.fill}>
+            {describeAuditEvent(event)}
+          </AppText>
+          <AppText variant="label">{formatTime(event.occurredAt, timezone)}</AppText>
+        </Row>
         {!!event.patientName && <AppText variant="detail">{event.patientName}</AppText>}
-        <AppText variant="detail" color="muted">
-          {joinDetails(event.userName, event.deviceName)}
-        </AppText>
-      </Stack>
-      <Stack align="flex-end">
-        <AppText variant="label">{formatTime(event.occurredAt, timezone)}</AppText>
         <AppText variant="caption" color="muted">
-          {formatDate(getLocalDate(event.occurredAt, timezone), 'shortDate')}
+          {joinDetails(dateText, event.userName, event.deviceName)}
         </AppText>
       </Stack>
     </Row>

@@ -14,7 +14,7 @@ import { describeTimezone } from '../../domain/timezones';
 import { useAuditEvents } from '../../hooks/useAuditEvents';
 
 import { AuditEventRow } from './AuditEventRow';
-import { FilterBar } from './FilterBar';
+import { AuditFilterBar } from './AuditFilterBar';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function AuditLogScreen() {
         />
       }
     >
-      <FilterBar filter={filter} onChange={changes => setFilter({ ...filter, ...changes })} />
+      <AuditFilterBar filter={filter} onChange={changes => setFilter({ ...filter, ...changes })} />
       <PagedList
         query={eventsQuery}
         renderRow={event => <AuditEventRow event={event} timezone={timezone} />}

@@ -1,20 +1,21 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import UserRound from 'lucide-react-native/icons/user-round';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { DateRangeSheet } from '../../components/common/DateRangeSheet';
+import { AppText } from '../../components/common/AppText';
 import { FilterMenu } from '../../components/common/FilterMenu';
 import { Row } from '../../components/common/Layout';
-import { MenuButton } from '../../components/common/MenuButton';
 import { ReportExportButton } from '../../components/common/ReportExportButton';
-import { TabHeader } from '../../components/common/ScreenHeader';
-import { formatDateRange } from '../../domain/dateRange';
-import type { ProductionFilter } from '../../domain/production';
+import { HeaderSurface, TabHeader } from '../../components/common/ScreenHeader';
+import { DateRangeMenu } from '../../components/reports/DateRangeMenu';
+import { ProviderFilter } from '../../components/reports/ProviderFilter';
+import { formatDateRange, isSingleDay } from '../../domain/dateRange';
+import { formatFullRange, formatRangeName, type ProductionFilter } from '../../domain/production';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOffices } from '../../hooks/useOffices';
-import { useStaff } from '../../hooks/useStaff';
 import { useToday } from '../../hooks/useToday';
 import { getProductionSource } from '../../services/api/production';
+import { spacing } from '../../styles/metrics';
 
 interface ProductionHeaderProps {
   filter: ProductionFilter;
@@ -23,57 +24,70 @@ interface ProductionHeaderProps {
 
 export function ProductionHeader({ filter, onChange }: ProductionHeaderProps) {
   const { t } = useTranslation();
-  const [isPickingDates, setIsPickingDates] = useState(false);
-  const rangeText = formatDateRange(filter, useToday());
-  // Deactivated providers and archived offices are offered too, because they have past cases.
-  const providers = (useStaff().data ?? []).filter(user => user.role === 'provider');
+  const isTablet = useIsTablet();
+  const today = useToday();
+  // Archived offices are included, because they have past cases.
   const offices = useOffices().data ?? [];
+  const rangeText = formatDateRange(filter, today);
+  const title = t('common.tabs.Production');
 
-  return (
+  const filters = (
     <>
-      <TabHeader
-        title={t('common.tabs.Production')}
-        action={
-          <>
-            <MenuButton
-              label={t('production.dates.title')}
-              value={rangeText}
-              onPress={() => setIsPickingDates(true)}
-            />
-            <ReportExportButton
-              title={t('production.export')}
-              subtitle={rangeText}
-              getSource={format => getProductionSource(filter, format)}
-            />
-          </>
-        }
-      >
-        <Row>
-          <FilterMenu
-            label={t('calendar.provider')}
-            unfilteredLabel={t('calendar.allProviders')}
-            icon={UserRound}
-            options={providers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-            selectedId={filter.providerId}
-            onSelect={providerId => onChange({ providerId })}
-          />
-          <FilterMenu
-            label={t('production.office')}
-            unfilteredLabel={t('production.allOffices')}
-            icon={MapPin}
-            options={offices.map(({ id, name }) => ({ value: id, label: name }))}
-            selectedId={filter.officeId}
-            onSelect={officeId => onChange({ officeId })}
-          />
-        </Row>
-      </TabHeader>
-      {isPickingDates && (
-        <DateRangeSheet
-          value={filter}
-          onChange={onChange}
-          onClose={() => setIsPickingDates(false)}
-        />
-      )}
+      <ProviderFilter
+        selectedId={filter.providerId}
+        onSelect={providerId => onChange({ providerId })}
+      />
+      <FilterMenu
+        label={t('production.office')}
+        unfilteredLabel={t('production.allOffices')}
+        icon={MapPin}
+        options={offices.map(({ id, name }) => ({ value: id, label: name }))}
+        selectedId={filter.officeId}
+        onSelect={officeId => onChange({ officeId })}
+      />
     </>
   );
+  const actions = (
+    <>
+      <DateRangeMenu
+        range={filter}
+        valueText={isTablet ? rangeText : formatRangeName(filter, today)}
+        onChange={onChange}
+      />
+      <ReportExportButton
+        title={t('production.export')}
+        subtitle={rangeText}
+        getSource={format => getProductionSource(filter, format)}
+      />
+    </>
+  );
+
+  if (isTablet) {
+    return (
+      <HeaderSurface>
+        <Row style={styles.tabletRow}>
+          <AppText role="heading" variant="title" isDense style={styles.tabletTitle}>
+            {title}
+          </AppText>
+          {filters}
+          {actions}
+        </Row>
+      </HeaderSurface>
+    );
+  }
+  return (
+    <TabHeader title={title} action={actions}>
+      <Row>{filters}</Row>
+      {!isSingleDay(filter) && (
+        <AppText variant="label" color="muted">
+          {formatFullRange(filter)}
+        </AppText>
+      )}
+    </TabHeader>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabletRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tabletTitle: { flexGrow: 1 },
+});

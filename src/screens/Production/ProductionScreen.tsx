@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { AmountSkeleton } from '../../components/billing/AmountSkeleton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { TabBar } from '../../components/navigation/TabBar';
@@ -9,7 +10,7 @@ import { useProduction } from '../../hooks/useProduction';
 import { useToday } from '../../hooks/useToday';
 
 import { ProductionHeader } from './ProductionHeader';
-import { WorksheetList } from './WorksheetList';
+import { Worksheet } from './Worksheet';
 
 export function ProductionScreen() {
   const [selection, setSelection] = useState<Partial<ProductionFilter>>({});
@@ -26,9 +27,9 @@ export function ProductionScreen() {
       }
       footer={<TabBar />}
     >
-      <QueryView query={productionQuery}>
+      <QueryView query={productionQuery} skeleton={<AmountSkeleton />}>
         {worksheet => (
-          <WorksheetList
+          <Worksheet
             // Another filter starts at the top of the list.
             key={JSON.stringify(filter)}
             worksheet={worksheet}

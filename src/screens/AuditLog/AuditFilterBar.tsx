@@ -1,28 +1,29 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DatePickerSheet } from '../../components/common/DatePickerSheet';
 import { IconButton } from '../../components/common/IconButton';
-import { layoutStyles, Row } from '../../components/common/Layout';
+import { Row } from '../../components/common/Layout';
 import { MenuButton } from '../../components/common/MenuButton';
+import { FilterBar } from '../../components/reports/FilterBar';
 import type { AuditFilter } from '../../domain/auditLog';
 import { formatDate } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
-import { radii, spacing } from '../../styles/metrics';
+import { radii } from '../../styles/metrics';
 
 import { PatientFilterSheet, UserFilterSheet } from './FilterSheets';
 
 const FILTER_NAMES = ['patient', 'user', 'date'] as const;
 
-interface FilterBarProps {
+interface AuditFilterBarProps {
   filter: AuditFilter;
   onChange: (changes: AuditFilter) => void;
 }
 
-export function FilterBar({ filter, onChange }: FilterBarProps) {
+export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
   const { t } = useTranslation();
   const today = useToday();
   const [openSheet, setOpenSheet] = useState<keyof AuditFilter | null>(null);
@@ -34,8 +35,8 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
   };
 
   return (
-    <View style={styles.bar}>
-      <Row wrap style={[layoutStyles.centeredColumn, styles.filters]}>
+    <>
+      <FilterBar>
         {FILTER_NAMES.map(name => (
           <Row key={name} gap="none" style={!!labels[name] && styles.activeFilter}>
             <MenuButton
@@ -54,7 +55,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
             )}
           </Row>
         ))}
-      </Row>
+      </FilterBar>
       {openSheet === 'patient' && (
         <PatientFilterSheet
           selectedId={filter.patient?.id}
@@ -77,13 +78,11 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
           onClose={closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
-  filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   activeFilter: {
     maxWidth: '100%',
     borderRadius: radii.button,
