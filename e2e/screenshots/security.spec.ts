@@ -49,7 +49,19 @@ test('audit log', async ({ app, practice }) => {
   await app.saveScreenshot('audit-log-offline');
 });
 
-test('loading and error states', async ({ app, practice }) => {
+test('audit log error and devices loading', async ({ app, practice }) => {
+  await app.page.route('**/audit-events*', route => route.abort());
+  await app.page.route('**/devices', () => {});
+  await app.signIn(practice.members.provider.user.email);
+  await app.openTab('Settings');
+  await app.pressButtons(/^Your devices/);
+  await app.saveScreenshot('devices-loading');
+  await app.pressButtons('Back', /^Audit log/);
+  await app.getButton('Retry').waitFor();
+  await app.saveScreenshot('audit-log-error');
+});
+
+test('audit log loading and devices error', async ({ app, practice }) => {
   await app.page.route('**/audit-events*', () => {});
   await app.page.route('**/devices', route => route.abort());
   await app.signIn(practice.members.provider.user.email);

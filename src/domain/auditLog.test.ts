@@ -16,3 +16,11 @@ test('a resource with no translation is described in lower-case words', () => {
     'Changed referral letter',
   );
 });
+
+test.each([
+  ['payment', 'invoiceVoid', 'Voided invoice'],
+  ['create', 'considerationsApproval', 'Approved considerations'],
+  ['export', 'substanceLog', 'Exported controlled-substance log'],
+] as const)('action=%s on resource=%s reads "%s"', (action, resource, expected) => {
+  expect(describeAuditEvent({ action, resource })).toBe(expected);
+});

@@ -28,13 +28,14 @@ export function buildAuditQuery({ patient, user, date }: AuditFilter, timezone: 
   };
 }
 
-/** "Viewed chart". A resource with no translation, such as `intakeForm`, reads "intake form". */
+/** "Viewed chart". A newer server's resource, such as `referralLetter`, reads "referral letter". */
 export function describeAuditEvent({
   action,
   resource,
 }: Pick<AuditEvent, 'action' | 'resource'>): string {
   const defaultValue = resource.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
-  return t(`security.audit.actions.${action}`, {
+  const genericText = t(`security.audit.actions.${action}`, {
     resource: t(`security.audit.resources.${resource}`, { defaultValue }),
   });
+  return t(`security.audit.events.${action}.${resource}`, { defaultValue: genericText });
 }
