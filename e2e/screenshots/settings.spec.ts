@@ -23,6 +23,14 @@ test("an assistant's settings", async ({ app }) => {
   await app.saveScreenshot('settings-assistant');
 });
 
+test("office staff's settings", async ({ app }) => {
+  await app.signIn(getSeededEmail('officeStaff'));
+  await app.openTab('Settings');
+  await app.page.getByRole('switch', { name: 'Pre-op checklist' }).waitFor();
+  await app.getButton('Sign out').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('settings-office-staff');
+});
+
 test('offices', async ({ app, practice }) => {
   await app.signIn(practice.members.admin.user.email);
   await app.openTab('Settings');

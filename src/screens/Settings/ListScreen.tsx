@@ -12,6 +12,8 @@ interface ListScreenProps<Item> {
   query: UseQueryResult<Item[]>;
   addLabel: string;
   onAdd: () => void;
+  /** Defaults to refetching `query`. */
+  onRefresh?: () => Promise<unknown>;
   children: (items: Item[]) => ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function ListScreen<Item>({
   query,
   addLabel,
   onAdd,
+  onRefresh = query.refetch,
   children,
 }: ListScreenProps<Item>) {
   return (
@@ -35,7 +38,7 @@ export function ListScreen<Item>({
       }
     >
       <QueryView query={query}>
-        {items => <ScreenContent onRefresh={query.refetch}>{children(items)}</ScreenContent>}
+        {items => <ScreenContent onRefresh={onRefresh}>{children(items)}</ScreenContent>}
       </QueryView>
     </Screen>
   );

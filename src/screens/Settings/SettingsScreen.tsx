@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconTile } from '../../components/common/IconTile';
 import { InitialsAvatar } from '../../components/common/InitialsAvatar';
+import { Stack } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen, ScreenContent } from '../../components/common/Screen';
@@ -11,6 +13,7 @@ import { TabBar } from '../../components/navigation/TabBar';
 import { hasPermission } from '../../domain/permissions';
 import { joinDetails } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOrganization } from '../../hooks/useOrganization';
 
 import { ChecklistSwitch } from './practice/ChecklistSwitch';
@@ -22,6 +25,8 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const { displayName, role } = useCurrentUser();
   const { data: organization, refetch } = useOrganization();
+  const canManage = hasPermission(role, 'managePractice');
+  const hasTwoColumns = useIsTablet() && canManage;
 
   function renderLinks(links: SettingsLink[]) {
     return links
@@ -47,16 +52,30 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('Account')}
           />
         </RowGroup>
-        <RowGroup title={t('settings.groups.practice')}>{renderLinks(PRACTICE_LINKS)}</RowGroup>
-        <RowGroup title={t('settings.groups.charting')}>
-          {renderLinks(CHARTING_LINKS)}
-          {organization && hasPermission(role, 'managePractice') && (
-            <ChecklistSwitch isEnabled={organization.preopChecklistEnabled} />
+        <Stack gap="md" style={hasTwoColumns && styles.columns}>
+          {canManage && (
+            <Stack fill={hasTwoColumns}>
+              <RowGroup title={t('settings.groups.practice')}>
+                {renderLinks(PRACTICE_LINKS)}
+              </RowGroup>
+            </Stack>
           )}
-        </RowGroup>
-        <RowGroup title={t('settings.groups.security')}>{renderLinks(SECURITY_LINKS)}</RowGroup>
+          <Stack gap="md" fill={hasTwoColumns}>
+            <RowGroup title={t('settings.groups.charting')}>
+              {renderLinks(CHARTING_LINKS)}
+              {organization && canManage && (
+                <ChecklistSwitch isEnabled={organization.preopChecklistEnabled} />
+              )}
+            </RowGroup>
+            <RowGroup title={t('settings.groups.security')}>{renderLinks(SECURITY_LINKS)}</RowGroup>
+          </Stack>
+        </Stack>
         <SignOutButton />
       </ScreenContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+});

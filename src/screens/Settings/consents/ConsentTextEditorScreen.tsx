@@ -8,6 +8,7 @@ import { FormScreen } from '../../../components/common/FormScreen';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import type { ConsentText } from '../../../domain/intake/types';
+import { formatNumber } from '../../../domain/numbers';
 import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../../../domain/validation';
 import { useConsentTexts, useSaveConsentText } from '../../../hooks/useIntake';
 import { useScreenForm } from '../../../hooks/useScreenForm';
@@ -46,7 +47,7 @@ function ConsentTextForm({
     schema: Joi.object({
       title: createRequiredTextSchema(t('intake.consents.titleRequired')),
       body: createRequiredTextSchema(
-        t('intake.consents.bodyRequired', { maxLength: MAX_BODY_LENGTH.toLocaleString('en-US') }),
+        t('intake.consents.bodyRequired', { maxLength: formatNumber(MAX_BODY_LENGTH) }),
       ).max(MAX_BODY_LENGTH),
     }),
     successMessage: t('intake.consents.saved'),

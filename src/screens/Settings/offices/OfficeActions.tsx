@@ -1,5 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
@@ -7,22 +5,20 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import type { Office } from '../../../domain/types';
 import { useDeleteOffice, useUpdateOffice } from '../../../hooks/useOffices';
 import { ActionRow } from '../ActionRow';
+import { ArchiveRow } from '../ArchiveRow';
 
 export function OfficeActions({ office, onDeleted }: { office: Office; onDeleted: () => void }) {
   const { t } = useTranslation();
   const updateOffice = useUpdateOffice();
   const deleteOffice = useDeleteOffice();
   const { id, name, isArchived } = office;
-  const archiveAction = isArchived ? 'restore' : 'archive';
 
   return (
     <RowGroup>
-      <ActionRow
-        icon={isArchived ? ArchiveRestore : Archive}
-        title={t(`settings.offices.${archiveAction}.action`)}
-        subtitle={t(`settings.offices.${archiveAction}.description`)}
-        successMessage={t(`settings.offices.${archiveAction}.done`)}
-        onRun={() => updateOffice.mutateAsync({ id, isArchived: !isArchived })}
+      <ArchiveRow
+        keyPrefix="settings.offices"
+        isArchived={isArchived}
+        onChange={value => updateOffice.mutateAsync({ id, isArchived: value })}
       />
       <ActionRow
         icon={Trash}

@@ -17,6 +17,7 @@ import { createRequiredTextSchema } from '../../../domain/validation';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useCreateOffice, useOffices, useUpdateOffice } from '../../../hooks/useOffices';
 import { useScreenForm } from '../../../hooks/useScreenForm';
+import { createRecord } from '../createRecord';
 import { useRouteParams } from '../useRouteParams';
 
 import { OfficeActions } from './OfficeActions';
@@ -60,9 +61,7 @@ function OfficeForm({ title, office }: { title: string; office?: Office }) {
     successMessage: t('settings.offices.saved'),
     async onSave(values) {
       if (!office) {
-        const created = await createOffice.mutateAsync({ id, ...values });
-        // A repeated create returns what the unconfirmed attempt stored, without later edits.
-        return createOffice.isError ? updateOffice.mutateAsync({ id, ...values }) : created;
+        return createRecord({ id, ...values }, createOffice, updateOffice);
       }
       const changes = getChangedFields(initialValues, values);
       if (changes.timezone && !(await confirmTimezoneChange(changes.timezone))) {

@@ -1,6 +1,4 @@
 import Joi from 'joi';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
@@ -20,7 +18,8 @@ import { normalizeText } from '../../../domain/text';
 import { createRuleSchema } from '../../../domain/validation';
 import { useCreatePayer, usePayers, useUpdatePayer } from '../../../hooks/usePayers';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { ActionRow } from '../ActionRow';
+import { ArchiveRow } from '../ArchiveRow';
+import { createRecord } from '../createRecord';
 import { useRouteParams } from '../useRouteParams';
 
 const KINDS: Payer['kind'][] = ['insurance', 'selfPay'];
@@ -53,27 +52,22 @@ function PayerForm({ title, payers, payer }: { title: string; payers: Payer[]; p
     if (name.trim() === '') {
       return t('rates.payers.nameRequired');
     }
-    const isTaken = payers.some(
+    const isDuplicate = payers.some(
       other => other.id !== id && normalizeText(other.name) === normalizeText(name),
     );
-    return isTaken && t('rates.payers.nameTaken');
+    return isDuplicate && t('rates.payers.duplicateName');
   }
 
   const form = useScreenForm({
     initialValues,
     schema: Joi.object({ name: createRuleSchema(findNameError) }),
     successMessage: t('rates.payers.saved'),
-    async onSave(values) {
-      if (payer) {
-        return updatePayer.mutateAsync({ id, ...getChangedFields(initialValues, values) });
-      }
-      const created = await createPayer.mutateAsync({ id, ...values });
-      // A repeated create returns what the unconfirmed attempt stored, without later edits.
-      return createPayer.isError ? updatePayer.mutateAsync({ id, ...values }) : created;
-    },
+    onSave: values =>
+      payer
+        ? updatePayer.mutateAsync({ id, ...getChangedFields(initialValues, values) })
+        : createRecord({ id, ...values }, createPayer, updatePayer),
   });
   const { kind, canBillOverage } = form.values;
-  const archiveAction = payer?.isArchived ? 'restore' : 'archive';
 
   return (
     <FormScreen title={title} form={form}>
@@ -110,12 +104,10 @@ function PayerForm({ title, payers, payer }: { title: string; payers: Payer[]; p
       )}
       {payer && !payer.isDefault && (
         <RowGroup>
-          <ActionRow
-            icon={payer.isArchived ? ArchiveRestore : Archive}
-            title={t(`rates.payers.${archiveAction}.action`)}
-            subtitle={t(`rates.payers.${archiveAction}.description`)}
-            successMessage={t(`rates.payers.${archiveAction}.done`)}
-            onRun={() => updatePayer.mutateAsync({ id, isArchived: !payer.isArchived })}
+          <ArchiveRow
+            keyPrefix="rates.payers"
+            isArchived={payer.isArchived}
+            onChange={isArchived => updatePayer.mutateAsync({ id, isArchived })}
           />
         </RowGroup>
       )}

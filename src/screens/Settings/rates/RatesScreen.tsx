@@ -17,17 +17,19 @@ export function RatesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const payersQuery = usePayers();
+  const tableQuery = useRateTable();
   const title = t('rates.title');
   const openEditor = (payerId?: string) => navigation.navigate('PayerEditor', { payerId });
 
   return (
-    <ScreenLoader title={title} query={useRateTable()}>
+    <ScreenLoader title={title} query={tableQuery}>
       {table => (
         <ListScreen
           title={title}
           query={payersQuery}
           addLabel={t('rates.payers.add')}
           onAdd={openEditor}
+          onRefresh={() => Promise.all([payersQuery.refetch(), tableQuery.refetch()])}
         >
           {payers => (
             <>

@@ -4,10 +4,9 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../components/common/RowGroup';
+import { formatDate, getDeviceTimezone, getLocalDate } from '../../../domain/dates';
 import type { StaffMember } from '../../../domain/practice/types';
-import { formatTimeAgo } from '../../../domain/time';
 import { useResendInvitation, useUpdateStaffMember } from '../../../hooks/useStaff';
-import { getCurrentTime } from '../../../network/serverClock';
 import { ActionRow } from '../ActionRow';
 
 /** The step that a member needs before they can sign in, if there is one. */
@@ -36,7 +35,7 @@ export function AccessActions({ member }: { member: StaffMember }) {
             invitedAt === null
               ? t('settings.staff.resend.notSent')
               : t('settings.staff.resend.lastSent', {
-                  age: formatTimeAgo(invitedAt, getCurrentTime()),
+                  date: formatDate(getLocalDate(invitedAt, getDeviceTimezone()), 'shortDate'),
                 })
           }
           successMessage={t('settings.staff.resend.done', { email: member.email })}

@@ -10,7 +10,6 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { ScreenLoader } from '../../../components/common/ScreenLoader';
 import { getChangedFields } from '../../../domain/changes';
 import {
-  type AccountFormValues,
   createAccountFormSchema,
   createAccountFormValues,
   ROLES,
@@ -18,6 +17,7 @@ import {
 import type { StaffMember } from '../../../domain/practice/types';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useCreateStaffMember, useStaff, useUpdateStaffMember } from '../../../hooks/useStaff';
+import { createRecord } from '../createRecord';
 import { useRouteParams } from '../useRouteParams';
 
 import { ProviderCard } from './ProviderCard';
@@ -41,20 +41,14 @@ function StaffForm({ title, member }: { title: string; member?: StaffMember }) {
   const [id] = useState(() => member?.id ?? generateUuid());
   const [initialValues] = useState(createAccountFormValues(member));
 
-  async function saveMember(values: AccountFormValues) {
-    if (member) {
-      return updateMember.mutateAsync({ id, ...getChangedFields(initialValues, values) });
-    }
-    const created = await createMember.mutateAsync({ id, ...values });
-    // A repeated create returns what the unconfirmed attempt stored, without later edits.
-    return createMember.isError ? updateMember.mutateAsync({ id, ...values }) : created;
-  }
-
   const form = useScreenForm({
     initialValues,
     schema: createAccountFormSchema(),
     successMessage: t(member ? 'settings.staff.saved' : 'settings.staff.added'),
-    onSave: saveMember,
+    onSave: values =>
+      member
+        ? updateMember.mutateAsync({ id, ...getChangedFields(initialValues, values) })
+        : createRecord({ id, ...values }, createMember, updateMember),
   });
 
   return (
