@@ -18,9 +18,12 @@ INITIAL_PAYER_KINDS = {
 
 def list_payers(db: Session, org_id: UUID) -> Sequence[Payer]:
     """Return the default payer, then the others by name. The first call stores the initial payers."""
-    if db.scalar(select(Payer.id).where(Payer.is_default)) is None:
-        _create_initial_payers(db, org_id)
-    return db.scalars(select(Payer).order_by(Payer.is_default.desc(), Payer.name)).all()
+    query = select(Payer).order_by(Payer.is_default.desc(), Payer.name)
+    payers = db.scalars(query).all()
+    if any(payer.is_default for payer in payers):
+        return payers
+    _create_initial_payers(db, org_id)
+    return db.scalars(query).all()
 
 
 def create_payer(db: Session, request: PayerCreateRequest) -> Payer:

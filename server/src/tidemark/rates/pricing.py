@@ -84,11 +84,13 @@ def price_cases(db: Session, appointments: Sequence[Appointment]) -> dict[UUID, 
         (frozen.appointment_id, frozen.payer_id): frozen
         for frozen in db.scalars(select(FrozenRate).where(FrozenRate.appointment_id.in_(appointment_ids)))
     }
-    ages = _load_ages(db, appointment_ids)
+    payer_ids = {appointment.id: appointment.payer_id or payers[0].id for appointment in appointments}
+    unfrozen_ids = [key for key, payer_id in payer_ids.items() if (key, payer_id) not in frozen_rates]
+    ages = _load_ages(db, unfrozen_ids) if unfrozen_ids else {}
     times_by_id = load_billable_times(db, appointment_ids)
 
     def price_case(appointment: Appointment) -> CasePrice:
-        payer = payers_by_id[appointment.payer_id] if appointment.payer_id else payers[0]
+        payer = payers_by_id[payer_ids[appointment.id]]
         if frozen := frozen_rates.get((appointment.id, payer.id)):
             age_band = AgeBand.model_validate(frozen)
             minimum_cents = frozen.minimum_cents
