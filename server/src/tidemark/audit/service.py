@@ -61,14 +61,16 @@ def _append_events(
 def _find_recent_reads(
     db: Session, actor: AuditActor, resource: str, patient_ids: Sequence[UUID | None]
 ) -> set[UUID | None]:
+    # IN never matches NULL.
+    is_same_patient = (
+        AuditEvent.patient_id.is_(None) if None in patient_ids else AuditEvent.patient_id.in_(patient_ids)
+    )
     query = select(AuditEvent.patient_id).where(
+        is_same_patient,
         AuditEvent.user_id == actor.user.id,
         AuditEvent.device_id == actor.device_id,
         AuditEvent.action == AuditAction.READ,
         AuditEvent.resource == resource,
         AuditEvent.occurred_at > get_current_time() - READ_COALESCING_INTERVAL,
     )
-    # IN never matches NULL.
-    if None not in patient_ids:
-        query = query.where(AuditEvent.patient_id.in_(patient_ids))
     return set(db.connection().scalars(query))
