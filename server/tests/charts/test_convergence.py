@@ -30,7 +30,7 @@ CELL_ADDRESS = {
 }
 # No anesEnd: of two edits that would put the end before the start, the one that arrives last is rejected.
 FIELDS = {
-    "anesStart": sample_times("09:55", "10:00"),
+    "anesStart": sample_times("09:55", "10:00", "19:00", "22:00"),
     "weightKg": st.none() | VALUES,
     "baseline": st.dictionaries(st.sampled_from(["hr", "spo2"]), st.none() | VALUES),
 }
@@ -51,8 +51,8 @@ OPERATIONS = st.one_of(
     generate_operations("shiftTimes", hours=st.just(-12), anesStart=sample_times("10:00")),
 )
 OUTBOXES = st.lists(OPERATIONS, min_size=4, max_size=8)
-# The version counts batches, so it depends on how the operations were grouped.
-IGNORED_FIELDS = ("id", "appointmentId", "patientId", "version")
+# The two counters count changes, so they depend on how the operations were grouped and ordered.
+IGNORED_FIELDS = ("id", "appointmentId", "patientId", "version", "monitorRevision")
 
 
 def get_content(chart):

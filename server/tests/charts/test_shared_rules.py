@@ -13,7 +13,7 @@ from tests.support.practice import generate_id
 from tidemark.charts.dose_totals import DoseContext, compute_dose_totals, compute_limit_fraction
 from tidemark.charts.schemas.chart import TimeShift
 from tidemark.charts.schemas.drugs import DrugEntry
-from tidemark.charts.time_shifts import shift_time
+from tidemark.charts.time_shifts import align_shift, shift_time
 
 SHARED_RULES = json.loads((Path(__file__).parents[1] / "shared_rules.json").read_bytes())
 
@@ -47,6 +47,15 @@ def test_time_shift(case):
     shifted_time = shift_time(datetime.fromisoformat(case["instant"]), shifts)
 
     assert shifted_time == datetime.fromisoformat(case["expected"])
+
+
+@parametrize_cases("shiftAlignments")
+def test_shift_alignment(case):
+    anes_start = case["anesStart"] and datetime.fromisoformat(case["anesStart"])
+
+    shift = align_shift(TimeShift.model_validate(case["shift"]), anes_start)
+
+    assert shift == TimeShift.model_validate(case["expected"])
 
 
 @parametrize_cases("doseTotals")

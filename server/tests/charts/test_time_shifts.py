@@ -147,9 +147,9 @@ def test_shift_of_other_than_12_hours_is_rejected(chart):
 
 
 def test_shift_stops_at_the_last_valid_time(chart):
-    chart.update_fields(dischargedAt="2200-12-31T23:00:00Z")
+    chart.update_fields(anesEnd=None, dischargedAt="2200-12-31T13:00:00Z")
 
-    chart.apply_operation("shiftTimes", hours=12, anesStart=build_time("22:00"))
+    chart.apply_operation("shiftTimes", hours=12, anesStart="2200-12-31T23:00:00Z")
 
     assert chart.get_chart()["dischargedAt"] == "2200-12-31T23:59:59.999999Z"
 
@@ -160,3 +160,40 @@ def test_end_is_not_shifted_after_the_start_was_set_back(chart):
     chart.set_times("10:00", "11:15")
 
     assert chart.get_chart()["anesEnd"] == build_time("11:15")
+
+
+@pytest.mark.parametrize("dose_time", ["10:10", "22:10"])
+def test_setting_the_start_back_moves_a_dose_back(chart, dose_time):
+    shift_times(chart)
+    chart.add_drug(start=build_time(dose_time))
+
+    chart.update_fields(anesStart=build_time("10:00"))
+
+    assert list_dose_times(chart) == [build_time("10:10")]
+
+
+def test_setting_the_start_back_moves_a_reading_back(connected_kit, chart):
+    connected_kit.send_reading("hr", 72, measured_at="10:01")
+    shift_times(chart)
+
+    chart.update_fields(anesStart=build_time("10:00"))
+
+    assert list_cells(chart) == [(build_time("10:00"), 72)]
+
+
+def test_setting_the_start_back_invalidates_streamed_cells(chart):
+    shift_times(chart)
+    shifted_revision = chart.get_chart()["monitorRevision"]
+
+    chart.update_fields(anesStart=build_time("10:00"))
+
+    assert chart.get_chart()["monitorRevision"] == shifted_revision + 1
+
+
+def test_dose_entered_after_the_start_was_set_back_keeps_its_time(chart):
+    shift_times(chart)
+    chart.update_fields(anesStart=build_time("10:00"))
+
+    chart.add_drug(start=build_time("07:00"))
+
+    assert list_dose_times(chart) == [build_time("07:00")]

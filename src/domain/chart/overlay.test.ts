@@ -107,6 +107,28 @@ test('a 12-hour shift moves saved readings', () => {
   expect(chart.vitalReadings[0].column).toBe(buildTime('22:05'));
 });
 
+test('setting the start back after a 12-hour shift moves a dose back', () => {
+  const chart = applyEdits(
+    {
+      anesStart: buildTime('21:58'),
+      timeShifts: [{ hours: 12, anesStart: buildTime('21:58') }],
+      drugEntries: [buildDrugEntry({ start: buildTime('22:01') })],
+    },
+    { type: 'updateFields', fields: { anesStart: buildTime('09:58') } },
+  );
+
+  expect(chart.drugEntries[0].start).toBe(buildTime('10:01'));
+});
+
+test('a queued template dose does not replace the one that another device confirmed', () => {
+  const chart = applyEdits(
+    { drugEntries: [{ ...templateDose, amount: 35, isConfirmed: true }] },
+    { type: 'upsertDrugEntry', entry: templateDose, isCreateOnly: true },
+  );
+
+  expect(chart.drugEntries).toMatchObject([{ amount: 35, isConfirmed: true }]);
+});
+
 test('a sent chart ignores pending edits', () => {
   expect(
     applyEdits({ state: 'sent' }, { type: 'updateFields', fields: { notes: 'Late' } }).notes,

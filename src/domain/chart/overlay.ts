@@ -9,7 +9,7 @@ import {
   sortEntries,
   upsertEntry,
 } from './entries';
-import { shiftOptionalTime, shiftTime } from './timeShifts';
+import { alignShift, shiftOptionalTime, shiftTime } from './timeShifts';
 import type { Chart, ChartFields, Operation, TimeShift, VitalKind, VitalReading } from './types';
 
 /** Returns the server's chart as it will be after it applies the pending `operations`. */
@@ -38,9 +38,9 @@ function applyOperation(chart: Chart, operation: Operation, authorId: string): C
   const { drugEntries, events, recoveryScores } = chart;
   switch (operation.type) {
     case 'updateFields':
-      return applyFields(chart, operation.fields);
+      return alignShifts(applyFields(chart, operation.fields));
     case 'shiftTimes':
-      return applyShift(chart, operation);
+      return addShift(chart, operation);
     case 'setVitalReading':
       return replaceCell(chart, operation.cell, current => enterCell(current, operation.cell));
     case 'deleteVitalReading':
@@ -48,6 +48,9 @@ function applyOperation(chart: Chart, operation: Operation, authorId: string): C
         clearCell(current, operation.cell.source),
       );
     case 'upsertDrugEntry':
+      if (operation.isCreateOnly && drugEntries.some(({ id }) => id === operation.entry.id)) {
+        return chart;
+      }
       return {
         ...chart,
         drugEntries: upsertEntry(drugEntries, completeDrugEntry(operation.entry, authorId)),
@@ -81,15 +84,25 @@ function applyFields(chart: Chart, fields: ChartFields): Chart {
   };
 }
 
-function applyShift(chart: Chart, { hours, anesStart }: TimeShift): Chart {
-  const shifts = [{ hours, anesStart }];
+function addShift(chart: Chart, { hours, anesStart }: TimeShift): Chart {
+  const shift = { hours, anesStart };
+  const timeShifts = [...chart.timeShifts, shift];
+  return alignShifts(shiftChartTimes({ ...chart, anesStart, timeShifts }, [shift]));
+}
+
+/** Makes the chart's shifts follow its start. The times already include the unchanged shifts. */
+function alignShifts(chart: Chart): Chart {
+  const timeShifts = chart.timeShifts.map(shift => alignShift(shift, chart.anesStart));
+  const changedShifts = timeShifts.filter(shift => !chart.timeShifts.includes(shift));
+  return changedShifts.length > 0 ? shiftChartTimes({ ...chart, timeShifts }, changedShifts) : chart;
+}
+
+function shiftChartTimes(chart: Chart, shifts: readonly TimeShift[]): Chart {
   return {
     ...chart,
-    anesStart,
     anesEnd: shiftOptionalTime(chart.anesEnd, shifts),
     proposedAnesEnd: shiftOptionalTime(chart.proposedAnesEnd, shifts),
     dischargedAt: shiftOptionalTime(chart.dischargedAt, shifts),
-    timeShifts: [...chart.timeShifts, ...shifts],
     vitalReadings: chart.vitalReadings.map(cell => ({
       ...cell,
       column: shiftTime(cell.column, shifts),

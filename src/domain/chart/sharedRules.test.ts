@@ -4,7 +4,7 @@ import rules from '../../../server/tests/shared_rules.json';
 import { parseCellInput } from './cellInput';
 import { computeDoseTotals, computeLimitFraction } from './doseTotals';
 import { completeDrugEntry } from './entries';
-import { shiftTime } from './timeShifts';
+import { alignShift, shiftTime } from './timeShifts';
 
 const FLAG_TEXTS = { plus: '+', sv: 'SV' };
 
@@ -23,6 +23,10 @@ test.each(rules.cellValidation)('cell validation: $name', ({ kind, value, flag, 
 
 test.each(rules.timeShifts)('time shift: $name', ({ instant, shifts, expected }) => {
   expect(Date.parse(shiftTime(instant, shifts))).toBe(Date.parse(expected));
+});
+
+test.each(rules.shiftAlignments)('shift alignment: $name', ({ shift, anesStart, expected }) => {
+  expect(alignShift(shift, anesStart)).toEqual(expected);
 });
 
 test.each(rules.doseTotals)('dose totals: $name', testCase => {

@@ -1,30 +1,36 @@
 """Reads and writes a chart's fields. For each field, the highest stamp wins."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from operator import itemgetter
 
 from tidemark.charts.errors import CaseTooLongError, EndBeforeStartError
 from tidemark.charts.models import Chart
 from tidemark.charts.schemas.chart import TimeShift
 from tidemark.charts.schemas.fields import MERGED_FIELDS, ChartFields
-from tidemark.charts.time_shifts import get_time_shifts, shift_optional_time
+from tidemark.charts.time_shifts import align_shift, get_time_shifts, shift_optional_time
 from tidemark.core.models import JsonObject
 
 MAX_CASE_DURATION = timedelta(hours=24)
 
 
 def get_fields(chart: Chart) -> ChartFields:
-    return _resolve_fields(chart.fields, get_time_shifts(chart))
+    fields = ChartFields.model_validate(chart.fields)
+    _shift_fields(fields, get_time_shifts(chart))
+    return fields
 
 
 def update_fields(chart: Chart, patch: ChartFields, stamp: str) -> None:
     """Apply the fields that `patch` sets. An invalid result raises and leaves `chart` unchanged."""
-    _write_fields(chart, patch, stamp, chart.time_shifts)
+    previous_shifts = chart.time_shifts
+    _write_fields(chart, patch, stamp, previous_shifts)
+    if chart.time_shifts != previous_shifts:
+        # The monitor cells that devices have received may now be in other columns.
+        chart.monitor_revision += 1
 
 
 def add_time_shift(chart: Chart, shift: TimeShift, stamp: str) -> None:
-    stored_shift = shift.model_dump(mode="json") | {"stamp": stamp}
+    stored_shift = {"stamp": stamp, "entered": shift.model_dump(mode="json")}
     stored_shifts = sorted([*chart.time_shifts, stored_shift], key=itemgetter("stamp"))
     _write_fields(chart, ChartFields(anes_start=shift.anes_start), stamp, stored_shifts)
 
@@ -42,21 +48,24 @@ def _write_fields(chart: Chart, patch: ChartFields, stamp: str, stored_shifts: l
             values[name] = value
             stamps[name] = stamp
 
-    fields = _resolve_fields(values, [TimeShift.model_validate(shift) for shift in stored_shifts])
+    fields = ChartFields.model_validate(values)
+    aligned_shifts = [_align_stored_shift(shift, fields.anes_start) for shift in stored_shifts]
+    _shift_fields(fields, [TimeShift.model_validate(shift["aligned"]) for shift in aligned_shifts])
     _check_case_times(fields)
-    chart.fields, chart.field_stamps, chart.time_shifts = values, stamps, stored_shifts
+    chart.fields, chart.field_stamps, chart.time_shifts = values, stamps, aligned_shifts
     chart.anes_start, chart.anes_end = fields.anes_start, fields.anes_end
 
 
-def _resolve_fields(values: JsonObject, shifts: Sequence[TimeShift]) -> ChartFields:
-    fields = ChartFields.model_validate(values)
-    # `anes_start` was set back without a shift, so shifting the end would lengthen the case by 12 hours.
-    if shift_optional_time(fields.anes_start, shifts) != fields.anes_start:
-        return fields
+def _align_stored_shift(stored_shift: JsonObject, anes_start: datetime | None) -> JsonObject:
+    """Always starts from the entered shift, so the result does not depend on the order of arrival."""
+    shift = align_shift(TimeShift.model_validate(stored_shift["entered"]), anes_start)
+    return stored_shift | {"aligned": shift.model_dump(mode="json")}
+
+
+def _shift_fields(fields: ChartFields, shifts: Sequence[TimeShift]) -> None:
     fields.anes_end = shift_optional_time(fields.anes_end, shifts)
     fields.proposed_anes_end = shift_optional_time(fields.proposed_anes_end, shifts)
     fields.discharged_at = shift_optional_time(fields.discharged_at, shifts)
-    return fields
 
 
 def _check_case_times(fields: ChartFields) -> None:
