@@ -5,7 +5,7 @@ import { getLocalStatus } from '../../domain/intake/status';
 import { buildSubmission } from '../../domain/intake/submission';
 import { type LocalIntake, PHOTO_SLOTS, type PhotoSlot } from '../../domain/intake/types';
 import { SECOND_MS } from '../../domain/time';
-import { isRefusal } from '../../network/apiError';
+import { isFinalRefusal } from '../../network/apiError';
 import { getCurrentTime } from '../../network/serverClock';
 import { intakeActions } from '../../shared/redux/intakeSlice';
 import type { AppStore } from '../../shared/redux/store';
@@ -16,8 +16,6 @@ import type { DevicePlatform } from '../platform';
 import { IntakeStore } from '../storage/IntakeStore';
 
 const RETRY_DELAY_MS = 15 * SECOND_MS;
-/** The server would answer the same request in the same way again. */
-const FINAL_STATUSES = [400, 403, 404, 409, 413, 415, 422];
 
 /** Keeps drafts and signed intakes on the device, and uploads the signed ones. */
 export class IntakeQueue {
@@ -36,7 +34,7 @@ export class IntakeQueue {
     const disk = new IntakeStore(this.platform, orgId);
     this.store.dispatch(intakeActions.intakesLoaded(await disk.loadIntakes()));
     this.disk = disk;
-    this.unsubscribeFromNetwork = onlineManager.subscribe(() => this.flushIntakes());
+    this.unsubscribeFromNetwork ??= onlineManager.subscribe(() => this.flushIntakes());
   }
 
   close(): void {
@@ -104,7 +102,7 @@ export class IntakeQueue {
     try {
       await this.uploadIntake(intake);
     } catch (error) {
-      if (isRefusal(error) && FINAL_STATUSES.includes(error.status ?? 0)) {
+      if (isFinalRefusal(error)) {
         return this.saveIntake({ ...intake, refusalCode: error.code });
       }
       throw error;

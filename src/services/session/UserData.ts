@@ -35,7 +35,6 @@ export class UserData {
   async open(user: User, cacheKey: string): Promise<void> {
     const { platform, store, cache, persister, outbox, intakeQueue, substanceDrafts } = this.parts;
     if (this.persistor !== null) {
-      void outbox.flushEntries();
       return;
     }
     cache.open(cacheKey);
@@ -54,14 +53,13 @@ export class UserData {
 
   /** Call it after an unlock, when an expired session can be renewed. */
   resumeUploads(): void {
+    void this.parts.outbox.flushEntries();
     void this.parts.intakeQueue.flushIntakes();
   }
 
   close(): void {
     clearTimeout(this.cleanupTimer);
     this.persistor?.pause();
-    // A queued write would otherwise run after the cache has closed.
-    void this.persistor?.flush();
     this.parts.outbox.close();
     this.parts.intakeQueue.close();
     this.parts.cache.close();

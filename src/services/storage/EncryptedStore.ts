@@ -16,6 +16,14 @@ export class EncryptedStore implements KeyValueStorage {
     this.encryptionKey = null;
   }
 
+  isOpen(): boolean {
+    return this.encryptionKey !== null;
+  }
+
+  /**
+   * A record whose key is lost counts as absent, because an error would block every sign-in.
+   * Restoring an iPhone's backup on another phone copies the records without their keys.
+   */
   async getItem(key: string): Promise<string | null> {
     const encryptionKey = this.getEncryptionKey();
     const ciphertext = await this.storage.getItem(key);

@@ -4,12 +4,13 @@ import type { DevicePlatform } from '../platform';
 
 import { EncryptedStore } from './EncryptedStore';
 import { loadOrCreateKey } from './persistentKey';
+import { WriteQueue } from './WriteQueue';
 
 /** One user's unsaved log entries. Like the outbox, they outlive a restart and a sign-out. */
 export class SubstanceDraftStore {
   private drafts: readonly SubstanceDraft[] = [];
   private isLoaded = false;
-  private lastOperation: Promise<void> = Promise.resolve();
+  private readonly writes = new WriteQueue();
   private readonly listeners = new Set<() => void>();
   private readonly records: EncryptedStore;
   private recordName: string | null = null;
@@ -21,8 +22,7 @@ export class SubstanceDraftStore {
   open(userId: string): Promise<void> {
     this.recordName = `substanceDrafts.${userId}`;
     // The next write repeats a failed load, and reports its error.
-    this.lastOperation = this.loadDrafts().catch(() => {});
-    return this.lastOperation;
+    return this.writes.enqueueWrite(() => this.loadDrafts()).catch(() => {});
   }
 
   readonly getDrafts = (): readonly SubstanceDraft[] => this.drafts;
@@ -60,12 +60,10 @@ export class SubstanceDraftStore {
 
   private writeDrafts(drafts: readonly SubstanceDraft[]): Promise<void> {
     this.publishDrafts(drafts);
-    const writeRecord = async () => {
+    return this.writes.enqueueWrite(async () => {
       await this.loadDrafts();
       await this.records.writeJson(this.getRecordName(), this.drafts);
-    };
-    this.lastOperation = this.lastOperation.then(writeRecord, writeRecord);
-    return this.lastOperation;
+    });
   }
 
   private async loadDrafts(): Promise<void> {

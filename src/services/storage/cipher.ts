@@ -17,8 +17,12 @@ export function encryptText(key: string, recordName: string, text: string): stri
   );
 }
 
-export function decryptText(key: string, recordName: string, ciphertext: string): string {
-  return bytesToUtf8(
-    createCipher(toByteArray(key), utf8ToBytes(recordName)).decrypt(toByteArray(ciphertext)),
-  );
+/** Returns null if `ciphertext` fails authentication with `key` and `recordName`. */
+export function decryptText(key: string, recordName: string, ciphertext: string): string | null {
+  const cipher = createCipher(toByteArray(key), utf8ToBytes(recordName));
+  try {
+    return bytesToUtf8(cipher.decrypt(toByteArray(ciphertext)));
+  } catch {
+    return null;
+  }
 }

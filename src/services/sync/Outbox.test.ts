@@ -125,3 +125,34 @@ test('an expired session is renewed and the edit is delivered', async () => {
 
   expect(api.listBodies('POST /auth/unlock')).toEqual([{ deviceToken: 'device-1' }]);
 });
+
+test('an edit that the device failed to store is stored by the next flush', async () => {
+  platform.setOnline(false);
+  const runtime = await startRuntime(platform);
+  jest.spyOn(platform.secureStorage, 'setItem').mockRejectedValueOnce(new Error('Write failed'));
+
+  runtime.outbox.enqueueEdits(TARGET, [buildNoteEdit('kept')]);
+  await jest.advanceTimersByTimeAsync(15_000);
+  runtime.stopRuntime();
+
+  expect(getOutboxState(await startRuntime(platform)).entries).toHaveLength(1);
+});
+
+test('an edit that is saved during sign-out is sent after the next sign-in', async () => {
+  const runtime = await startRuntime(platform);
+  await runtime.session.signOut();
+
+  runtime.outbox.enqueueEdits(TARGET, [buildNoteEdit('last')]);
+  await waitUntilEmpty(await startRuntime(platform));
+
+  expect(listSentNotes()).toEqual([['last']]);
+});
+
+test('an outbox that was restored without its key does not block sign-in', async () => {
+  (await queueOfflineEdit('unreadable')).stopRuntime();
+  await platform.keyStorage.clear();
+
+  const { session } = await startRuntime(platform);
+
+  expect(session.isUnlocked()).toBe(true);
+});

@@ -25,6 +25,7 @@ const MAX_RETRY_DELAY_MS = 15_000;
 export class Outbox {
   private disk: OutboxStore | null = null;
   private readonly enteredDoseIds = new Set<string>();
+  private isClosed = false;
   private isFlushing = false;
   private lastEditTime = 0;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -40,12 +41,12 @@ export class Outbox {
   async open(disk: OutboxStore): Promise<void> {
     this.store.dispatch(outboxActions.entriesSaved(await disk.loadEntries()));
     this.disk = disk;
-    this.unsubscribeFromNetwork = onlineManager.subscribe(() => this.flushEntries());
-    void this.flushEntries();
+    this.unsubscribeFromNetwork ??= onlineManager.subscribe(() => this.flushEntries());
   }
 
+  /** Stops delivery. Edits are still stored, because a text field saves when sign-out unmounts it. */
   close(): void {
-    this.disk = null;
+    this.isClosed = true;
     clearTimeout(this.retryTimer);
     this.unsubscribeFromNetwork?.();
   }
@@ -104,10 +105,11 @@ export class Outbox {
     }
     this.isFlushing = true;
     clearTimeout(this.retryTimer);
+    await this.retryFailedWrites();
     await this.deliverPendingEntries();
     this.isFlushing = false;
 
-    const isStalled = this.disk !== null && this.listPendingEntries().length > 0;
+    const isStalled = !this.isClosed && this.listPendingEntries().length > 0;
     this.store.dispatch(outboxActions.flushFinished({ isStalled }));
     if (isStalled) {
       this.retryTimer = setTimeout(() => this.flushEntries(), this.retryDelayMs);
@@ -117,9 +119,20 @@ export class Outbox {
       : MIN_RETRY_DELAY_MS;
   }
 
+  private async retryFailedWrites(): Promise<void> {
+    const { entries, hasStorageFailure } = this.store.getState().outbox;
+    if (hasStorageFailure && !this.isClosed) {
+      await this.getDisk()
+        .saveEntries(entries)
+        .then(() => this.store.dispatch(outboxActions.storageRecovered()))
+        // The next flush repeats the write.
+        .catch(() => {});
+    }
+  }
+
   private async deliverPendingEntries(): Promise<void> {
     const failedChartIds = new Set<string>();
-    while (this.disk !== null && onlineManager.isOnline()) {
+    while (!this.isClosed && onlineManager.isOnline()) {
       const batch = takeBatch(
         this.listPendingEntries().filter(entry => !failedChartIds.has(entry.chartId)),
       );
@@ -158,7 +171,7 @@ export class Outbox {
 
   private getDisk(): OutboxStore {
     if (this.disk === null) {
-      throw new Error('Outbox is closed');
+      throw new Error('Outbox is not open');
     }
     return this.disk;
   }

@@ -39,5 +39,8 @@ export const { reducer: outboxReducer, actions: outboxActions } = createSlice({
     storageFailed(state) {
       state.hasStorageFailure = state.entries.length > 0;
     },
+    storageRecovered(state) {
+      state.hasStorageFailure = false;
+    },
   },
 });

@@ -12,16 +12,8 @@ import { sessionReducer } from './sessionSlice';
 
 export function createAppStore(storage: Storage) {
   function persistSlice<State>(key: string, reducer: Reducer<State>, whitelist?: string[]) {
-    const config = {
-      key,
-      storage,
-      whitelist,
-      // With a timeout, a slow read would rehydrate an empty state and then overwrite the stored one.
-      timeout: 0,
-      // A write that is still queued at sign-out fails, as it should.
-      writeFailHandler: () => {},
-    };
-    return persistReducer(config, reducer);
+    // With a timeout, a slow read would rehydrate an empty state and then overwrite the stored one.
+    return persistReducer({ key, storage, whitelist, timeout: 0 }, reducer);
   }
 
   const rootReducer = combineReducers({

@@ -11,6 +11,7 @@ import type { CaseCardState } from '../../../domain/caseCard';
 import { joinDetails } from '../../../domain/text';
 import { colors } from '../../../styles/colors';
 import { t } from '../../../translations';
+import { WriteQueue } from '../../storage/WriteQueue';
 import type { Notifier } from '../notifier';
 
 import { PressEmitter } from './PressEmitter';
@@ -44,9 +45,9 @@ function buildNotification(state: CaseCardState): Notification {
 /** Android's card. Its foreground service keeps timers and sockets running in the background. */
 export function createForegroundServiceNotifier(): Notifier {
   const presses = new PressEmitter();
+  const updates = new WriteQueue();
   let isServiceStarted = false;
   let finishServiceTask: (() => void) | undefined;
-  let lastUpdate = Promise.resolve();
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) {
@@ -93,11 +94,7 @@ export function createForegroundServiceNotifier(): Notifier {
       await notifee.requestPermission();
     },
     onMessage: listener => presses.setListener(listener),
-    showCaseCard(state) {
-      // In order, so that an update in flight cannot restart the service after its removal.
-      const runUpdate = () => applyState(state);
-      lastUpdate = lastUpdate.then(runUpdate, runUpdate);
-      return lastUpdate;
-    },
+    // In order, so that an update in flight cannot restart the service after its removal.
+    showCaseCard: state => updates.enqueueWrite(() => applyState(state)),
   };
 }
