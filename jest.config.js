@@ -24,5 +24,8 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   // Metro loads the sheet from its source, and its own mock cannot reopen a closed sheet.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  testTimeout: 60_000,
+  // Timers run only while a test waits, which is inside `act`, and none outlives its test file.
+  fakeTimers: { enableGlobally: true },
+  // With an empty cache, a file's first test also compiles the modules that it uses.
+  testTimeout: 120_000,
 };

@@ -4,7 +4,7 @@ import { httpClient, SERVER_TIME_HEADER } from '../src/network/httpClient';
 
 import { SERVER_TIME } from './fixtures';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and path, such as "GET /schedule". */
   route: string;
   body: unknown;
@@ -42,7 +42,7 @@ export class MockApi {
     return this;
   }
 
-  /** Leaves each request unanswered until its timeout. Use it with fake timers. */
+  /** Leaves each request unanswered until its timeout. */
   stallRequests(route: string): this {
     this.handlers.set(route, () => 'stall');
     return this;

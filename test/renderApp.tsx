@@ -42,9 +42,9 @@ export function renderApp(platform = createFakePlatform()) {
   return platform;
 }
 
-/** Applies, inside `act`, the state updates that follow an event's already resolved promises. */
+/** Applies, inside `act`, the state updates that follow an event without any delay. */
 async function flushUpdates(): Promise<void> {
-  await act(async () => {});
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

@@ -1,6 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import { configure } from '@testing-library/react-native';
 
 import '../src/translations';
 import { MockSocket } from './MockSocket';
@@ -19,10 +17,7 @@ const LIBRARY_WARNINGS = [
   // react-native-modal uses InteractionManager.
   'InteractionManager has been deprecated',
 ];
-
 const { warn: logWarning } = console;
-const { setTimeout: setNativeTimeout, clearTimeout: clearNativeTimeout } = globalThis;
-const timers: ReturnType<typeof setTimeout>[] = [];
 
 console.warn = (message, ...details) => {
   if (!LIBRARY_WARNINGS.some(warning => String(message).includes(warning))) {
@@ -30,22 +25,7 @@ console.warn = (message, ...details) => {
   }
 };
 
-/** Clock ticks and animation frames set state from timers, outside the acts of the test. */
-function setTimeoutInAct(callback: (...args: unknown[]) => void, delayMs = 0, ...args: unknown[]) {
-  const timer = setNativeTimeout(() => {
-    act(() => {
-      callback(...args);
-    });
-  }, delayMs);
-  timers.push(timer);
-  return timer;
-}
+Object.assign(globalThis, { WebSocket: MockSocket });
 
-// A pending timer would keep the process running after the last test.
-afterAll(() => timers.forEach(timer => clearNativeTimeout(timer)));
-
-Object.assign(globalThis, { WebSocket: MockSocket, setTimeout: setTimeoutInAct });
-configure({ asyncUtilTimeout: 15_000 });
-// Query results arrive from timers, outside the acts of the test.
-notifyManager.setNotifyFunction(notify => act(notify));
-setUpTests();
+// In fake time. It covers the HTTP client's retries and the outbox's first one.
+configure({ asyncUtilTimeout: 5000 });

@@ -23,13 +23,10 @@ async function lockInBackground() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   serveChart(buildChart());
   platform = await renderSignedInApp();
   await waitFor(() => expect(getCard()).toMatchObject({ chartId: 'case-1' }));
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('an active case keeps an untouched app unlocked', async () => {
   jest.setSystemTime(Date.now() + 20 * MINUTE_MS);

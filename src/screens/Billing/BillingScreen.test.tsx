@@ -27,9 +27,6 @@ async function pollBilling(api, fields) {
   await act(() => jest.advanceTimersByTimeAsync(4000));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a charge that timed out is neither repeated nor offered again', async () => {
   const api = await chargeUntilTimeout();
 

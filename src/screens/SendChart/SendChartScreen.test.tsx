@@ -40,9 +40,6 @@ async function advanceSeconds(secondCount) {
   await act(() => jest.advanceTimersByTimeAsync(secondCount * 1000));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('an unknown outcome offers no retry', async () => {
   const api = createApi();
   await sendWithUnknownOutcome();

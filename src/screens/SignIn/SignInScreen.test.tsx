@@ -21,12 +21,9 @@ async function requestCode(email) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   api = createPracticeApi().setResponse('POST /dev/identity-tokens', { idToken: 'token-1' });
   platform = createFakePlatform();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('email', () => {
   test('an email with no account is told so', async () => {

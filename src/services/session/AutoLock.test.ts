@@ -18,13 +18,10 @@ function suspendApp(minuteCount) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   api = createPracticeApi();
   runtime = await startRuntime();
   await runtime.session.renewSession();
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('15 idle minutes lock the app without a prompt', async () => {
   await advanceMinutes(15);

@@ -28,13 +28,10 @@ async function signInNextUser() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   api = createPracticeApi().setResponse('POST /auth/sign-out', null);
   runtime = await startRuntime();
   await runtime.session.reportActivity();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('renewal', () => {
   beforeEach(() => {

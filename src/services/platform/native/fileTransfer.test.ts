@@ -9,14 +9,9 @@ jest.mock('react-native-blob-util', () => ({
 }));
 
 beforeEach(() => {
-  jest.useFakeTimers();
   mockTask.cancel.mockReset();
   mockTask.progress.mockReset().mockReturnValue(new Promise(() => {}));
   void fileTransfer.downloadFile({ url: '/export', headers: {}, onProgress: () => {} });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 test('a download that receives nothing for two minutes is cancelled', async () => {
