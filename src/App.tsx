@@ -14,7 +14,7 @@ import type { DevicePlatform } from './services/platform';
 import { createRuntime } from './services/runtime';
 import type { SignOutReason } from './services/session/SessionManager';
 
-export interface AppProps {
+interface AppProps {
   platform: DevicePlatform;
   apiBaseUrl: string;
   /** Extra content below the sign-in card. */

@@ -16,7 +16,7 @@ export function useFilePreview(fileId: string) {
     queryKey: ['filePreview', fileId],
     queryFn: () => downloadFile(files, getFileSource(fileId)),
     staleTime: Infinity,
-    // Locking the app deletes temporary files, so the URI is not reused.
+    // The system can delete a temporary file at any time, so the URI is not reused.
     gcTime: 0,
   });
 }

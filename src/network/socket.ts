@@ -6,7 +6,7 @@ const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 const KEEPALIVE_INTERVAL_MS = 10_000;
 
-export interface SocketHandlers<Message> {
+interface SocketHandlers<Message> {
   onMessage(message: Message, isFirstOfConnection: boolean): void;
 }
 

@@ -24,7 +24,7 @@ interface CellContent {
   flag?: 'plus' | 'sv';
 }
 
-export type CellInputResult =
+type CellInputResult =
   { content: CellContent; error?: never } | { content?: never; error: string };
 
 export function canHoldFlag(kind: VitalKind): boolean {

@@ -94,7 +94,7 @@ export function joinRowTexts(texts: string[]): string {
   return texts.some(Boolean) ? texts.map(text => text || '–').join('/') : '';
 }
 
-export interface TargetDeviation {
+interface TargetDeviation {
   isLow: boolean;
   isHigh: boolean;
 }

@@ -10,7 +10,7 @@ import type { Chart, DrugEntry } from './types';
 
 const RECOVERY_DURATION_MS = HOUR_MS;
 
-export interface BolusMark {
+interface BolusMark {
   text: string;
   isConfirmed: boolean;
 }

@@ -28,7 +28,7 @@ export function mergeLatestVitals(
   return Object.fromEntries(VITAL_KINDS.map(kind => [kind, pickNewer(first[kind], second[kind])]));
 }
 
-export interface LiveValue {
+interface LiveValue {
   text: string;
   measuredAt: string;
   isStale: boolean;

@@ -21,7 +21,7 @@ type Result<Endpoint> = Endpoint extends {
   ? Body
   : void;
 
-export interface CallOptions {
+interface CallOptions {
   /** Polling, which must not keep the session alive. */
   isBackground?: boolean;
   /** For sends and charges, whose unknown outcome is reconciled instead. */

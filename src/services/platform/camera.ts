@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
 /** A card stays legible at this size, and encrypting it takes a fraction of a second. */
-export const MAX_PHOTO_DIMENSION = 1280;
+const MAX_PHOTO_DIMENSION = 1280;
 export const PHOTO_QUALITY_PERCENT = 70;
 
 export interface ViewfinderHandle {

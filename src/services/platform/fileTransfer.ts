@@ -20,7 +20,7 @@ export interface DownloadRequest {
   onProgress(fraction: number): void;
 }
 
-export interface DownloadResponse {
+interface DownloadResponse {
   status: number;
   getHeader(lowercaseName: string): string | undefined;
   readJson(): Promise<unknown>;

@@ -6,7 +6,7 @@ import type { IdentityProvider, IdentityProviderName } from './identity';
 import type { Notifier } from './notifier';
 import type { CacheStorage, KeyValueStorage } from './storage';
 
-export type HapticKind = 'selection' | 'success' | 'error';
+type HapticKind = 'selection' | 'success' | 'error';
 
 /** Everything that the app needs from the device. An entry point passes the implementations. */
 export interface DevicePlatform {
