@@ -2,6 +2,7 @@ import { configure } from '@testing-library/react-native';
 
 import '../src/translations';
 import { MockSocket } from './MockSocket';
+import { stopRuntimes } from './startRuntime';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -29,3 +30,5 @@ Object.assign(globalThis, { WebSocket: MockSocket });
 
 // In fake time. It covers the HTTP client's retries and the outbox's first one.
 configure({ asyncUtilTimeout: 5000 });
+
+afterEach(stopRuntimes);

@@ -6,7 +6,9 @@ import { API_BASE_URL } from './renderApp';
 
 const stopFunctions: (() => void)[] = [];
 
-afterEach(() => stopFunctions.splice(0).forEach(stopRuntime => stopRuntime()));
+export function stopRuntimes(): void {
+  stopFunctions.splice(0).forEach(stopRuntime => stopRuntime());
+}
 
 /** Starts the app's services without its screens, and waits until they are locked or signed out. */
 export async function launchRuntime(platform = createFakePlatform()) {

@@ -1,6 +1,6 @@
 import { t } from '../translations';
 
-import { formatTime, formatTimeRange } from './time';
+import { formatTime, formatTimeRange, MINUTE_MS, toMilliseconds } from './time';
 import type { ScheduledCase } from './types';
 
 /** The anesthesia times as far as they are charted, or else the scheduled time. */
@@ -15,4 +15,14 @@ export function describeCaseTime({
   return chart.anesEnd
     ? formatTimeRange(chart.anesStart, chart.anesEnd, timezone)
     : t('cases.started', { time: formatTime(chart.anesStart, timezone) });
+}
+
+/** "8:00–9:30 AM", from the scheduled start and the expected length. */
+export function formatScheduledRange({
+  scheduledStart,
+  expectedMinutes,
+  office,
+}: ScheduledCase): string {
+  const expectedEnd = toMilliseconds(scheduledStart) + expectedMinutes * MINUTE_MS;
+  return formatTimeRange(scheduledStart, expectedEnd, office.timezone);
 }

@@ -1,7 +1,6 @@
 import { t } from '../translations';
 
 import { countWholeMonths, getLocalDate, type LocalDate } from './dates';
-import { formatNumber } from './numbers';
 import type { AppointmentStatus, DaySchedule, ScheduledCase } from './types';
 
 const INFANT_MONTHS = 24;
@@ -32,10 +31,6 @@ export function isCaseRunning({ chart, status }: ScheduledCase): boolean {
 
 export function isOnTeam(scheduledCase: ScheduledCase, userId: string): boolean {
   return [...scheduledCase.providerIds, ...scheduledCase.anesAssistantIds].includes(userId);
-}
-
-export function formatWeight(weightKg: number | null): string | null {
-  return weightKg === null ? null : t('cases.weightKg', { weight: formatNumber(weightKg, 1) });
 }
 
 export type DisplayStatus = AppointmentStatus | 'ended';

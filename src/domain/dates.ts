@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import type { Instant } from './time';
+import { formatTime, type Instant } from './time';
 
 /** A calendar date as YYYY-MM-DD. It has no time zone. */
 export type LocalDate = string;
@@ -75,4 +75,9 @@ export function countWholeMonths(from: LocalDate, to: LocalDate): number {
 
 export function getMonthStart(date: LocalDate): LocalDate {
   return moment.utc(date).startOf('month').format(ISO_DATE);
+}
+
+/** "Jan 12, 9:58 AM" */
+export function formatDayAndTime(instant: Instant, timezone: string): string {
+  return `${formatDate(getLocalDate(instant, timezone), 'monthAndDay')}, ${formatTime(instant, timezone)}`;
 }

@@ -1,10 +1,10 @@
 import { t } from '../translations';
 
-import { formatAge, formatWeight } from './cases';
+import { formatAge } from './cases';
 import { formatDate, type LocalDate } from './dates';
 import { joinDetails } from './text';
 import type { Detail, Patient } from './types';
-import { formatWeightInBothUnits } from './weight';
+import { formatWeight, formatWeightInBothUnits } from './weight';
 
 export const SEXES = ['female', 'male', 'other'] as const;
 

@@ -39,6 +39,10 @@ export function convertWeightText(text: string, unit: WeightUnit): Record<Weight
   return { kg: weight === null ? '' : String(roundTo(weight / POUNDS_PER_KG, 2)), lb: text };
 }
 
+export function formatWeight(weightKg: number | null): string | null {
+  return weightKg === null ? null : t('cases.weightKg', { weight: formatNumber(weightKg, 1) });
+}
+
 /** "21 kg (46.3 lb)" */
 export function formatWeightInBothUnits(weightKg: number): string {
   return t('patients.weightInBothUnits', {

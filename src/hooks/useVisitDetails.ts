@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getCaseDate } from '../domain/cases';
+import { formatScheduledRange } from '../domain/caseTimeText';
 import { formatDate } from '../domain/dates';
 import { formatMoney } from '../domain/money';
-import { formatScheduledRange } from '../domain/scheduledRange';
 import type { Detail, ScheduledCase } from '../domain/types';
 
 import { usePermission } from './useCurrentUser';

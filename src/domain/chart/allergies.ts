@@ -26,7 +26,7 @@ export function includesAllergy(names: readonly string[], { substance }: Allergy
   return names.map(normalizeText).includes(normalizeText(substance));
 }
 
-function joinWords(text: string): string {
+function normalizeWords(text: string): string {
   return ` ${normalizeText(text)
     .replace(/[^a-z]+/g, ' ')
     .trim()}`;
@@ -37,6 +37,6 @@ export function findMatchingAllergies(
   drug: Pick<Drug, 'name' | 'allergyTerms'>,
   allergies: readonly string[],
 ): string[] {
-  const terms = [drug.name, ...drug.allergyTerms].map(joinWords).filter(term => term.trim());
-  return allergies.filter(allergy => terms.some(term => joinWords(allergy).includes(term)));
+  const terms = [drug.name, ...drug.allergyTerms].map(normalizeWords).filter(term => term.trim());
+  return allergies.filter(allergy => terms.some(term => normalizeWords(allergy).includes(term)));
 }

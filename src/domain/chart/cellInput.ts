@@ -24,8 +24,7 @@ interface CellContent {
   flag?: 'plus' | 'sv';
 }
 
-type CellInputResult =
-  { content: CellContent; error?: never } | { content?: never; error: string };
+type CellInputResult = { content: CellContent; error?: never } | { content?: never; error: string };
 
 export function canHoldFlag(kind: VitalKind): boolean {
   return kind === 'etco2' || kind === 'rr';

@@ -1,6 +1,6 @@
 import { buildDrugEntry, buildTime } from '../../../test/fixtures';
 
-import { buildConfirmationEdits, findConfirmationObstacle } from './doseConfirmation';
+import { buildConfirmationEdits, findConfirmationBlocker } from './doseConfirmation';
 
 const CONTEXT = { weightKg: 20, anesEnd: buildTime('10:30'), now: Date.parse(buildTime('11:00')) };
 
@@ -11,9 +11,9 @@ test.each([
   ['noWeight', { amount: null, amountPerKg: 0.1 }, { weightKg: null }],
   ['noWeight', { type: 'infusion', unit: 'mcg/kg/min' }, { weightKg: null }],
   [null, { start: buildTime('10:30') }, {}],
-])('the obstacle is %s for a dose with %j', (expected, doseFields, contextFields) => {
+])('the blocker is %s for a dose with %j', (expected, doseFields, contextFields) => {
   expect(
-    findConfirmationObstacle(buildDrugEntry(doseFields), { ...CONTEXT, ...contextFields }),
+    findConfirmationBlocker(buildDrugEntry(doseFields), { ...CONTEXT, ...contextFields }),
   ).toBe(expected);
 });
 
@@ -25,7 +25,7 @@ test('a confirmed dose keeps the amount that was shown', () => {
   ]);
 });
 
-test('a dose with an obstacle cannot be confirmed as given', () => {
+test('a dose with a blocker cannot be confirmed as given', () => {
   expect(buildConfirmationEdits([buildDrugEntry({ start: null })], [], CONTEXT)).toBeNull();
 });
 

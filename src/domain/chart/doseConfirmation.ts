@@ -3,13 +3,13 @@ import { toMilliseconds } from '../time';
 import type { DoseContext } from './doseTotals';
 import type { ChartEdit, DrugEntry } from './types';
 
-export type ConfirmationObstacle = 'noStart' | 'afterEnd' | 'inFuture' | 'noWeight';
+export type ConfirmationBlocker = 'noStart' | 'afterEnd' | 'inFuture' | 'noWeight';
 
 /** Returns why a template dose cannot be confirmed as given. */
-export function findConfirmationObstacle(
+export function findConfirmationBlocker(
   { start, amount, unit }: DrugEntry,
   { anesEnd, weightKg, now }: DoseContext,
-): ConfirmationObstacle | null {
+): ConfirmationBlocker | null {
   if (start === null) {
     return 'noStart';
   }
@@ -22,14 +22,14 @@ export function findConfirmationObstacle(
   return amount === null || (unit.includes('/kg/') && weightKg === null) ? 'noWeight' : null;
 }
 
-/** Confirms `doses` at their current amounts, and removes those not given. Null if one has an obstacle. */
+/** Confirms `doses` at their current amounts, and removes those not given. Null if one has a blocker. */
 export function buildConfirmationEdits(
   doses: readonly DrugEntry[],
   notGivenIds: readonly string[],
   context: DoseContext,
 ): ChartEdit[] | null {
   if (
-    doses.some(dose => !notGivenIds.includes(dose.id) && findConfirmationObstacle(dose, context))
+    doses.some(dose => !notGivenIds.includes(dose.id) && findConfirmationBlocker(dose, context))
   ) {
     return null;
   }

@@ -1,6 +1,6 @@
 import { t } from '../../translations';
 
-import type { ChartEventInput, RecoveryScore } from './types';
+import type { ChartEventInput } from './types';
 
 export function describeEventDetails(event: ChartEventInput): string {
   const details = [
@@ -12,14 +12,4 @@ export function describeEventDetails(event: ChartEventInput): string {
     event.note,
   ];
   return details.filter(Boolean).join(', ');
-}
-
-export function getScoreTotal({
-  activity,
-  breathing,
-  circulation,
-  consciousness,
-  oxygenation,
-}: RecoveryScore): number {
-  return activity + breathing + circulation + consciousness + oxygenation;
 }

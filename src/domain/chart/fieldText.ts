@@ -1,8 +1,8 @@
 import { t } from '../../translations';
 import type { en } from '../../translations/en';
-import { formatWeight } from '../cases';
-import { formatDayAndTime } from '../dayAndTime';
+import { formatDayAndTime } from '../dates';
 import { formatNumber } from '../numbers';
+import { formatWeight } from '../weight';
 
 import { formatVitalValue } from './cells';
 import type { ChartFields, VitalKind } from './types';

@@ -84,7 +84,7 @@ export function hasLateEntries({ edits, readings }: Schemas['LateEntries']): boo
   return edits.length + readings.length > 0;
 }
 
-/** Words each late operation as an addendum will record it. */
+/** Describes each late operation as an addendum will record it. */
 export function describeLateEdits(
   { edits }: Schemas['LateEntries'],
   context: DescriptionContext,

@@ -7,7 +7,7 @@ const CONTINUOUS_STALE_MS = 20 * SECOND_MS;
 // A cuff cycles at least every five minutes.
 const CUFF_STALE_MS = 6 * MINUTE_MS;
 
-function pickNewer(first: MonitorSummary | undefined, second: MonitorSummary | undefined) {
+function selectNewerSummary(first: MonitorSummary | undefined, second: MonitorSummary | undefined) {
   return toMilliseconds(second?.measuredAt ?? 0) > toMilliseconds(first?.measuredAt ?? 0)
     ? second
     : first;
@@ -16,7 +16,7 @@ function pickNewer(first: MonitorSummary | undefined, second: MonitorSummary | u
 export function findLatestVitals(readings: readonly VitalReading[]): MonitorSummaries {
   const latest: MonitorSummaries = {};
   for (const { kind, monitor } of readings) {
-    latest[kind] = pickNewer(latest[kind], monitor ?? undefined);
+    latest[kind] = selectNewerSummary(latest[kind], monitor ?? undefined);
   }
   return latest;
 }
@@ -25,7 +25,9 @@ export function mergeLatestVitals(
   first: MonitorSummaries,
   second: MonitorSummaries,
 ): MonitorSummaries {
-  return Object.fromEntries(VITAL_KINDS.map(kind => [kind, pickNewer(first[kind], second[kind])]));
+  return Object.fromEntries(
+    VITAL_KINDS.map(kind => [kind, selectNewerSummary(first[kind], second[kind])]),
+  );
 }
 
 interface LiveValue {

@@ -4,8 +4,9 @@ import { formatTime } from '../time';
 
 import { enterCell, formatCell } from './cells';
 import { formatDose } from './doseText';
-import { describeEventDetails, getScoreTotal } from './eventText';
+import { describeEventDetails } from './eventText';
 import { describeFields, type DescriptionContext } from './fieldText';
+import { getScoreTotal } from './recoveryScores';
 import type { ChartEdit } from './types';
 
 /** Says what an operation does. */

@@ -94,7 +94,9 @@ function addShift(chart: Chart, { hours, anesStart }: TimeShift): Chart {
 function alignShifts(chart: Chart): Chart {
   const timeShifts = chart.timeShifts.map(shift => alignShift(shift, chart.anesStart));
   const changedShifts = timeShifts.filter(shift => !chart.timeShifts.includes(shift));
-  return changedShifts.length > 0 ? shiftChartTimes({ ...chart, timeShifts }, changedShifts) : chart;
+  return changedShifts.length > 0
+    ? shiftChartTimes({ ...chart, timeShifts }, changedShifts)
+    : chart;
 }
 
 function shiftChartTimes(chart: Chart, shifts: readonly TimeShift[]): Chart {

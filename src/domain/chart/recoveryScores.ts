@@ -14,3 +14,7 @@ export type AldreteAnswers = Pick<RecoveryScore, (typeof ALDRETE_ITEMS)[number]>
 export function isScoreComplete(answers: Partial<AldreteAnswers>): answers is AldreteAnswers {
   return ALDRETE_ITEMS.every(item => answers[item] !== undefined);
 }
+
+export function getScoreTotal(answers: AldreteAnswers): number {
+  return ALDRETE_ITEMS.reduce((total, item) => total + answers[item], 0);
+}

@@ -99,12 +99,12 @@ export interface HealthQuestion {
 export function listHealthQuestions(intake: LocalIntake): HealthQuestion[] {
   const ages = listPossibleAges(intake);
 
-  function fitsAge(key: ConditionKey | FollowUpKey): boolean {
+  function isInAgeRange(key: ConditionKey | FollowUpKey): boolean {
     const { minAge = 0, maxAge = Infinity } = AGE_RANGES[key] ?? {};
     return ages.some(age => age >= minAge && age <= maxAge);
   }
 
   return (Object.keys(FOLLOW_UPS_BY_CONDITION) as ConditionKey[])
-    .filter(key => fitsAge(key) && !(key === 'pregnancy' && intake.values.sex === 'male'))
-    .map(key => ({ key, followUps: FOLLOW_UPS_BY_CONDITION[key].filter(fitsAge) }));
+    .filter(key => isInAgeRange(key) && !(key === 'pregnancy' && intake.values.sex === 'male'))
+    .map(key => ({ key, followUps: FOLLOW_UPS_BY_CONDITION[key].filter(isInAgeRange) }));
 }

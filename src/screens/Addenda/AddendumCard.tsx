@@ -6,7 +6,7 @@ import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
 import { Divider, Stack } from '../../components/common/Layout';
 import { Pill } from '../../components/common/Pill';
-import { formatDayAndTime } from '../../domain/dayAndTime';
+import { formatDayAndTime } from '../../domain/dates';
 import type { Schemas } from '../../domain/types';
 
 import { LateEntryLines } from './LateEntryLines';

@@ -5,7 +5,7 @@ import { Card } from '../../components/common/Card';
 import { Pill } from '../../components/common/Pill';
 import { SelectField } from '../../components/common/SelectField';
 import { TimeSheet } from '../../components/common/TimeSheet';
-import { formatDayAndTime } from '../../domain/dayAndTime';
+import { formatDayAndTime } from '../../domain/dates';
 import {
   countMinutes,
   floorToMinute,

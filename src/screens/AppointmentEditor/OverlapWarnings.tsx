@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/common/Banner';
 import { type AppointmentValues, buildAppointmentFields } from '../../domain/appointmentForm';
-import { formatScheduledRange } from '../../domain/scheduledRange';
+import { formatScheduledRange } from '../../domain/caseTimeText';
 import { useStaffNames } from '../../hooks/useStaff';
 import { getOverlapsQuery } from '../../services/api/schedule';
 

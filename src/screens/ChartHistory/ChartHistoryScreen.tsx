@@ -18,7 +18,7 @@ import {
   type HistoryItem,
 } from '../../domain/chart/history';
 import type { Chart } from '../../domain/chart/types';
-import { formatDayAndTime } from '../../domain/dayAndTime';
+import { formatDayAndTime } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
 import { usePendingEntries } from '../../hooks/useOutbox';
 import { useStaffNames } from '../../hooks/useStaff';

@@ -15,8 +15,8 @@ import { RowList } from '../../components/common/ListRow';
 import { Section } from '../../components/common/Section';
 import {
   buildConfirmationEdits,
-  type ConfirmationObstacle,
-  findConfirmationObstacle,
+  type ConfirmationBlocker,
+  findConfirmationBlocker,
 } from '../../domain/chart/doseConfirmation';
 import { formatDose } from '../../domain/chart/doseText';
 import type { ChartEdit, DrugEntry } from '../../domain/chart/types';
@@ -59,13 +59,13 @@ export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
               key={dose.id}
               dose={dose}
               timezone={scheduledCase.office.timezone}
-              obstacle={findConfirmationObstacle(dose, context)}
+              obstacle={findConfirmationBlocker(dose, context)}
               isNotGiven={notGivenIds.includes(dose.id)}
               onToggle={() => setNotGivenIds(toggleItem(notGivenIds, dose.id))}
             />
           ))}
         </RowList>
-        {givenDoses.some(dose => findConfirmationObstacle(dose, context) === 'noWeight') && (
+        {givenDoses.some(dose => findConfirmationBlocker(dose, context) === 'noWeight') && (
           <Button
             label={t('send.doses.enterWeight')}
             variant="tinted"
@@ -92,7 +92,7 @@ export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
 interface DoseRowProps {
   dose: DrugEntry;
   timezone: string;
-  obstacle: ConfirmationObstacle | null;
+  obstacle: ConfirmationBlocker | null;
   isNotGiven: boolean;
   onToggle: () => void;
 }

@@ -19,7 +19,7 @@ const RETRY_DELAY_MS = 15 * SECOND_MS;
 
 /** Keeps drafts and signed intakes on the device, and uploads the signed ones. */
 export class IntakeQueue {
-  private disk: IntakeStore | null = null;
+  private storage: IntakeStore | null = null;
   private lastFlush: Promise<void> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribeFromNetwork: (() => void) | undefined;
@@ -31,14 +31,14 @@ export class IntakeQueue {
   ) {}
 
   async open(orgId: string): Promise<void> {
-    const disk = new IntakeStore(this.platform, orgId);
-    this.store.dispatch(intakeActions.intakesLoaded(await disk.loadIntakes()));
-    this.disk = disk;
+    const storage = new IntakeStore(this.platform, orgId);
+    this.store.dispatch(intakeActions.intakesLoaded(await storage.loadIntakes()));
+    this.storage = storage;
     this.unsubscribeFromNetwork ??= onlineManager.subscribe(() => this.flushIntakes());
   }
 
   close(): void {
-    this.disk = null;
+    this.storage = null;
     clearTimeout(this.retryTimer);
     this.unsubscribeFromNetwork?.();
   }
@@ -46,13 +46,13 @@ export class IntakeQueue {
   /** Rejects if the write fails. The intake is then held in memory only. */
   async saveIntake(intake: LocalIntake): Promise<void> {
     this.store.dispatch(intakeActions.intakeSaved(intake));
-    await this.getDisk().saveIntake(intake);
+    await this.getStorage().saveIntake(intake);
   }
 
   /** Resolves once the signed intake is on disk, without waiting for its upload. */
   async submitDraft(draft: LocalIntake): Promise<void> {
     const intake = { ...draft, submission: buildSubmission(draft, generateId(), getCurrentTime()) };
-    await this.getDisk().saveIntake(intake);
+    await this.getStorage().saveIntake(intake);
     this.store.dispatch(intakeActions.intakeSaved(intake));
     void this.flushIntakes();
   }
@@ -63,19 +63,19 @@ export class IntakeQueue {
   }
 
   async removeIntake(intakeId: string): Promise<void> {
-    await this.getDisk().removeIntake(intakeId);
+    await this.getStorage().removeIntake(intakeId);
     this.store.dispatch(intakeActions.intakeRemoved(intakeId));
   }
 
   /** Returns the photo's id, which is also the id of its file on the server. */
   async savePhoto(intakeId: string, base64: string): Promise<string> {
     const photoId = generateId();
-    await this.getDisk().savePhoto(intakeId, photoId, base64);
+    await this.getStorage().savePhoto(intakeId, photoId, base64);
     return photoId;
   }
 
   readPhoto(intakeId: string, photoId: string): Promise<string | null> {
-    return this.getDisk().readPhoto(intakeId, photoId);
+    return this.getStorage().readPhoto(intakeId, photoId);
   }
 
   /** Uploads every pending intake, after any flush in progress. It never rejects. */
@@ -86,14 +86,14 @@ export class IntakeQueue {
 
   private async deliverPendingIntakes(): Promise<void> {
     clearTimeout(this.retryTimer);
-    if (this.disk === null || !onlineManager.isOnline()) {
+    if (this.storage === null || !onlineManager.isOnline()) {
       return;
     }
     for (const intake of this.listPendingIntakes()) {
       // After a temporary failure the intake stays pending, and the timer repeats it.
       await this.deliverIntake(intake).catch(() => {});
     }
-    if (this.disk !== null && this.listPendingIntakes().length > 0) {
+    if (this.storage !== null && this.listPendingIntakes().length > 0) {
       this.retryTimer = setTimeout(() => this.flushIntakes(), RETRY_DELAY_MS);
     }
   }
@@ -142,10 +142,10 @@ export class IntakeQueue {
     return localIntakes.filter(intake => getLocalStatus(intake) === 'pending');
   }
 
-  private getDisk(): IntakeStore {
-    if (this.disk === null) {
+  private getStorage(): IntakeStore {
+    if (this.storage === null) {
       throw new Error('IntakeQueue is closed');
     }
-    return this.disk;
+    return this.storage;
   }
 }

@@ -14,7 +14,7 @@ import type { Outbox } from '../sync/Outbox';
 
 const CACHE_CLEANUP_DELAY_MS = MINUTE_MS;
 
-interface UserDataParts {
+interface UserDataDependencies {
   platform: DevicePlatform;
   store: AppStore;
   cache: EncryptedCache;
@@ -30,10 +30,11 @@ export class UserData {
   private persistor: Persistor | null = null;
   private cleanupTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly parts: UserDataParts) {}
+  constructor(private readonly dependencies: UserDataDependencies) {}
 
   async open(user: User, cacheKey: string): Promise<void> {
-    const { platform, store, cache, persister, outbox, intakeQueue, substanceDrafts } = this.parts;
+    const { platform, store, cache, persister, outbox, intakeQueue, substanceDrafts } =
+      this.dependencies;
     if (this.persistor !== null) {
       return;
     }
@@ -53,22 +54,22 @@ export class UserData {
 
   /** Call it after an unlock, when an expired session can be renewed. */
   resumeUploads(): void {
-    void this.parts.outbox.flushEntries();
-    void this.parts.intakeQueue.flushIntakes();
+    void this.dependencies.outbox.flushEntries();
+    void this.dependencies.intakeQueue.flushIntakes();
   }
 
   close(): void {
     clearTimeout(this.cleanupTimer);
     this.persistor?.pause();
-    this.parts.outbox.close();
-    this.parts.intakeQueue.close();
-    this.parts.cache.close();
-    this.parts.queryClient.clear();
+    this.dependencies.outbox.close();
+    this.dependencies.intakeQueue.close();
+    this.dependencies.cache.close();
+    this.dependencies.queryClient.clear();
   }
 
   /** Deletes the cache and temporary files. Outboxes and intakes stay, for the next sign-in. */
   async wipeCache(): Promise<void> {
-    await this.parts.platform.cacheStorage.clear();
-    await this.parts.platform.files.removeTemporaryFiles();
+    await this.dependencies.platform.cacheStorage.clear();
+    await this.dependencies.platform.files.removeTemporaryFiles();
   }
 }

@@ -23,7 +23,7 @@ const MAX_RETRY_DELAY_MS = 15_000;
 
 /** Keeps chart edits on the device, and delivers them in order until the server acknowledges them. */
 export class Outbox {
-  private disk: OutboxStore | null = null;
+  private storage: OutboxStore | null = null;
   private readonly enteredDoseIds = new Set<string>();
   private isClosed = false;
   private isFlushing = false;
@@ -38,9 +38,9 @@ export class Outbox {
     private readonly persister: QueryPersister,
   ) {}
 
-  async open(disk: OutboxStore): Promise<void> {
-    this.store.dispatch(outboxActions.entriesSaved(await disk.loadEntries()));
-    this.disk = disk;
+  async open(storage: OutboxStore): Promise<void> {
+    this.store.dispatch(outboxActions.entriesSaved(await storage.loadEntries()));
+    this.storage = storage;
     this.unsubscribeFromNetwork ??= onlineManager.subscribe(() => this.flushEntries());
   }
 
@@ -70,15 +70,15 @@ export class Outbox {
   }
 
   enqueueRequests({ chartId, patientId }: ChartTarget, requests: readonly OutboxRequest[]): void {
-    const disk = this.getDisk();
+    const storage = this.getStorage();
     const entries = requests.map(request => ({
-      sequenceNumber: disk.takeSequenceNumber(),
+      sequenceNumber: storage.takeSequenceNumber(),
       chartId,
       patientId,
       request,
     }));
     this.store.dispatch(outboxActions.entriesSaved(entries));
-    disk.saveEntries(entries).catch(() => this.store.dispatch(outboxActions.storageFailed()));
+    storage.saveEntries(entries).catch(() => this.store.dispatch(outboxActions.storageFailed()));
     void this.flushEntries();
   }
 
@@ -96,7 +96,7 @@ export class Outbox {
 
   async removeEntries(entries: readonly OutboxEntry[]): Promise<void> {
     this.store.dispatch(outboxActions.entriesRemoved(entries.map(entry => entry.sequenceNumber)));
-    await this.getDisk().removeEntries(entries);
+    await this.getStorage().removeEntries(entries);
   }
 
   async flushEntries(): Promise<void> {
@@ -122,7 +122,7 @@ export class Outbox {
   private async retryFailedWrites(): Promise<void> {
     const { entries, hasStorageFailure } = this.store.getState().outbox;
     if (hasStorageFailure && !this.isClosed) {
-      await this.getDisk()
+      await this.getStorage()
         .saveEntries(entries)
         .then(() => this.store.dispatch(outboxActions.storageRecovered()))
         // The next flush repeats the write.
@@ -157,7 +157,7 @@ export class Outbox {
     const rejectedEntries = results.filter(entry => !isPending(entry));
     if (rejectedEntries.length > 0) {
       this.store.dispatch(outboxActions.entriesSaved(rejectedEntries));
-      await this.getDisk().saveEntries(rejectedEntries);
+      await this.getStorage().saveEntries(rejectedEntries);
     }
     if (acceptedEntries.length > 0) {
       await refreshCaches(batch, this.queryClient, this.persister);
@@ -169,10 +169,10 @@ export class Outbox {
     return this.store.getState().outbox.entries.filter(isPending);
   }
 
-  private getDisk(): OutboxStore {
-    if (this.disk === null) {
+  private getStorage(): OutboxStore {
+    if (this.storage === null) {
       throw new Error('Outbox is not open');
     }
-    return this.disk;
+    return this.storage;
   }
 }

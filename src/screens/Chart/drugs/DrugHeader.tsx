@@ -4,11 +4,11 @@ import { DrugMark } from '../../../components/case/DrugMark';
 import { AppText } from '../../../components/common/AppText';
 import { Row, Stack } from '../../../components/common/Layout';
 import { SheetTitle } from '../../../components/common/Sheet';
-import { formatWeight } from '../../../domain/cases';
 import { formatConcentration, formatPerKg, formatTotals } from '../../../domain/chart/doseText';
 import { computeDoseTotals } from '../../../domain/chart/doseTotals';
 import type { Drug, DrugEntry } from '../../../domain/chart/types';
 import { joinDetails } from '../../../domain/text';
+import { formatWeight } from '../../../domain/weight';
 
 import { useDoseContext } from './useDoseContext';
 import { WeightPrompt } from './WeightPrompt';

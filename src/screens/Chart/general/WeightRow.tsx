@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatWeight } from '../../../domain/cases';
+import { formatWeight } from '../../../domain/weight';
 import { useChartContext } from '../chartContext';
 import { ChartValueRow } from '../fields/ChartValueRow';
 

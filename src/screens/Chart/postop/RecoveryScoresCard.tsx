@@ -8,8 +8,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { ListRow, RowList } from '../../../components/common/ListRow';
 import { Pill } from '../../../components/common/Pill';
-import { getScoreTotal } from '../../../domain/chart/eventText';
-import { ALDRETE_READY_TOTAL } from '../../../domain/chart/recoveryScores';
+import { ALDRETE_READY_TOTAL, getScoreTotal } from '../../../domain/chart/recoveryScores';
 import { formatTime } from '../../../domain/time';
 import { useChartContext } from '../chartContext';
 

@@ -6,10 +6,10 @@ import { ChipGroup } from '../../../components/common/ChipGroup';
 import { Row } from '../../../components/common/Layout';
 import { buildOptions } from '../../../components/common/options';
 import { Sheet } from '../../../components/common/Sheet';
-import { getScoreTotal } from '../../../domain/chart/eventText';
 import {
   ALDRETE_ITEMS,
   type AldreteAnswers,
+  getScoreTotal,
   isScoreComplete,
 } from '../../../domain/chart/recoveryScores';
 import type { ChartEdit } from '../../../domain/chart/types';

@@ -6,7 +6,10 @@ import { getPhotoSize, PHOTO_QUALITY_PERCENT } from '../camera';
 import { UPRIGHT } from './exifOrientation';
 
 /** Returns a downscaled JPEG in base64. Re-encoding also drops metadata, such as the location. */
-export async function encodePhoto(image: Image, { isMirrored, degrees } = UPRIGHT): Promise<string> {
+export async function encodePhoto(
+  image: Image,
+  { isMirrored, degrees } = UPRIGHT,
+): Promise<string> {
   const { width, height } = getPhotoSize(image);
   let photo = await image.resizeAsync(width, height);
   if (isMirrored) {
