@@ -14,7 +14,7 @@ from tidemark.kits.schemas import KitId
 from tidemark_kit.errors import ConnectionFailedError, TokenRejectedError
 from tidemark_kit.ingest_client import IngestClient, open_ingest_client
 from tidemark_kit.ingest_url import build_ingest_url
-from tidemark_kit.readings import Reading
+from tidemark_kit.readings import Reading, pack_frames
 
 Fault = Literal["held", "late", "implausible"]
 
@@ -66,7 +66,10 @@ class FakeKit:
 
     async def _send_due_readings(self, client: IngestClient) -> None:
         now = get_current_time()
-        await client.send_readings(self._generate_due_readings(now))
+        frames = list(pack_frames(self._generate_due_readings(now)))
+        oldest_times = [min(reading.measured_at for reading in frame) for frame in frames]
+        for sent_count, frame in enumerate(frames, start=1):
+            await client.send_frame(frame, min(oldest_times[sent_count:], default=None))
         self._first_unsent_second = max(0, self._get_elapsed_seconds(now) + 1)
 
     def _generate_due_readings(self, now: datetime) -> Iterator[Reading]:

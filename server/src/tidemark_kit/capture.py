@@ -32,9 +32,9 @@ def decode_capture(path: Path, timezone: tzinfo) -> Iterator[Reading]:
         for warning in message.warnings:
             logger.warning("Message %d: %s", message_number, warning)
         readings, fingerprints = mark_held_readings(message.readings, fingerprints)
-        for reading in readings:
-            measured_at = reading.measured_at.replace(tzinfo=reading.measured_at.tzinfo or timezone)
-            yield reading._replace(measured_at=measured_at)
+        for measured_at, kind, value, held in readings:
+            aware_time = measured_at if measured_at.tzinfo else measured_at.replace(tzinfo=timezone)
+            yield Reading(aware_time, kind, value, held)
     if not has_valid_message:
         raise KitError("The file has no valid HL7 v2 message. Expected ASCII or UTF-8 text with MSH|^~\\&.")
 

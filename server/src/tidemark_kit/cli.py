@@ -113,8 +113,9 @@ def decode_file(path: Path, timezone: ZoneInfo) -> None:
     FILE holds HL7 v2 messages, MLLP-framed or plain. Times are the monitor's own, in UTC.
     """
     logging.basicConfig(format=LOG_FORMAT)
-    for reading in decode_capture(path, timezone):
-        click.echo(json.dumps(serialize_reading(reading), separators=(",", ":")))
+    encoder = json.JSONEncoder(separators=(",", ":"))
+    lines = [f"{encoder.encode(serialize_reading(reading))}\n" for reading in decode_capture(path, timezone)]
+    click.echo("".join(lines), nl=False)
 
 
 @main.command("replay")

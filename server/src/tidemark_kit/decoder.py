@@ -41,7 +41,7 @@ def decode_message(payload: bytes) -> DecodedMessage:
     sent_at = parse_time(message[0], 7)
     if sent_at is None:
         raise MalformedMessageError("MSH-7 is empty, so the age of the readings is unknown")
-    if sum(get_field(segment, 0) == "PID" for segment in message) > 1:
+    if [segment.name for segment in message].count("PID") > 1:
         raise MalformedMessageError("the message has more than one PID segment")
 
     observations = []
@@ -71,7 +71,7 @@ def _find_vital_segments(message: list[Segment]) -> Iterator[tuple[str, Segment,
     request = None
     is_vital_request = True
     for segment in message[1:]:
-        match get_field(segment, 0):
+        match segment.name:
             case "MSH":
                 raise MalformedMessageError("the frame has more than one MSH segment")
             case "OBR":

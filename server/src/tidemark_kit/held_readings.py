@@ -15,9 +15,9 @@ def mark_held_readings(
     """Return one message's `readings` with `held` set, and the fingerprints for the next message."""
     marked_readings = []
     fingerprints: Fingerprints = {}
-    for reading in readings:
-        fingerprint = f"{reading.measured_at.replace(tzinfo=None).isoformat()} {reading.value}"
-        fingerprints.setdefault(reading.kind, []).append(fingerprint)
-        is_held = fingerprint in previous_fingerprints.get(reading.kind, ())
-        marked_readings.append(reading._replace(held=is_held))
+    for measured_at, kind, value, _ in readings:
+        fingerprint = f"{measured_at.date()}T{measured_at.time()} {value}"
+        fingerprints.setdefault(kind, []).append(fingerprint)
+        is_held = fingerprint in previous_fingerprints.get(kind, ())
+        marked_readings.append(Reading(measured_at, kind, value, is_held))
     return marked_readings, previous_fingerprints | fingerprints

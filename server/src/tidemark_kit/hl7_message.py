@@ -2,6 +2,7 @@
 
 import re
 from datetime import datetime
+from functools import lru_cache
 from typing import NamedTuple
 
 import hl7
@@ -14,16 +15,18 @@ ENCODING = "latin-1"
 DELIMITER_COUNT = 5
 HEADER_PATTERN = re.compile(rb"MSH([!-/:-@\[-`{-~]{%d})" % DELIMITER_COUNT)
 EMPTY_HEADER = rb"MSH|^~\&|||||||||P|2.6"
-TIME_PATTERN = re.compile(r"[12]\d{11}([0-5]\d(\.\d{1,6})?)?([+-](0\d|1[0-4])[0-5]\d)?", re.ASCII)
 # Mindray writes milliseconds with no decimal point.
-UNSEPARATED_FRACTION_PATTERN = re.compile(r"^(\d{14})(?=\d)")
+TIME_PATTERN = re.compile(
+    r"([12]\d{7})(\d{4})(?:([0-5]\d)(?:\.?(\d{1,6}))?)?([+-](?:0\d|1[0-4])[0-5]\d)?", re.ASCII
+)
 
 
 class Segment(NamedTuple):
-    """`fields` is indexed by field number. `component_separator` also matches between repetitions."""
+    """`fields` is in upper case, and indexed by field number."""
 
+    name: str
     fields: list[str]
-    component_separator: re.Pattern[str]
+    component_separator: str
 
 
 def parse_message(payload: bytes) -> list[Segment]:
@@ -34,11 +37,13 @@ def parse_message(payload: bytes) -> list[Segment]:
     if delimiters is None:
         raise MalformedMessageError("the message does not begin with a valid MSH segment")
     field, component, repetition, _escape, subcomponent = list(delimiters)
-    component_separator = re.compile(f"[{re.escape(component + repetition + subcomponent)}]")
-    return [
-        Segment(_split_fields(line.strip().decode(ENCODING), field), component_separator)
-        for line in payload.lstrip().splitlines()
-    ]
+    # Repetitions and subcomponents are read as components.
+    separator_table = bytes.maketrans(f"{repetition}{subcomponent}".encode(), component.encode() * 2)
+    lines = payload.strip().upper().translate(separator_table).splitlines()
+    rows = [line.strip().decode(ENCODING).split(field) for line in lines]
+    # MSH-1 is the field separator itself.
+    rows[0].insert(1, field)
+    return [Segment(fields[0].rstrip(), fields, component) for fields in rows]
 
 
 def build_acknowledgment(payload: bytes, code: str) -> bytes:
@@ -50,36 +55,38 @@ def build_acknowledgment(payload: bytes, code: str) -> bytes:
 
 
 def list_components(segment: Segment, field_number: int) -> list[str]:
-    """Return the components of every repetition of a field, in upper case. An absent field is `[""]`."""
-    text = segment.fields[field_number] if field_number < len(segment.fields) else ""
-    return [part.strip() for part in segment.component_separator.split(text.upper())]
+    """Return the components of every repetition of a field. An absent field is `[""]`."""
+    _, fields, separator = segment
+    return list(map(str.strip, fields[field_number].split(separator))) if field_number < len(fields) else [""]
 
 
 def get_field(segment: Segment, field_number: int) -> str:
-    """Return the first component of a field. Field 0 is the segment's name."""
-    return list_components(segment, field_number)[0]
+    """Return the first component of a field."""
+    _, fields, separator = segment
+    return fields[field_number].partition(separator)[0].strip() if field_number < len(fields) else ""
 
 
 def parse_time(segment: Segment, field_number: int) -> datetime | None:
     """Return None for an empty field, and a naive time for one with no offset."""
-    text = UNSEPARATED_FRACTION_PATTERN.sub(r"\1.", get_field(segment, field_number))
+    text = get_field(segment, field_number)
     try:
-        # `parse_datetime` ignores trailing text, so it reads 2027-03-05 as January 1.
-        if text and not TIME_PATTERN.fullmatch(text):
-            raise ValueError
-        time: datetime | None = hl7.parse_datetime(text)
+        return _parse_time_text(text) if text else None
     except ValueError:
         raise MalformedMessageError(
-            f"{get_field(segment, 0)}-{field_number} is not a time in the format YYYYMMDDHHMM[SS][+ZZZZ]"
+            f"{segment.name}-{field_number} is not a time in the format YYYYMMDDHHMM[SS][+ZZZZ]"
         ) from None
-    return time
+
+
+# The observations of one message mostly share their time.
+@lru_cache(maxsize=16)
+def _parse_time_text(text: str) -> datetime:
+    match = TIME_PATTERN.fullmatch(text)
+    if match is None:
+        raise ValueError("text does not match TIME_PATTERN")
+    date, hour_and_minute, second, fraction, offset = match.groups("")
+    return datetime.fromisoformat(f"{date}T{hour_and_minute}{second or '00'}.{fraction or 0}{offset}")
 
 
 def _find_delimiters(payload: bytes) -> str | None:
     match = HEADER_PATTERN.match(payload.lstrip())
     return match[1].decode(ENCODING) if match and len(set(match[1])) == DELIMITER_COUNT else None
-
-
-def _split_fields(line: str, separator: str) -> list[str]:
-    # MSH-1 is the field separator itself.
-    return ["MSH", separator, *line[4:].split(separator)] if line.startswith("MSH") else line.split(separator)

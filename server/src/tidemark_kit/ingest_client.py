@@ -2,7 +2,7 @@
 
 import asyncio
 import json
-from collections.abc import AsyncIterator, Iterable, Iterator, Sequence
+from collections.abc import AsyncIterator, Iterator, Sequence
 from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
 
@@ -11,7 +11,7 @@ from websockets.exceptions import ConnectionClosed, WebSocketException
 
 from tidemark_kit.errors import ConnectionFailedError, TokenRejectedError
 from tidemark_kit.ingest_url import is_loopback_url
-from tidemark_kit.readings import Reading, format_time, pack_frames, serialize_reading
+from tidemark_kit.readings import Reading, format_time, serialize_reading
 
 ACKNOWLEDGMENT_TIMEOUT_SECONDS = 30
 UNAUTHENTICATED_CLOSE_CODE = 4401
@@ -23,13 +23,6 @@ class IngestClient:
     def __init__(self, connection: ClientConnection) -> None:
         self._connection = connection
         self._sequence_number = 0
-
-    async def send_readings(self, readings: Iterable[Reading]) -> None:
-        """Return after the server has committed every reading."""
-        frames = list(pack_frames(readings))
-        oldest_times = [min(reading.measured_at for reading in frame) for frame in frames]
-        for sent_count, frame in enumerate(frames, start=1):
-            await self.send_frame(frame, min(oldest_times[sent_count:], default=None))
 
     async def send_frame(
         self, readings: Sequence[Reading], oldest_buffered_at: datetime | None = None

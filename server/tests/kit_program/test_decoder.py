@@ -163,6 +163,14 @@ def test_invalid_time_drops_only_its_observation(time):
     assert decode_values(build_observation(HR, 80, time=time), build_observation(RR, 12)) == [("rr", 12)]
 
 
+def test_message_can_declare_other_delimiters():
+    payload = build_message(build_observation(HR, 80), build_observation(RR, 12, flags="H~INV"))
+
+    readings = decode_message(payload.translate(bytes.maketrans(b"|^~", b"#$!"))).readings
+
+    assert [reading.value for reading in readings] == [80]
+
+
 def test_patient_name_in_any_encoding_is_ignored():
     payload = build_message(build_observation(HR, 80)).replace(b"MAYA", b"JOS\xc9\x85")
 
