@@ -48,7 +48,8 @@ export function buildNewAppointmentValues(date: LocalDate, office?: Office): App
 }
 
 export function buildAppointmentValues(scheduledCase: ScheduledCase): AppointmentValues {
-  const { office, depositCents, depositCoversMin } = scheduledCase;
+  const { office, depositCoversMin } = scheduledCase;
+  const depositCents = scheduledCase.depositCents ?? 0;
   const hasDeposit = depositCents > 0 || depositCoversMin > 0;
   return {
     patientId: scheduledCase.patientId,

@@ -18,10 +18,10 @@ export function useVisitDetails(): (scheduledCase: ScheduledCase) => Detail[] {
   const canSeeDeposit = usePermission('managePractice');
 
   return function listVisitDetails(scheduledCase) {
-    const { depositCents, depositCoversMin } = scheduledCase;
+    const depositCents = scheduledCase.depositCents ?? 0;
     const deposit = t('cases.depositDetail', {
       amount: formatMoney(depositCents),
-      count: depositCoversMin,
+      count: scheduledCase.depositCoversMin,
     });
     return [
       { label: t('cases.procedure'), value: scheduledCase.procedure },

@@ -1,9 +1,9 @@
 from fastapi import APIRouter, status
 
 from dev.accounts import build_user, load_accounts_by_organization
+from dev.sign_in import sign_in_device
 from tidemark.accounts.models import Organization, Role
 from tidemark.auth.schemas import SignInResponse
-from tidemark.auth.sessions import sign_in_device
 from tidemark.core.context import Context, UnscopedDatabase
 from tidemark.core.schemas import ApiModel
 

@@ -9,11 +9,11 @@ from tidemark.accounts.models import User
 from tidemark.auth.models import Device
 from tidemark.auth.sessions import Actor
 from tidemark.charts.models import Chart
-from tidemark.charts.operations import apply_operations
 from tidemark.charts.schemas.operations import OperationBatchRequest
 from tidemark.charts.service import open_chart
 from tidemark.core.models import JsonObject
 from tidemark.core.queries import get_record
+from tidemark.workflows.service import apply_operations
 
 # Distinguishes the seed's operations from a developer's in a chart's edit history.
 SEED_DEVICE_NAME = "Practice iPad"
@@ -35,9 +35,7 @@ def apply_due_operations(practice: Practice, case: Case, operations: list[JsonOb
     due_operations = [operation for operation in operations if operation["edited_at"] <= practice.now]
     request = OperationBatchRequest.model_validate({"operations": due_operations})
     with time_machine.travel(max(operation["edited_at"] for operation in due_operations), tick=False):
-        chart, rejections = apply_operations(
-            practice.db, get_actor(practice, case), case.appointment.id, request
-        )
-    if rejections:
-        raise RuntimeError(f"The seed's operations for chart_id={chart.id} have {rejections=}")
-    return chart
+        result = apply_operations(practice.db, get_actor(practice, case), case.appointment.id, request)
+    if result.rejections:
+        raise RuntimeError(f"The seed's operations for chart_id={result.chart.id} have {result.rejections=}")
+    return result.chart

@@ -54,9 +54,7 @@ HISTORIES_BY_NAME: dict[str, JsonObject] = {
 def seed_intakes(practice: Practice) -> None:
     db = practice.db
     is_near_today = build_date_range_filter(db, practice.today - ONE_DAY, practice.today + ONE_DAY)
-    query = (
-        select(Appointment).join(Appointment.office).where(is_near_today, Appointment.deleted_at.is_(None))
-    )
+    query = select(Appointment).join(Appointment.office).where(is_near_today)
     appointments = db.scalars(query).all()
     ids_with_intake = find_ids_with_intake(db, appointments)
     for appointment in appointments:

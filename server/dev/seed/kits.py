@@ -12,7 +12,7 @@ from tidemark.charts.models import Chart
 from tidemark.core.queries import get_record
 from tidemark.kits.models import Kit, KitSession
 from tidemark.kits.schemas import KitConnectRequest, KitCreateRequest, KitReleaseRequest
-from tidemark.kits.service import create_kit
+from tidemark.kits.service import create_kit, rotate_token
 from tidemark.kits.sessions import connect_kit, release_kit
 
 IDLE_KIT_ID = "bayside-kit-1"
@@ -22,15 +22,17 @@ KIT_NAMES = {IDLE_KIT_ID: "Kit 1", FAKE_KIT_ID: "Kit 2"}
 
 def seed_kits(practice: Practice) -> dict[UUID, str]:
     """Return the id of each provider's kit, by provider id."""
-    for kit_id in KIT_NAMES:
+    for kit_id, name in KIT_NAMES.items():
         if practice.db.get(Kit, kit_id) is None:
-            _register_kit(practice, kit_id)
+            create_kit(
+                practice.db, KitCreateRequest(id=kit_id, name=name, office_id=get_office_id(practice, MAPLE))
+            )
     return {practice.providers[0].id: FAKE_KIT_ID, practice.providers[1].id: IDLE_KIT_ID}
 
 
 def configure_fake_kit(practice: Practice, chart: Chart) -> FakeKitConfig:
     """Issue a new token, because the database holds only the hash of the previous one."""
-    token = _register_kit(practice, FAKE_KIT_ID)
+    token = rotate_token(practice.db, FAKE_KIT_ID).token
     return FakeKitConfig(kit_id=FAKE_KIT_ID, token=token, started_at=chart.anes_start)
 
 
@@ -50,9 +52,3 @@ def _release_fake_kit(practice: Practice, next_case: Case) -> None:
     last_reading_at = get_record(practice.db, Kit, FAKE_KIT_ID).last_reading_at or session.started_at
     ended_at = min(last_reading_at + timedelta(seconds=1), next_case.anes_start)
     release_kit(practice.db, FAKE_KIT_ID, KitReleaseRequest(chart_id=session.chart_id, ended_at=ended_at))
-
-
-def _register_kit(practice: Practice, kit_id: str) -> str:
-    """Return the kit's new token."""
-    request = KitCreateRequest(id=kit_id, name=KIT_NAMES[kit_id], office_id=get_office_id(practice, MAPLE))
-    return create_kit(practice.db, request).token

@@ -16,8 +16,8 @@ from dev.seed.charts import SEED_DEVICE_NAME, get_actor, seed_chart
 from dev.seed.practice import Practice
 from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart, ChartOperation, ChartState
-from tidemark.sending.service import send_chart
 from tidemark.submissions.schemas import ChartSendRequest
+from tidemark.workflows.service import send_chart
 
 SEND_DELAY = timedelta(minutes=RECOVERY_MINUTES + 6)
 

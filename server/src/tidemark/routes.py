@@ -10,7 +10,6 @@ from tidemark.billing import router as billing
 from tidemark.charts import router as charts
 from tidemark.considerations import router as considerations
 from tidemark.drugs import router as drugs
-from tidemark.exports import day_list_router as day_lists
 from tidemark.exports import router as exports
 from tidemark.files import router as files
 from tidemark.health import router as health
@@ -23,13 +22,13 @@ from tidemark.payers import router as payers
 from tidemark.production import router as production
 from tidemark.rates import router as rates
 from tidemark.schedule import router as schedule
-from tidemark.sending import router as sending
 from tidemark.sign_in import router as sign_in
 from tidemark.staff import router as staff
 from tidemark.submissions import router as submissions
 from tidemark.substances import router as substances
 from tidemark.superbills import router as superbills
 from tidemark.templates import router as templates
+from tidemark.workflows import router as workflows
 
 PUBLIC_ROUTERS: list[APIRouter] = [auth.public_router, health.public_router, sign_in.public_router]
 
@@ -40,7 +39,6 @@ PROTECTED_ROUTERS: list[ProtectedRouter] = [
     billing.router,
     charts.router,
     considerations.router,
-    day_lists.router,
     drugs.router,
     exports.router,
     files.router,
@@ -53,10 +51,10 @@ PROTECTED_ROUTERS: list[ProtectedRouter] = [
     production.router,
     rates.router,
     schedule.router,
-    sending.router,
     staff.router,
     submissions.router,
     substances.router,
     superbills.router,
     templates.router,
+    workflows.router,
 ]

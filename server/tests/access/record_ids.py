@@ -3,15 +3,14 @@ from functools import cached_property
 import pytest
 from pydantic.alias_generators import to_snake
 
-from tests.access.billing_ids import BillingIds
-from tests.access.file_ids import FileIds
-from tests.access.substance_ids import SubstanceIds
+from tests.support.billing_client import BillingClient
 from tests.support.chart_client import ChartClient
+from tests.support.files import upload_file
 from tests.support.kit_client import KitClient
 from tests.support.practice import generate_id
 
 
-class RecordIds(BillingIds, FileIds, SubstanceIds):
+class RecordIds:
     """One practice's records, created on first use. A property is named after the fields that take it."""
 
     def __init__(self, practice):
@@ -82,3 +81,20 @@ class RecordIds(BillingIds, FileIds, SubstanceIds):
     def template_id(self):
         body = {"name": "Pediatric", "ownerId": self.owner_id}
         return self.practice.provider.put(f"/templates/{generate_id()}", body).raise_for_status().json()["id"]
+
+    @cached_property
+    def file_id(self):
+        return upload_file(self.practice.provider, self.patient_id).raise_for_status().json()["id"]
+
+    @cached_property
+    def payment_id(self):
+        return BillingClient(self.practice).pay_deposit().raise_for_status().json()["payments"][0]["id"]
+
+    @cached_property
+    def invoice_id(self):
+        response = BillingClient(self.practice).send_invoice(email=None)
+        return response.raise_for_status().json()["invoices"][0]["id"]
+
+    @cached_property
+    def witness_id(self):
+        return self.practice.add_user("anesAssistant").id

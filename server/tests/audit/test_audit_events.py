@@ -4,9 +4,13 @@ from uuid import UUID
 import pytest
 from sqlalchemy import delete, select, update
 
+from dev.fakes.identity_keys import build_claims, sign_claims
 from tests.support.live_server import wait_until
-from tests.support.sign_in import request_code, sign_in_tablet, verify_code
+from tests.support.rows import update_row
+from tests.support.sign_in import post_identity_token, request_code, sign_in_tablet, verify_code
 from tests.support.times import CASE_DATE
+from tidemark.accounts.models import User
+from tidemark.adapters.identity_keys import IdentityProvider
 from tidemark.audit.models import AuditEvent
 
 SCHEDULE_PATH = f"/schedule?date={CASE_DATE}"
@@ -89,6 +93,31 @@ def test_identity_sign_in_is_recorded(assistant, list_events):
     sign_in_tablet(assistant)
 
     assert list_events() == [("signIn", "google")]
+
+
+def test_wrong_code_is_recorded(client, assistant, list_events):
+    request_code(client, assistant.email)
+
+    verify_code(client, assistant.email, "wrong")
+
+    assert list_events() == [("failedSignIn", "email")]
+
+
+def test_sign_in_of_an_inactive_user_is_recorded(client, practice, assistant, list_events):
+    update_row(practice, User, assistant.id, is_active=False)
+
+    request_code(client, assistant.email)
+
+    assert list_events() == [("failedSignIn", "email")]
+
+
+def test_sign_in_with_another_subject_is_recorded(client, assistant, list_events):
+    sign_in_tablet(assistant)
+    claims = build_claims(IdentityProvider.GOOGLE, assistant.email) | {"sub": "another-subject"}
+
+    post_identity_token(client, "google", sign_claims(IdentityProvider.GOOGLE, claims))
+
+    assert list_events()[-1] == ("failedSignIn", "google")
 
 
 @pytest.mark.parametrize(("minute_count", "expected_count"), [(4, 1), (7, 2)])

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.responses import get_problem, list_invalid_fields
+from tests.support.sign_in import verify_code
 from tidemark.core.clock import get_current_time
 
 
@@ -31,6 +32,18 @@ def test_event_names_its_user_device_and_patient(practice, provider):
         "patient",
         "Maya Torres",
     ]
+
+
+def test_failed_sign_in_is_listed_without_a_device(client, provider):
+    verify_code(client, provider.email, "000000")
+
+    [event] = get_page(provider)["items"]
+
+    assert (event["action"], event["userName"], event["deviceName"]) == (
+        "failedSignIn",
+        "Dr. Ana Reyes",
+        None,
+    )
 
 
 @pytest.mark.usefixtures("patients")

@@ -103,3 +103,11 @@ def test_start_advances_an_appointment_unless_cancelled(practice, provider, stat
     chart.set_times("10:00")
 
     assert provider.get(f"/appointments/{chart.id}").json()["status"] == expected_status
+
+
+def test_null_checklist_clears_every_answer(chart):
+    chart.update_fields(checklist={"allergies": {"isDone": True}})
+
+    chart.update_fields(checklist=None)
+
+    assert set(chart.get_chart()["checklist"].values()) == {None}

@@ -128,6 +128,12 @@ def test_last_visit_gives_its_outcome_and_problems(visit, earlier_chart):
     ]
 
 
+def test_complications_recorded_as_none_add_no_bullet(visit, earlier_chart):
+    earlier_chart.update_fields(complications="None")
+
+    assert visit.list_texts("anesthesia") == ["Last visit, Jan 9, 2025: completed"]
+
+
 def test_cancelled_visit_does_not_hide_the_anesthesia_before_it(practice, visit, earlier_chart):
     earlier_chart.update_fields(ponv=True)
     practice.create_appointment(

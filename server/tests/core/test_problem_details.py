@@ -1,6 +1,7 @@
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.app import create_dev_adapters
 from dev.databases import get_database_url
 from dev.settings import create_dev_settings
 from tests.support.responses import get_problem
@@ -61,7 +62,7 @@ def test_health_is_ok_when_the_database_answers(client):
     assert client.get("/health").json() == {"status": "ok"}
 
 
-def test_database_failure_is_reported_as_unavailable(adapters):
-    app = create_app(create_dev_settings(get_database_url(suffix="_absent")), adapters)
+def test_database_failure_is_reported_as_unavailable(tmp_path):
+    app = create_app(create_dev_settings(get_database_url(suffix="_absent")), create_dev_adapters(tmp_path))
 
     assert get_problem(TestClient(app).get("/health")) == (503, "serviceUnavailable")

@@ -4,19 +4,11 @@ from uuid import UUID
 import pytest
 
 from tests.support.chart_client import ChartClient
-from tests.support.kit_client import build_reading, build_signal, get_value_range, list_values
+from tests.support.kit_client import build_reading, build_signal, get_value_range, list_values, purge_readings
 from tests.support.times import build_time
 from tidemark.charts.models import Chart
 from tidemark.core.clock import get_current_time
-from tidemark.core.database import scope_to_organization
 from tidemark.kits.delivery import has_undelivered_readings
-from tidemark.kits.retention import purge_unassigned_readings
-
-
-def purge_readings(practice):
-    with practice.context.session_factory.begin() as db:
-        scope_to_organization(db, practice.id)
-        return purge_unassigned_readings(db)
 
 
 def test_readings_buffered_during_a_case_go_to_it_after_a_takeover(connected_kit, chart, next_chart):

@@ -2,7 +2,7 @@ from tests.support.chart_client import ChartClient
 from tests.support.concurrency import run_concurrently
 from tests.support.kit_client import KitClient, build_reading
 from tests.support.practice import generate_id
-from tests.support.responses import list_invalid_fields, receive_close_frame
+from tests.support.responses import get_problem, list_invalid_fields, receive_close_frame
 from tests.support.times import build_time
 
 
@@ -16,6 +16,14 @@ def test_repeated_create_issues_a_valid_token(practice, kit):
     kit.token = reissue_token(practice, kit)
 
     assert kit.send_frame([])["ackSequenceNumber"] == 1
+
+
+def test_repeated_create_does_not_restore_a_revoked_kit(practice, provider, kit):
+    provider.delete(f"{kit.path}/token")
+
+    response = provider.post("/kits", {"id": kit.id, "name": "Kit 1", "officeId": practice.office["id"]})
+
+    assert get_problem(response) == (409, "kitRevoked")
 
 
 def test_concurrent_creates_of_one_kit_all_succeed(practice, provider):

@@ -1,10 +1,8 @@
 import unicodedata
-from uuid import UUID
 
 import pytest
 
 from tests.support.chart_client import ChartClient
-from tidemark.accounts.models import Organization, User
 
 CHECKLIST_TITLE = "Preoperative sedation/anesthesia checklist"
 
@@ -14,8 +12,7 @@ def open_patient_chart(practice, name):
 
 
 def set_checklist_enabled(practice, is_enabled):
-    with practice.context.session_factory.begin() as db:
-        db.get(Organization, practice.id).preop_checklist_enabled = is_enabled
+    practice.provider.patch("/organization", {"preopChecklistEnabled": is_enabled}).raise_for_status()
 
 
 def test_every_page_identifies_patient_and_page(chart, export_pages):
@@ -47,9 +44,7 @@ def test_sent_chart_has_no_draft_mark(chart, export_text):
 
 
 def test_signature_has_name_credentials_and_license(practice, chart, export_text):
-    with practice.context.session_factory.begin() as db:
-        signer = db.get(User, UUID(practice.provider.id))
-        signer.credentials, signer.license_number = "DDS", "TX 31842"
+    practice.provider.patch("/me", {"credentials": "DDS", "licenseNumber": "TX 31842"}).raise_for_status()
     chart.set_times("10:00", "11:00")
     chart.send_chart().raise_for_status()
 
@@ -66,6 +61,13 @@ def test_disabled_checklist_is_not_printed(practice, chart, export_text):
     set_checklist_enabled(practice, False)
 
     assert CHECKLIST_TITLE not in export_text(chart)
+
+
+def test_answered_checklist_is_printed_after_it_was_disabled(practice, chart, export_text):
+    chart.update_fields(checklist={"airway": {"isDone": True}})
+    set_checklist_enabled(practice, False)
+
+    assert "Airway examined Done" in export_text(chart)
 
 
 def test_omitted_checklist_item_has_its_reason(practice, chart, export_text):

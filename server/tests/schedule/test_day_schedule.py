@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.responses import list_invalid_fields
 from tests.support.rows import update_row
 from tests.support.times import CASE_DATE, build_time
 from tidemark.appointments.models import Appointment
@@ -113,6 +114,10 @@ def test_designations_replace_the_previous_ones(practice, provider):
     set_designations(provider, practice.office, ["adultOffice", "dualProvider"])
 
     assert list_offices(provider)[0]["designations"] == ["dualProvider", "adultOffice"]
+
+
+def test_validation_stops_at_the_first_unknown_tag(practice, provider):
+    assert list_invalid_fields(set_designations(provider, practice.office, ["unknown"] * 1000)) == ["tags.0"]
 
 
 def test_office_of_another_organization_cannot_be_designated(practice, other_practice):

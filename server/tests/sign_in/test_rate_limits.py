@@ -6,6 +6,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.fakes.event_bus import InProcessEventBus
+from dev.fakes.task_queue import create_eager_task_queue
 from dev.settings import create_dev_settings
 from tests.support.concurrency import run_concurrently
 from tests.support.practice import generate_id
@@ -23,7 +24,10 @@ def open_limited_client(database_url, adapters):
     with ExitStack() as stack:
 
         def open_client():
-            app = create_app(settings, replace(adapters, event_bus=InProcessEventBus()))
+            own_adapters = replace(
+                adapters, event_bus=InProcessEventBus(), task_queue=create_eager_task_queue()
+            )
+            app = create_app(settings, own_adapters)
             return stack.enter_context(TestClient(app, client=(f"client-{generate_id()}", 1)))
 
         yield open_client

@@ -3,6 +3,7 @@ import pytest
 from tests.support.concurrency import run_concurrently
 from tests.support.practice import generate_id
 from tests.support.responses import get_problem
+from tests.support.sign_in import request_code, verify_code
 
 
 @pytest.fixture
@@ -24,12 +25,9 @@ def test_invitation_names_the_inviter_and_the_practice(provider, mailer, invitee
 def test_invited_user_can_sign_in_with_their_role(client, provider, mailer, invitee):
     email = invitee["email"]
     provider.post("/staff", invitee | {"email": f" {email.upper()} "})
-    client.post("/auth/email/start", json={"email": email})
+    request_code(client, email)
 
-    response = client.post(
-        "/auth/email/verify",
-        json={"email": email, "code": mailer.find_sign_in_code(email), "deviceName": "Phone"},
-    )
+    response = verify_code(client, email, mailer.find_sign_in_code(email))
 
     assert response.json()["user"]["role"] == "admin"
 
@@ -102,6 +100,17 @@ def test_corrected_email_gets_a_new_invitation(provider, mailer, invitee):
     provider.patch(f"/staff/{invitee['id']}", {"email": corrected_email})
 
     assert list_recipients(mailer) == [invitee["email"], corrected_email]
+
+
+def test_corrected_email_invalidates_the_code_of_the_mistyped_one(client, provider, mailer, invitee):
+    corrected_email = f"corrected.{invitee['email']}"
+    provider.post("/staff", invitee)
+    request_code(client, invitee["email"]).raise_for_status()
+    provider.patch(f"/staff/{invitee['id']}", {"email": corrected_email}).raise_for_status()
+
+    response = verify_code(client, corrected_email, mailer.find_sign_in_code(invitee["email"]))
+
+    assert response.status_code == 401
 
 
 def test_email_cannot_be_corrected_to_one_in_use(provider, invitee):

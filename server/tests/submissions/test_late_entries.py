@@ -1,11 +1,11 @@
 import pytest
 
-from tests.support.addenda import finish_chart, get_addenda, sign_addendum
+from tests.support.addenda import finish_chart, get_addenda, list_reminder_ids, sign_addendum
 from tests.support.chart_client import ChartClient
 from tests.support.kit_client import KitClient, build_reading
 from tests.support.pdf_text import extract_pdf_pages
 from tests.support.responses import get_problem
-from tests.support.times import CASE_DATE, build_time
+from tests.support.times import build_time
 
 
 @pytest.fixture(autouse=True)
@@ -22,11 +22,6 @@ def get_late_entries(chart):
 def sign_late_entries(chart, entries):
     edits = [{"operationId": item["id"], "description": "Propofol 20 mg"} for item in entries["edits"]]
     return sign_addendum(chart, lateEdits=edits, lateReadings=entries["readings"])
-
-
-def list_reminder_ids(chart):
-    outstanding = chart.user.get(f"/submissions/outstanding?today={CASE_DATE}").json()
-    return [case["id"] for case in outstanding["withLateEntries"]]
 
 
 def test_signed_readings_are_not_offered(chart):

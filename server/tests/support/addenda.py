@@ -1,4 +1,5 @@
 from tests.support.practice import generate_id
+from tests.support.times import CASE_DATE
 
 
 def finish_chart(chart):
@@ -14,3 +15,8 @@ def sign_addendum(chart, **fields):
 
 def get_addenda(chart):
     return chart.user.get(f"{chart.path}/addenda").raise_for_status().json()
+
+
+def list_reminder_ids(chart):
+    outstanding = chart.user.get(f"/submissions/outstanding?today={CASE_DATE}").json()
+    return [case["id"] for case in outstanding["withLateEntries"]]

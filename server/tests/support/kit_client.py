@@ -4,7 +4,9 @@ from datetime import datetime, timedelta
 from sqlalchemy import func, select
 
 from tests.support.times import build_time
+from tidemark.core.database import scope_to_organization
 from tidemark.kits.models import KitReading
+from tidemark.kits.retention import purge_unassigned_readings
 
 
 def build_reading(kind, value, measured_at, held=False):
@@ -43,6 +45,12 @@ def list_sessions(chart):
 def get_open_session(user):
     [kit] = user.get("/kits").json()
     return kit["openSession"]
+
+
+def purge_readings(practice):
+    with practice.context.session_factory.begin() as db:
+        scope_to_organization(db, practice.id)
+        return purge_unassigned_readings(db)
 
 
 class KitClient:

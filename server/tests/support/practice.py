@@ -2,9 +2,9 @@ from contextlib import contextmanager
 from functools import cached_property, partialmethod
 from uuid import uuid4
 
+from dev.sign_in import sign_in_device
 from tests.support.times import build_time
 from tidemark.accounts.models import Organization, Role, User
-from tidemark.auth.sessions import sign_in_device
 
 
 def generate_id():

@@ -36,7 +36,6 @@ class MonitoredCase:
     """A chart with a connected kit, and that kit's process."""
 
     def __init__(self, practice, server, directory):
-        self._practice = practice
         self._chart = ChartClient.open_new(practice)
         self.kit = KitClient(practice)
         self.kit.connect_chart(self._chart, started_at="09:58").raise_for_status()

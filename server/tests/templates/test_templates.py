@@ -71,9 +71,9 @@ def test_owner_from_another_practice_is_not_found(other_practice, save_template)
 
 def test_another_practice_cannot_overwrite_a_template(other_practice, save_template, path):
     save_template()
-    outsider = other_practice.provider
+    other_provider = other_practice.provider
 
-    response = outsider.put(path, {"ownerId": outsider.id, "name": "Replaced"})
+    response = other_provider.put(path, {"ownerId": other_provider.id, "name": "Replaced"})
 
     assert get_problem(response) == (404, "notFound")
 

@@ -13,7 +13,7 @@ import { AmountSheet } from './AmountSheet';
 export function InsuranceMinimumRow() {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const minimumCents = useOrganization().data?.insuranceMinimum;
+  const minimumCents = useOrganization().data?.insuranceMinimum ?? undefined;
   const setMinimum = useSetInsuranceMinimum();
   const title = t('rates.minimum.title');
   const formatMinimum = (cents: number) =>

@@ -21,6 +21,7 @@ import { spacing } from '../../styles/metrics';
 
 const ACTION_TILES: Record<AuditEvent['action'], { icon: LucideIcon; tone: Tone }> = {
   signIn: { icon: LogIn, tone: 'primary' },
+  failedSignIn: { icon: LogIn, tone: 'danger' },
   read: { icon: Eye, tone: 'neutral' },
   create: { icon: Plus, tone: 'info' },
   update: { icon: Pencil, tone: 'info' },

@@ -41,3 +41,7 @@ class User(OrganizationOwned, Versioned, Base):
     license_number: Mapped[str] = mapped_column(String(255), default="")
     npi: Mapped[str] = mapped_column(String(10), default="")
     invited_at: Mapped[datetime | None] = mapped_column(doc="When the mail server accepted the invitation.")
+
+    @property
+    def can_see_money(self) -> bool:
+        return self.role is not Role.ANES_ASSISTANT

@@ -18,9 +18,6 @@ class FileStorage(Protocol):
     def read_file(self, storage_key: str) -> bytes:
         """Return the content, or raise `FileNotFoundError`."""
 
-    def delete_file(self, storage_key: str) -> None:
-        """Delete the file if it exists."""
-
     def list_keys(self) -> Iterator[str]: ...
 
 
@@ -46,9 +43,6 @@ class DirectoryFileStorage:
     def read_file(self, storage_key: str) -> bytes:
         return (self.directory / storage_key).read_bytes()
 
-    def delete_file(self, storage_key: str) -> None:
-        (self.directory / storage_key).unlink(missing_ok=True)
-
     def list_keys(self) -> Iterator[str]:
         for path in self.directory.rglob("*"):
             if path.is_file() and path.suffix != TEMPORARY_SUFFIX:
@@ -65,9 +59,6 @@ class EncryptedFileStorage:
 
     def read_file(self, storage_key: str) -> bytes:
         return self.cipher.decrypt(self.storage.read_file(storage_key))
-
-    def delete_file(self, storage_key: str) -> None:
-        self.storage.delete_file(storage_key)
 
     def list_keys(self) -> Iterator[str]:
         return self.storage.list_keys()

@@ -3,11 +3,7 @@ from uuid import UUID
 from fastapi import status
 
 from tidemark.appointments import service
-from tidemark.appointments.schemas import (
-    AppointmentCreateRequest,
-    AppointmentResponse,
-    AppointmentUpdateRequest,
-)
+from tidemark.appointments.schemas import AppointmentCreateRequest, AppointmentResponse
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
 from tidemark.auth.access import Coordinator, Database, Member, ProtectedRouter
@@ -21,24 +17,14 @@ def create_appointment(
 ) -> AppointmentResponse:
     appointment = service.create_appointment(db, request)
     record_access(db, actor, AuditAction.CREATE, "appointment", appointment.patient_id)
-    return AppointmentResponse.model_validate(appointment)
+    return service.build_appointment_response(actor.user, appointment)
 
 
 @router.get("/{appointment_id}")
 def get_appointment(appointment_id: UUID, actor: Member, db: Database) -> AppointmentResponse:
     appointment = service.get_appointment(db, appointment_id)
     record_access(db, actor, AuditAction.READ, "appointment", appointment.patient_id)
-    return AppointmentResponse.model_validate(appointment)
-
-
-@router.patch("/{appointment_id}")
-def update_appointment(
-    appointment_id: UUID, request: AppointmentUpdateRequest, actor: Member, db: Database
-) -> AppointmentResponse:
-    """An anesthesia assistant may change only `status` and `cancelReason`."""
-    appointment = service.update_appointment(db, actor.user, appointment_id, request)
-    record_access(db, actor, AuditAction.UPDATE, "appointment", appointment.patient_id)
-    return AppointmentResponse.model_validate(appointment)
+    return service.build_appointment_response(actor.user, appointment)
 
 
 @router.delete("/{appointment_id}", status_code=status.HTTP_204_NO_CONTENT)

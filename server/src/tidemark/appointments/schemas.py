@@ -63,7 +63,7 @@ class AppointmentResponse(ApiModel):
     status: AppointmentStatus
     cancel_reason: str | None
     payer_id: UUID | None
-    deposit_cents: int
+    deposit_cents: int | None = Field(description="Null for an anesthesia assistant.")
     deposit_covers_min: int
     payment_method_ref: UUID | None = Field(
         default=None,

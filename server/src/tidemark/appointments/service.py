@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -13,7 +13,11 @@ from tidemark.appointments.errors import (
     PayerArchivedError,
 )
 from tidemark.appointments.models import Appointment, AppointmentStatus
-from tidemark.appointments.schemas import AppointmentCreateRequest, AppointmentUpdateRequest
+from tidemark.appointments.schemas import (
+    AppointmentCreateRequest,
+    AppointmentResponse,
+    AppointmentUpdateRequest,
+)
 from tidemark.auth.errors import ForbiddenError
 from tidemark.core.clock import get_current_time
 from tidemark.core.errors import NotFoundError
@@ -73,6 +77,19 @@ def advance_status(db: Session, appointment_id: UUID, status: AppointmentStatus)
     appointment = lock_appointment(db, appointment_id)
     if appointment.status not in (AppointmentStatus.COMPLETED, AppointmentStatus.CANCELLED):
         apply_changes(appointment, {"status": status}, expected_version=None)
+
+
+def build_appointment_response(user: User, appointment: Appointment) -> AppointmentResponse:
+    response = AppointmentResponse.model_validate(appointment)
+    redact_money(user, [response])
+    return response
+
+
+def redact_money(user: User, responses: Iterable[AppointmentResponse]) -> None:
+    """Clear the money fields of `responses` if `user` may not see them."""
+    if not user.can_see_money:
+        for response in responses:
+            response.deposit_cents = response.payment_method_ref = None
 
 
 def _check_patient_changeable(appointment: Appointment) -> None:

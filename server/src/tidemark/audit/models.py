@@ -10,6 +10,7 @@ from tidemark.core.models import TABLE_OPTIONS, Base, OrganizationOwned
 
 class AuditAction(StrEnum):
     SIGN_IN = "signIn"
+    FAILED_SIGN_IN = "failedSignIn"
     READ = "read"
     CREATE = "create"
     UPDATE = "update"
@@ -33,7 +34,7 @@ class AuditEvent(OrganizationOwned, Base):
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     occurred_at: Mapped[datetime]
     user_id: Mapped[UUID]
-    device_id: Mapped[UUID]
+    device_id: Mapped[UUID | None] = mapped_column(doc="None for a failed sign-in.")
     action: Mapped[AuditAction]
     resource: Mapped[str] = mapped_column(String(40))
     patient_id: Mapped[UUID | None]

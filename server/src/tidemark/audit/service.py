@@ -37,6 +37,18 @@ def record_event(
     _append_events(db, actor, action, resource, [patient_id])
 
 
+def record_failed_sign_in(db: Session, user: User, method: str) -> None:
+    db.add(
+        AuditEvent(
+            org_id=user.org_id,
+            occurred_at=get_current_time(),
+            user_id=user.id,
+            action=AuditAction.FAILED_SIGN_IN,
+            resource=method,
+        )
+    )
+
+
 def _append_events(
     db: Session, actor: AuditActor, action: AuditAction, resource: str, patient_ids: Sequence[UUID | None]
 ) -> None:

@@ -22,7 +22,7 @@ class AuditEventResponse(ApiModel):
     resource: str = Field(description="A camelCase noun. For a sign-in: email, apple or google.")
     user_id: UUID
     user_name: str | None
-    device_id: UUID
+    device_id: UUID | None
     device_name: str | None
     patient_id: UUID | None
     patient_name: str | None

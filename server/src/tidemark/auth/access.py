@@ -16,6 +16,7 @@ from tidemark.core.context import Context, UnscopedDatabase
 BACKGROUND_HEADER = "X-Background-Request"
 
 CLINICAL_ROLES = (Role.PROVIDER, Role.ANES_ASSISTANT)
+MANAGER_ROLES = (Role.PROVIDER, Role.ADMIN)
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -49,7 +50,7 @@ class RoleCheck:
 Provider = Annotated[Actor, Depends(RoleCheck(Role.PROVIDER))]
 Clinician = Annotated[Actor, Depends(RoleCheck(*CLINICAL_ROLES))]
 Coordinator = Annotated[Actor, Depends(RoleCheck(Role.PROVIDER, Role.OFFICE_STAFF, Role.ADMIN))]
-Manager = Annotated[Actor, Depends(RoleCheck(Role.PROVIDER, Role.ADMIN))]
+Manager = Annotated[Actor, Depends(RoleCheck(*MANAGER_ROLES))]
 
 ROLE_ANNOTATIONS = (Member, Provider, Clinician, Coordinator, Manager)
 

@@ -1,10 +1,9 @@
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import event, select
-from sqlalchemy.orm import Session, object_session
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
-from tidemark.accounts.models import User
 from tidemark.auth.models import Device
 from tidemark.auth.schemas import DeviceResponse
 from tidemark.auth.sessions import DEVICE_IDLE_TIMEOUT, Actor
@@ -24,13 +23,6 @@ def get_access_channel(user_id: UUID) -> str:
 
 def publish_access_change(db: Session, user_id: UUID) -> None:
     publish_after_commit(db, get_access_channel(user_id), AccessChange())
-
-
-@event.listens_for(User, "after_update")
-def _publish_user_change(_mapper: object, _connection: object, user: User) -> None:
-    """Deactivation or a new role can end a user's sockets, whichever feature makes the change."""
-    if db := object_session(user):
-        publish_access_change(db, user.id)
 
 
 def list_devices(db: Session, actor: Actor) -> list[DeviceResponse]:

@@ -5,11 +5,7 @@ from fastapi import APIRouter, status
 from tidemark.accounts.schemas import UserResponse
 from tidemark.auth import devices, sessions
 from tidemark.auth.access import Database, Member, ProtectedRouter
-from tidemark.auth.schemas import (
-    DeviceResponse,
-    SessionResponse,
-    UnlockRequest,
-)
+from tidemark.auth.schemas import DeviceResponse, SessionResponse, UnlockRequest
 from tidemark.core.context import Context, UnscopedDatabase
 
 public_router = APIRouter(prefix="/auth", tags=["auth"])

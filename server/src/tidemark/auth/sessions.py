@@ -12,7 +12,7 @@ from tidemark.auth.models import Device, UserSession
 from tidemark.auth.schemas import SessionResponse, SignInResponse
 from tidemark.core.clock import get_current_time
 from tidemark.core.database import scope_to_organization
-from tidemark.core.encryption import generate_token, hash_token
+from tidemark.core.encryption import hash_token
 from tidemark.core.settings import Settings
 
 IDLE_TIMEOUT = timedelta(minutes=15)
@@ -30,13 +30,6 @@ class Actor:
     @property
     def device_id(self) -> UUID:
         return self.device.id
-
-
-def sign_in_device(db: Session, settings: Settings, user: User, device_name: str) -> SignInResponse:
-    device_token = generate_token()
-    return open_sign_in_session(
-        db, settings, register_device(db, user, device_name, device_token), device_token
-    )
 
 
 def register_device(db: Session, user: User, device_name: str, device_token: str) -> Device:

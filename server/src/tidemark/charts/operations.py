@@ -1,6 +1,7 @@
 """Applies batches of edits to a chart."""
 
 import json
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -31,14 +32,21 @@ from tidemark.core.models import JsonObject
 from tidemark.core.queries import get_record, lock_record
 
 
+class BatchResult(NamedTuple):
+    chart: Chart
+    rejections: list[OperationRejection]
+    has_anes_end_changed: bool
+
+
 def apply_operations(
     db: Session, actor: Actor, chart_id: UUID, request: OperationBatchRequest
-) -> tuple[Chart, list[OperationRejection]]:
+) -> BatchResult:
     """Store and apply each operation once. A repeated operation gets its first result again."""
     chart = lock_record(db, Chart, chart_id)
     check_patient(db, chart.patient_id, request.patient_id)
     _check_team_references(db, request.operations)
     was_started = chart.anes_start is not None
+    previous_anes_end = chart.anes_end
 
     rejection_codes = _load_rejection_codes(db, chart_id, [operation.id for operation in request.operations])
     applied_count = 0
@@ -52,11 +60,12 @@ def apply_operations(
         publish_version(db, chart)
     if chart.anes_start is not None and not was_started:
         advance_status(db, chart.id, AppointmentStatus.IN_PROGRESS)
-    return chart, [
+    rejections = [
         OperationRejection(operation_id=operation_id, code=code)
         for operation_id, code in rejection_codes.items()
         if code is not None
     ]
+    return BatchResult(chart, rejections, has_anes_end_changed=chart.anes_end != previous_anes_end)
 
 
 def _check_team_references(db: Session, operations: list[ReceivedOperation]) -> None:

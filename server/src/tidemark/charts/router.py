@@ -7,12 +7,11 @@ from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
 from tidemark.auth.access import Clinician, Database, ProtectedRouter
 from tidemark.auth.sockets import relay_channel
-from tidemark.charts import operations, service
+from tidemark.charts import service
 from tidemark.charts.active_case import is_case_active
 from tidemark.charts.chart_view import build_chart_view
 from tidemark.charts.models import Chart
 from tidemark.charts.schemas.chart import ChartOpenRequest, ChartResponse, VersionMessage
-from tidemark.charts.schemas.operations import OperationBatchRequest, OperationBatchResponse
 from tidemark.charts.stream import get_chart_channel
 from tidemark.core.context import Context
 from tidemark.core.queries import get_record, lock_record
@@ -33,15 +32,6 @@ def get_chart(chart_id: UUID, actor: Clinician, db: Database) -> ChartResponse:
     chart = get_record(db, Chart, chart_id)
     record_access(db, actor, AuditAction.READ, "chart", chart.patient_id)
     return build_chart_view(db, chart)
-
-
-@router.post("/{chart_id}/operations")
-def apply_operations(
-    chart_id: UUID, request: OperationBatchRequest, actor: Clinician, db: Database
-) -> OperationBatchResponse:
-    chart, rejections = operations.apply_operations(db, actor, chart_id, request)
-    record_access(db, actor, AuditAction.UPDATE, "chart", chart.patient_id)
-    return OperationBatchResponse(version=chart.version, rejections=rejections)
 
 
 @router.websocket("/{chart_id}/stream")

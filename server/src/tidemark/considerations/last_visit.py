@@ -7,7 +7,7 @@ from tidemark.appointments.models import Appointment
 from tidemark.charts.chart_view import build_chart_view
 from tidemark.charts.models import Chart
 from tidemark.pdf.formatting import format_date
-from tidemark.schedule.visits import load_past_visits
+from tidemark.schedule.visits import describes_complication, load_past_visits
 
 
 def describe_last_visits(db: Session, appointment: Appointment) -> Iterator[str]:
@@ -31,8 +31,8 @@ def _find_started_chart(db: Session, chart_id: UUID) -> Chart | None:
 
 def _describe_chart(db: Session, chart: Chart) -> Iterator[str]:
     view = build_chart_view(db, chart)
-    if complications := view.complications.strip():
-        yield f"Complications then: {complications}"
+    if describes_complication(view.complications):
+        yield f"Complications then: {view.complications.strip()}"
     for event in view.events:
         if event.kind == "complication" and event.note.strip():
             yield f"Complications then: {event.note.strip()}"

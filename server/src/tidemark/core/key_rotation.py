@@ -28,11 +28,9 @@ class KeyRotation:
 
     def rotate_files(self, storage: FileStorage) -> None:
         for storage_key in storage.list_keys():
-            # A running server can delete a file after it is listed.
-            with suppress(FileNotFoundError):
-                if ciphertext := self._rotate_ciphertext(storage.read_file(storage_key), storage_key):
-                    storage.write_file(storage_key, ciphertext)
-                    self.file_count += 1
+            if ciphertext := self._rotate_ciphertext(storage.read_file(storage_key), storage_key):
+                storage.write_file(storage_key, ciphertext)
+                self.file_count += 1
 
     def rotate_columns(self, engine: Engine, metadata: MetaData) -> None:
         for table in metadata.tables.values():

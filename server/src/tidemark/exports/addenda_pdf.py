@@ -7,14 +7,14 @@ from reportlab.platypus import Flowable
 
 from tidemark.charts.schemas.cells import MonitorCell
 from tidemark.pdf.document import render_document
-from tidemark.pdf.formatting import format_number, format_quantity
+from tidemark.pdf.formatting import format_quantity
 from tidemark.pdf.sections import build_section
 from tidemark.pdf.tables import Column, LabeledValue, build_table, build_value_grid
 from tidemark.pdf.theme import STRONG_STYLE
 from tidemark.records.chart_pdf import build_document_info
 from tidemark.records.chart_record import ChartRecord
 from tidemark.records.sections.signature import Signature, build_signature_row
-from tidemark.records.vital_formats import VITAL_FORMATS
+from tidemark.records.vital_formats import VITAL_FORMATS, format_monitor_range
 from tidemark.submissions.schemas import AddendumResponse
 
 CORRECTION_COLUMNS = (
@@ -71,5 +71,5 @@ def _build_reading_row(record: ChartRecord, cell: MonitorCell) -> list[str]:
         vital.label,
         record.format_time(cell.column),
         format_quantity(cell.monitor.value, vital.unit),
-        f"{format_number(cell.monitor.lowest)} to {format_number(cell.monitor.highest)}",
+        format_monitor_range(cell.monitor),
     ]

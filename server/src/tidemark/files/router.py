@@ -1,9 +1,8 @@
-from http import HTTPStatus
 from typing import Annotated
 from urllib.parse import unquote
 from uuid import UUID
 
-from fastapi import Form, Response
+from fastapi import Form, Response, status
 
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
@@ -29,7 +28,7 @@ upload_router = ProtectedRouter(route_class=UploadRoute)
 
 @upload_router.post(
     "/files",
-    status_code=HTTPStatus.CREATED,
+    status_code=status.HTTP_201_CREATED,
     max_body_size=service.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
 )
 def upload_file(
@@ -65,7 +64,7 @@ def download_file(file_id: UUID, actor: Member, db: Database, context: Context) 
     return BinaryResponse(content, media_type=record.mime, headers=build_download_headers(file_name))
 
 
-@router.delete("/files/{file_id}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/files/{file_id}", status_code=status.HTTP_204_NO_CONTENT)
 def delete_file(file_id: UUID, actor: Member, db: Database) -> None:
     record = service.delete_file(db, file_id)
     record_access(db, actor, AuditAction.DELETE, "file", record.patient_id)

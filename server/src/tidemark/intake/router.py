@@ -1,5 +1,6 @@
-from http import HTTPStatus
 from uuid import UUID
+
+from fastapi import status
 
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access, record_event
@@ -19,7 +20,7 @@ from tidemark.patients.models import Patient
 router = ProtectedRouter(tags=["intake"])
 
 
-@router.post("/intakes", status_code=HTTPStatus.CREATED)
+@router.post("/intakes", status_code=status.HTTP_201_CREATED)
 def submit_intake(request: IntakeRequest, actor: Member, db: Database, context: Context) -> IntakeResponse:
     """Adds the signed consents and the health history to the patient's files, and updates the patient."""
     form = submission.submit_intake(db, context.files, request)

@@ -16,3 +16,8 @@ class ChartHasKitError(DomainError):
 class ReadingsSentError(DomainError):
     status = HTTPStatus.CONFLICT
     code = "readingsSent"
+
+
+class KitRevokedError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "kitRevoked"

@@ -48,6 +48,22 @@ def update_session_end(db: Session, session: KitSession, chart: Chart, last_seen
     return session.ended_at != previous_end
 
 
+def find_late_recovery_end(db: Session, session: KitSession) -> datetime | None:
+    """Return `session.ended_at`, extended over the recovery signal that arrived after its chart was sent.
+
+    Those readings stay unassigned until an addendum signs them, so another chart can still claim them.
+    Its session then lowers `released_at`, which bounds the result.
+    """
+    ended_at, released_at = session.ended_at, session.released_at
+    if ended_at is None or released_at is None:
+        return ended_at
+    if not find_last_signal(db, session.kit_id, ended_at, released_at) or session.chart.anes_end is None:
+        return ended_at
+    anes_end = convert_to_kit_time(db, session.chart.anes_end, session.chart, session)
+    signal_at = _find_last_recovery_signal(db, session, anes_end)
+    return min(released_at, max(ended_at, signal_at + READING_RESOLUTION)) if signal_at else ended_at
+
+
 def _find_last_recovery_signal(db: Session, session: KitSession, anes_end: datetime) -> datetime | None:
     known_times = [
         find_last_signal(db, session.kit_id, anes_end - MAX_SIGNAL_GAP, anes_end + END_TIME_RESOLUTION),

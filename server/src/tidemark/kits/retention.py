@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from tidemark.core.clock import get_current_time
 from tidemark.kits.models import Kit, KitReading, KitSession
+from tidemark.kits.recovery import find_late_recovery_end
 from tidemark.kits.sessions import list_sessions
 
 UNASSIGNED_RETENTION = timedelta(days=7)
@@ -21,12 +22,13 @@ def _purge_kit_readings(db: Session, kit_id: str, cutoff: datetime) -> int:
     row_count = 0
     range_start = None
     for session in list_sessions(db, KitSession.kit_id == kit_id, KitSession.started_at < cutoff):
-        if session.ended_at == session.started_at:
+        session_end = find_late_recovery_end(db, session)
+        if session_end == session.started_at:
             continue
         row_count += _delete_readings(db, kit_id, range_start, session.started_at)
-        if session.ended_at is None:
+        if session_end is None:
             return row_count
-        range_start = session.ended_at
+        range_start = session_end
     return row_count + _delete_readings(db, kit_id, range_start, cutoff)
 
 

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session, selectinload
 
 from tidemark.core.encryption import generate_token, hash_token
 from tidemark.core.queries import get_record, lock_record
+from tidemark.kits.errors import KitRevokedError
 from tidemark.kits.models import Kit, KitSession
 from tidemark.kits.schemas import (
     KitCreateRequest,
@@ -18,11 +19,17 @@ from tidemark.offices.models import Office
 
 
 def create_kit(db: Session, request: KitCreateRequest) -> KitTokenResponse:
-    """Only the token's hash is stored, so a repeated request issues a new token."""
+    """Only the token's hash is stored, so a repeated request issues a new token, unless it was revoked."""
     office = get_record(db, Office, request.office_id)
+    token = generate_token()
+    statement = insert(Kit).values(org_id=office.org_id, token_hash=hash_token(token), **dict(request))
     # `insert_once` takes a shared lock on an existing row, so two repeats would deadlock on the update.
-    db.execute(insert(Kit).values(org_id=office.org_id, **dict(request)).on_duplicate_key_update(id=Kit.id))
-    return rotate_token(db, request.id)
+    db.execute(statement.on_duplicate_key_update(id=Kit.id))
+    kit = lock_record(db, Kit, request.id)
+    if kit.is_revoked:
+        raise KitRevokedError(f"Kit with id={kit.id} is revoked")
+    kit.token_hash = hash_token(token)
+    return KitTokenResponse(id=kit.id, token=token)
 
 
 def update_kit(db: Session, kit_id: str, request: KitUpdateRequest) -> None:

@@ -8,12 +8,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BindParameter, ColumnElement, event, or_, select
-from sqlalchemy.orm import Session, object_session
+from sqlalchemy import BindParameter, ColumnElement, or_, select
+from sqlalchemy.orm import Session
 
 from tidemark.auth.sessions import Actor
 from tidemark.charts.models import Chart, ChartState
-from tidemark.charts.monitor_cells import Measurement, replace_measurements
+from tidemark.charts.monitor_cells import replace_measurements
 from tidemark.charts.service import check_draft, check_patient
 from tidemark.core.clock import floor_to_second, get_current_time
 from tidemark.core.queries import get_record, insert_once, lock_record
@@ -128,21 +128,36 @@ def list_chart_kit_ids(db: Session, chart_id: UUID) -> list[str]:
 
 
 def lock_chart_kits(db: Session, chart_id: UUID) -> list[str]:
-    """Lock the kits that `release_chart_kits` needs, before locking the chart. Return their ids."""
+    """Call this before locking the chart. Return the ids of the locked kits."""
     kit_ids = list_chart_kit_ids(db, chart_id)
     for kit_id in kit_ids:
         lock_record(db, Kit, kit_id)
     return kit_ids
 
 
-def release_chart_kits(db: Session, chart: Chart) -> None:
-    """Make each session's end final. An open one ends after the case's end and the last reading."""
+def release_chart_kits(db: Session, chart_id: UUID) -> None:
+    for kit_id in lock_chart_kits(db, chart_id):
+        release_kit(db, kit_id, KitReleaseRequest(chart_id=chart_id))
+
+
+def close_sent_sessions(db: Session, chart: Chart) -> None:
+    """End each open session after the case's end and the last delivered reading.
+
+    `released_at` becomes the time of sending, up to which the kit may still deliver recovery readings.
+    """
     for session in list_chart_sessions(db, chart.id):
         kit = lock_record(db, Kit, session.kit_id)
         readings_end = kit.last_reading_at + READING_RESOLUTION if kit.last_reading_at else None
         anes_end = convert_to_kit_time(db, chart.anes_end, chart, session) if chart.anes_end else None
         open_end = clamp_to_now(max(filter(None, [session.started_at, anes_end, readings_end])))
-        session.release_at(session.ended_at or open_end)
+        session.ended_at = session.ended_at or open_end
+        session.release_at(session.released_at or floor_to_second(get_current_time()))
+
+
+def update_session_ends(db: Session, chart: Chart) -> None:
+    """Follow a change of `chart.anes_end`, under the chart's lock."""
+    if _derive_session_ends(db, chart):
+        rebuild_monitor_cells(db, chart)
 
 
 def rebuild_monitor_cells(db: Session, chart: Chart) -> None:
@@ -150,15 +165,12 @@ def rebuild_monitor_cells(db: Session, chart: Chart) -> None:
     if chart.state is ChartState.SENT:
         return
     _derive_session_ends(db, chart)
-    replace_measurements(db, chart, load_chart_measurements(db, chart.id))
-
-
-def load_chart_measurements(db: Session, chart_id: UUID) -> list[Measurement]:
-    return [
+    measurements = [
         measurement
-        for session in list_chart_sessions(db, chart_id)
+        for session in list_chart_sessions(db, chart.id)
         for measurement in load_measurements(db, session.kit_id, session.started_at, session.ended_at)
     ]
+    replace_measurements(db, chart, measurements)
 
 
 def _derive_session_ends(db: Session, chart: Chart) -> bool:
@@ -169,16 +181,3 @@ def _derive_session_ends(db: Session, chart: Chart) -> bool:
         last_seen_at = db.scalar(select(Kit.last_seen_at).where(Kit.id == session.kit_id))
         has_changed |= update_session_end(db, session, chart, last_seen_at)
     return has_changed
-
-
-@event.listens_for(Chart.anes_end, "set")
-def _handle_anes_end_change(chart: Chart, value: object, previous_value: object, _initiator: object) -> None:
-    """Update sessions in the edit's transaction. It is a listener because `charts` cannot import `kits`."""
-
-    def update_sessions(db: Session) -> None:
-        if chart.state is ChartState.DRAFT and _derive_session_ends(db, chart):
-            rebuild_monitor_cells(db, chart)
-
-    db = object_session(chart)
-    if db is not None and value != previous_value:
-        event.listen(db, "before_commit", update_sessions, once=True)

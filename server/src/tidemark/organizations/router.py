@@ -9,7 +9,10 @@ router = ProtectedRouter(prefix="/organization", tags=["organization"])
 
 @router.get("")
 def get_organization(actor: Member, db: Database) -> OrganizationResponse:
-    return OrganizationResponse.model_validate(get_record(db, Organization, actor.user.org_id))
+    response = OrganizationResponse.model_validate(get_record(db, Organization, actor.user.org_id))
+    if not actor.user.can_see_money:
+        response.insurance_minimum = None
+    return response
 
 
 @router.patch("")

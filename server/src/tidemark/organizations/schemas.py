@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from tidemark.accounts.schemas import EmailAddress
 from tidemark.core.identifiers import parse_digits
@@ -38,4 +38,4 @@ class OrganizationResponse(ApiModel):
     email: str
     tax_id: str
     preop_checklist_enabled: bool
-    insurance_minimum: int
+    insurance_minimum: int | None = Field(description="In cents. Null for an anesthesia assistant.")

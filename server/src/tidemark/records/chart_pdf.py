@@ -23,7 +23,7 @@ def render_chart_pdf(record: ChartRecord) -> bytes:
         *build_postop_section(record),
         *build_signature_section(record),
     ]
-    if record.is_checklist_enabled:
+    if record.is_checklist_enabled or any(record.chart.checklist.values()):
         content += build_checklist_page(record)
     return render_document(build_document_info(record), content)
 

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from reportlab.lib.colors import Color, HexColor
 
-from tidemark.charts.schemas.cells import VitalReading
+from tidemark.charts.schemas.cells import MonitorSummary, VitalReading
 from tidemark.charts.vitals import VitalFlag, VitalKind
 from tidemark.pdf.formatting import format_number, format_quantity, join_parts
 from tidemark.pdf.theme import MUTED_TEXT
@@ -35,6 +35,10 @@ def format_reading(reading: VitalReading) -> str:
         return ARTIFACT_TEXT
     text = FLAG_TEXTS[reading.flag] if reading.value is None else format_number(reading.value)
     return f"[{text}]" if reading.source == "default" else text
+
+
+def format_monitor_range(monitor: MonitorSummary) -> str:
+    return f"{format_number(monitor.lowest)} to {format_number(monitor.highest)}"
 
 
 def format_vital_values(values: Mapping[VitalKind, float | None]) -> str:

@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import status
 
 from tidemark.appointments.models import Appointment
+from tidemark.appointments.service import redact_money
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
 from tidemark.auth.access import Coordinator, Database, Member, ProtectedRouter
@@ -47,4 +48,6 @@ def list_patient_visits(patient_id: UUID, actor: Member, db: Database) -> list[S
     """List the patient's past and upcoming cases, newest first."""
     patient = get_record(db, Patient, patient_id)
     record_access(db, actor, AuditAction.READ, "appointment", patient.id)
-    return list_cases(db, Appointment.patient_id == patient.id)[::-1]
+    visits = list_cases(db, Appointment.patient_id == patient.id)[::-1]
+    redact_money(actor.user, visits)
+    return visits

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Query, status
 
 from tidemark.accounts.models import User
+from tidemark.appointments.service import redact_money
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
 from tidemark.auth.access import Coordinator, Database, Member, ProtectedRouter
@@ -26,8 +27,9 @@ router.include_router(patient_router.router)
 @router.get("/schedule")
 def get_day_schedule(date: CalendarDate, actor: Member, db: Database) -> DaySchedule:
     schedule = service.get_day_schedule(db, date)
-    patient_ids = [case.patient_id for office in schedule.offices for case in office.appointments]
-    record_access(db, actor, AuditAction.READ, "schedule", *patient_ids)
+    day_cases = [case for office in schedule.offices for case in office.appointments]
+    redact_money(actor.user, day_cases)
+    record_access(db, actor, AuditAction.READ, "schedule", *(case.patient_id for case in day_cases))
     return schedule
 
 
@@ -67,5 +69,6 @@ def list_overlaps(request: OverlapRequest, actor: Coordinator, db: Database) -> 
 @router.get("/schedule/cases/{appointment_id}")
 def get_case(appointment_id: UUID, actor: Member, db: Database) -> ScheduledCase:
     scheduled_case = cases.get_case(db, appointment_id)
+    redact_money(actor.user, [scheduled_case])
     record_access(db, actor, AuditAction.READ, "appointment", scheduled_case.patient_id)
     return scheduled_case

@@ -78,10 +78,11 @@ def _describe_outcome(visit: Row[*tuple[Any, ...]]) -> str:
         parts = ["in progress"]
     if visit.ponv:
         parts.append("PONV")
-    if visit.has_complication_event or _names_complication(visit.complications or ""):
+    if visit.has_complication_event or describes_complication(visit.complications or ""):
         parts.append("complication noted")
     return ", ".join(parts)
 
 
-def _names_complication(text: str) -> bool:
+def describes_complication(text: str) -> bool:
+    """False for an empty field, and for text such as "None"."""
     return text.strip(" .-\n").lower() not in NO_COMPLICATION_TEXTS

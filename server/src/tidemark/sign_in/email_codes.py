@@ -21,8 +21,9 @@ from tidemark.sign_in.errors import ExpiredCodeError, IncorrectCodeError, MailUn
 from tidemark.sign_in.models import EmailCode
 from tidemark.sign_in.rate_limits import count_request
 from tidemark.sign_in.schemas import EmailStartRequest, EmailVerifyRequest
-from tidemark.sign_in.service import complete_sign_in, lock_active_user
+from tidemark.sign_in.service import commit_failed_sign_in, complete_sign_in, lock_active_user
 
+METHOD = "email"
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPTS = 5
 
@@ -47,23 +48,24 @@ async def send_code(context: AppContext, request: EmailStartRequest) -> None:
 
 
 def verify_code(db: Session, settings: Settings, request: EmailVerifyRequest) -> SignInResponse:
-    user = lock_active_user(db, request.email)
+    user = lock_active_user(db, request.email, METHOD)
     stored_code = _match_code(db, user, _hash_code(settings, user, request.code))
     device_token = _derive_device_token(settings, stored_code, request.request_id or uuid4())
     if not stored_code.is_used:
         stored_code.is_used = True
         return complete_sign_in(
-            db, settings, user, method="email", device_name=request.device_name, device_token=device_token
+            db, settings, user, method=METHOD, device_name=request.device_name, device_token=device_token
         )
     device = sessions.find_device(db, device_token)
     if device is None:
+        commit_failed_sign_in(db, user, METHOD)
         raise ExpiredCodeError("code was used by a request with another request_id")
     return sessions.open_sign_in_session(db, settings, device, device_token)
 
 
 def _create_code(db: Session, settings: Settings, request: EmailStartRequest) -> PendingDelivery | None:
     """Return None if an earlier request with the same `request_id` created a code."""
-    user = lock_active_user(db, request.email)
+    user = lock_active_user(db, request.email, METHOD)
     request_id = request.request_id or uuid4()
     if db.scalar(select(EmailCode.id).filter_by(user_id=user.id, request_id=request_id)):
         return None
@@ -118,8 +120,7 @@ def _match_code(db: Session, user: User, code_hash: str) -> EmailCode:
             return stored_code
     for stored_code in valid_codes:
         stored_code.attempt_count += 1
-    # The error rolls the transaction back, and the attempt must still count.
-    db.commit()
+    commit_failed_sign_in(db, user, METHOD)
     if all(stored_code.is_used for stored_code in valid_codes):
         raise ExpiredCodeError("The account has no valid code")
     raise IncorrectCodeError("code does not match")

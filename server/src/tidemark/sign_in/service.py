@@ -5,19 +5,33 @@ from sqlalchemy.orm import Session
 
 from tidemark.accounts.models import User
 from tidemark.audit.models import AuditAction
-from tidemark.audit.service import record_event
+from tidemark.audit.service import record_event, record_failed_sign_in
 from tidemark.auth import sessions
 from tidemark.auth.schemas import SignInResponse
 from tidemark.core.settings import Settings
 from tidemark.sign_in.errors import UnknownAccountError
 
 
-def lock_active_user(db: Session, email: str) -> User:
+def lock_active_user(db: Session, email: str, method: str) -> User:
     """The row lock serializes changes to the user's codes and linked identities."""
-    user = db.scalar(select(User).where(User.email == email, User.is_active).with_for_update())
+    user = db.scalar(select(User).where(User.email == email).with_for_update())
     if user is None:
-        raise UnknownAccountError("No active user has this email")
+        raise UnknownAccountError("No user has this email")
+    check_active(db, user, method)
     return user
+
+
+def check_active(db: Session, user: User, method: str) -> None:
+    if not user.is_active:
+        commit_failed_sign_in(db, user, method)
+        # The message does not reveal that the account exists.
+        raise UnknownAccountError("No user has this email")
+
+
+def commit_failed_sign_in(db: Session, user: User, method: str) -> None:
+    """Commit the audit event and any attempt count, because the error that follows rolls back."""
+    record_failed_sign_in(db, user, method)
+    db.commit()
 
 
 def complete_sign_in(

@@ -9,6 +9,8 @@ from tidemark.accounts.errors import EmailInUseError
 from tidemark.accounts.models import Role, User
 from tidemark.accounts.schemas import UserResponse
 from tidemark.accounts.service import list_users
+from tidemark.auth.access import MANAGER_ROLES
+from tidemark.auth.devices import publish_access_change
 from tidemark.auth.errors import ForbiddenError
 from tidemark.auth.models import Device
 from tidemark.core.clock import get_current_time
@@ -22,7 +24,6 @@ from tidemark.staff.schemas import (
     StaffUpdateRequest,
 )
 
-MANAGER_ROLES = (Role.PROVIDER, Role.ADMIN)
 # The roles that add no permission. An assistant opens charts, which an admin may not.
 SELF_ASSIGNABLE_ROLES = {Role.PROVIDER: set(Role), Role.ADMIN: {Role.ADMIN, Role.OFFICE_STAFF}}
 
@@ -80,6 +81,7 @@ def update_member(db: Session, manager: User, user_id: UUID, request: StaffUpdat
     # Reactivation revokes too, in case a sign-in raced with the deactivation.
     if "is_active" in changes:
         _revoke_devices(db, user_id)
+    publish_access_change(db, user_id)
     return user
 
 

@@ -13,7 +13,7 @@ from tidemark.core.clock import get_current_time
 from tidemark.core.queries import insert_once
 from tidemark.submissions.billable_times import load_billable_times
 from tidemark.submissions.errors import AddendumAlreadySignedError, ChartNotSentError, LateEntriesChangedError
-from tidemark.submissions.late_entries import find_late_entries
+from tidemark.submissions.late_entries import assign_late_recovery, find_late_entries
 from tidemark.submissions.models import Addendum
 from tidemark.submissions.schemas import (
     AddendumContent,
@@ -52,6 +52,8 @@ def _insert_addendum(db: Session, signer: User, chart: Chart, content: AddendumC
     existing = get_chart_addenda(db, chart)
     _check_corrected_times(content, existing.billable_times)
     _check_late_entries(content, existing.late_entries)
+    if content.late_readings:
+        assign_late_recovery(db, chart)
     addendum = Addendum(
         id=content.id,
         chart_id=chart.id,

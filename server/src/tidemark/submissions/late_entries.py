@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select, text
 from sqlalchemy.orm import Session
 
 from tidemark.charts.cell_resolution import merge_shifted_columns
@@ -16,7 +16,10 @@ from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
 from tidemark.charts.time_shifts import get_time_shifts
 from tidemark.core.clock import floor_to_second
 from tidemark.kits.models import Kit, KitReading, KitSession
-from tidemark.kits.sessions import load_chart_measurements
+from tidemark.kits.readings import load_measurements
+from tidemark.kits.recovery import find_late_recovery_end
+from tidemark.kits.sessions import list_chart_sessions
+from tidemark.kits.signal_intervals import HAS_SIGNAL, MAX_SIGNAL_GAP
 from tidemark.submissions.history import list_history
 from tidemark.submissions.models import Submission
 from tidemark.submissions.schemas import AddendumResponse, HistoryItem, LateEntries
@@ -26,6 +29,14 @@ READING_IS_IN_SESSION = and_(
     KitReading.kit_id == KitSession.kit_id,
     KitReading.measured_at >= KitSession.started_at,
     KitReading.measured_at < KitSession.ended_at,
+)
+SIGNAL_CONTINUES_SESSION = and_(
+    KitReading.kit_id == KitSession.kit_id,
+    KitReading.measured_at.between(
+        KitSession.ended_at, func.timestampadd(text("SECOND"), MAX_SIGNAL_GAP.seconds, KitSession.ended_at)
+    ),
+    KitReading.measured_at < KitSession.released_at,
+    HAS_SIGNAL,
 )
 
 
@@ -50,7 +61,8 @@ def build_late_arrival_filter() -> ColumnElement[bool]:
         READING_IS_IN_SESSION,
         or_(Submission.last_reading_at.is_(None), KitReading.measured_at > Submission.last_reading_at),
     )
-    return or_(has_late_operation, has_late_reading)
+    has_late_recovery = exists().where(KitSession.chart_id == Chart.id, SIGNAL_CONTINUES_SESSION)
+    return or_(has_late_operation, has_late_reading, has_late_recovery)
 
 
 def find_late_entries(db: Session, chart: Chart, addenda: Sequence[AddendumResponse]) -> LateEntries:
@@ -60,6 +72,12 @@ def find_late_entries(db: Session, chart: Chart, addenda: Sequence[AddendumRespo
     return LateEntries(
         edits=_find_late_edits(db, chart, addenda), readings=_find_late_readings(db, chart, addenda)
     )
+
+
+def assign_late_recovery(db: Session, chart: Chart) -> None:
+    """Extend the locked chart's sessions over their late readings, so that no other chart takes them."""
+    for session in list_chart_sessions(db, chart.id):
+        session.ended_at = find_late_recovery_end(db, session)
 
 
 def _find_late_edits(db: Session, chart: Chart, addenda: Sequence[AddendumResponse]) -> list[HistoryItem]:
@@ -75,7 +93,13 @@ def _find_late_readings(db: Session, chart: Chart, addenda: Sequence[AddendumRes
     signed = {(cell.column, cell.kind): cell.monitor for cell in build_chart_view(db, chart).vital_readings}
     for addendum in addenda:
         signed |= {(cell.column, cell.kind): cell.monitor for cell in addendum.late_readings}
-    columns = summarize_by_column(load_chart_measurements(db, chart.id))
+    columns = summarize_by_column(
+        measurement
+        for session in list_chart_sessions(db, chart.id)
+        for measurement in load_measurements(
+            db, session.kit_id, session.started_at, find_late_recovery_end(db, session)
+        )
+    )
     return [
         MonitorCell(column=column, kind=kind, monitor=summary)
         for (column, kind), summary in sorted(merge_shifted_columns(columns, get_time_shifts(chart)).items())

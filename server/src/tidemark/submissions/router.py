@@ -1,6 +1,8 @@
-from http import HTTPStatus
 from uuid import UUID
 
+from fastapi import status
+
+from tidemark.appointments.service import redact_money
 from tidemark.audit.models import AuditAction
 from tidemark.audit.service import record_access
 from tidemark.auth.access import Clinician, Database, ProtectedRouter, Provider
@@ -45,7 +47,7 @@ def get_chart_addenda(chart_id: UUID, actor: Clinician, db: Database) -> ChartAd
     return addenda.get_chart_addenda(db, chart)
 
 
-@router.post("/charts/{chart_id}/addenda", status_code=HTTPStatus.CREATED)
+@router.post("/charts/{chart_id}/addenda", status_code=status.HTTP_201_CREATED)
 def sign_addendum(
     chart_id: UUID, request: AddendumContent, actor: Provider, db: Database
 ) -> AddendumResponse:
@@ -66,7 +68,7 @@ def review_day(date: CalendarDate, actor: Provider, db: Database) -> list[CaseRe
 def list_outstanding_charts(today: CalendarDate, actor: Clinician, db: Database) -> OutstandingCharts:
     unsent = day_reviews.list_unsent_cases(db, actor.user, before_date=today)
     with_late_entries = day_reviews.list_cases_with_late_entries(db, actor.user)
-    record_access(
-        db, actor, AuditAction.READ, "schedule", *(case.patient_id for case in unsent + with_late_entries)
-    )
+    cases = unsent + with_late_entries
+    redact_money(actor.user, cases)
+    record_access(db, actor, AuditAction.READ, "schedule", *(case.patient_id for case in cases))
     return OutstandingCharts(unsent=unsent, with_late_entries=with_late_entries)

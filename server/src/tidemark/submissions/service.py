@@ -13,7 +13,7 @@ from tidemark.charts.stream import publish_version
 from tidemark.core.clock import get_current_time
 from tidemark.core.errors import VersionConflictError
 from tidemark.core.queries import get_record, lock_record
-from tidemark.kits.sessions import list_chart_kit_ids, lock_chart_kits, release_chart_kits
+from tidemark.kits.sessions import close_sent_sessions, list_chart_kit_ids, lock_chart_kits
 from tidemark.records.chart_pdf import render_chart_pdf
 from tidemark.records.chart_record import load_chart_record
 from tidemark.submissions.errors import (
@@ -48,7 +48,7 @@ def send_chart(
     chart.sent_by_id = user.id
     chart.version += 1
     advance_status(db, chart_id, AppointmentStatus.COMPLETED)
-    release_chart_kits(db, chart)
+    close_sent_sessions(db, chart)
     publish_version(db, chart)
 
     pdf = render_chart_pdf(load_chart_record(db, chart))

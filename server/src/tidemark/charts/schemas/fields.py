@@ -1,7 +1,7 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field
 
 from tidemark.appointments.schemas import UserIds
 from tidemark.charts.vitals import VitalKind, is_plausible
@@ -49,6 +49,17 @@ class Allergy(ApiModel):
 class ChecklistAnswer(ApiModel):
     is_done: bool
     omission_reason: ShortText = ""
+
+
+def expand_null_checklist(checklist: object) -> object:
+    """A patch names only the answers that it changes, so null becomes a null for each item."""
+    return dict.fromkeys(get_args(ChecklistItem)) if checklist is None else checklist
+
+
+ChecklistAnswers = dict[ChecklistItem, ChecklistAnswer | None]
+Checklist = Annotated[
+    ChecklistAnswers, BeforeValidator(expand_null_checklist, json_schema_input_type=ChecklistAnswers | None)
+]
 
 
 class TargetRange(ApiModel):
@@ -105,7 +116,7 @@ class ChartFields(ApiModel):
     lung_exam: ShortText = ""
     plan: LongText = ""
     consent_confirmed: bool = False
-    checklist: dict[ChecklistItem, ChecklistAnswer | None] = Field(default_factory=dict)
+    checklist: Checklist = Field(default_factory=dict)
 
     # Intra-op
     ecg_rhythm: EcgRhythm | None = None

@@ -1,11 +1,11 @@
 from reportlab.platypus import Flowable
 
-from tidemark.pdf.formatting import format_number, format_quantity
+from tidemark.pdf.formatting import format_quantity
 from tidemark.pdf.sections import build_section
 from tidemark.pdf.tables import Column, build_table
 from tidemark.pdf.theme import STRONG_STYLE
 from tidemark.records.chart_record import ChartRecord
-from tidemark.records.vital_formats import VITAL_FORMATS, format_reading
+from tidemark.records.vital_formats import VITAL_FORMATS, format_monitor_range, format_reading
 
 COLUMNS = (
     Column("Time"),
@@ -23,7 +23,7 @@ def build_corrections_section(record: ChartRecord) -> list[Flowable]:
             record.format_time(reading.column),
             VITAL_FORMATS[reading.kind].label,
             format_quantity(reading.monitor.value, VITAL_FORMATS[reading.kind].unit),
-            f"{format_number(reading.monitor.lowest)} to {format_number(reading.monitor.highest)}",
+            format_monitor_range(reading.monitor),
             "Artifact" if reading.is_artifact else format_reading(reading),
         ]
         for reading in record.chart.vital_readings

@@ -1,1 +1,0 @@
-"""Sends a chart and freezes its rate in one transaction."""

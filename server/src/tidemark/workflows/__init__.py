@@ -1,0 +1,1 @@
+"""The requests that change several features in one transaction."""
