@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "c51e7a90d3b6"
-down_revision = "84d0c7f2ab35"
+down_revision = "c52e9b7a41d0"
 
 
 def upgrade() -> None:
