@@ -9,6 +9,8 @@ from tidemark.appointments.models import Appointment
 from tidemark.offices.models import Office
 
 MAX_DAY_COUNT = 366
+# For a long range, the optimizer prefers the office index, which reads every appointment of every year.
+DATE_INDEX_HINT = "FORCE INDEX (ix_appointments_org_id_scheduled_start)"
 
 
 def build_date_range_filter(db: Session, first_date: date, last_date: date) -> ColumnElement[bool]:

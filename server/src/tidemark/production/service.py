@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session, contains_eager, load_only
 
 from tidemark.accounts.models import User
 from tidemark.accounts.service import list_users
-from tidemark.appointments.date_ranges import build_date_range_filter
+from tidemark.appointments.date_ranges import DATE_INDEX_HINT, build_date_range_filter
 from tidemark.appointments.models import Appointment, AppointmentStatus
 from tidemark.charts.models import Chart
 from tidemark.core.batches import split_into_batches
@@ -20,6 +20,7 @@ from tidemark.rates.pricing import CasePrice, count_units, price_cases
 
 class ProductionCase(NamedTuple):
     appointment: Appointment
+    patient_name: str
     provider_ids: list[UUID]
 
 
@@ -34,7 +35,7 @@ def load_worksheet(db: Session, filters: ProductionFilter) -> ProductionWorkshee
 
 def _list_cases(db: Session, filters: ProductionFilter) -> list[ProductionCase]:
     query = (
-        select(Appointment, Chart.fields["providerIds"])
+        select(Appointment, Patient.name, Chart.fields["providerIds"])
         .join(Appointment.patient)
         .join(Appointment.office)
         .outerjoin(Chart, Chart.id == Appointment.id)
@@ -46,9 +47,9 @@ def _list_cases(db: Session, filters: ProductionFilter) -> list[ProductionCase]:
                 Appointment.provider_ids,
                 Appointment.scheduled_start,
             ),
-            contains_eager(Appointment.patient).load_only(Patient.name),
             contains_eager(Appointment.office).load_only(Office.name, Office.timezone),
         )
+        .with_hint(Appointment, DATE_INDEX_HINT)
         .where(build_date_range_filter(db, filters.first_date, filters.last_date))
         .where(Appointment.status != AppointmentStatus.CANCELLED)
     )
@@ -56,8 +57,12 @@ def _list_cases(db: Session, filters: ProductionFilter) -> list[ProductionCase]:
         query = query.where(Appointment.office == get_record(db, Office, filters.office_id))
     # The chart names who worked the case, which can differ from who was scheduled.
     cases = [
-        ProductionCase(appointment, list(map(UUID, charted_ids)) if charted_ids else appointment.provider_ids)
-        for appointment, charted_ids in db.execute(query)
+        ProductionCase(
+            appointment,
+            patient_name,
+            list(map(UUID, charted_ids)) if charted_ids else appointment.provider_ids,
+        )
+        for appointment, patient_name, charted_ids in db.execute(query)
     ]
     if filters.provider_id is not None:
         provider = get_record(db, User, filters.provider_id)
@@ -75,7 +80,7 @@ def _build_line(case: ProductionCase, price: CasePrice, user_names: dict[UUID, s
         appointment_id=appointment.id,
         date=appointment.local_date,
         patient_id=appointment.patient_id,
-        patient_name=appointment.patient.name,
+        patient_name=case.patient_name,
         office_name=appointment.office.name,
         provider_names=[user_names[user_id] for user_id in case.provider_ids],
         payer_id=price.payer.id,

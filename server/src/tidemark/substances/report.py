@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session, defer, joinedload
 
 from tidemark.accounts.models import User
 from tidemark.accounts.service import list_users
-from tidemark.appointments.date_ranges import build_date_range_filter
+from tidemark.appointments.date_ranges import DATE_INDEX_HINT, build_date_range_filter
 from tidemark.appointments.models import Appointment
 from tidemark.charts.field_updates import get_fields
 from tidemark.charts.models import Chart
@@ -43,6 +43,7 @@ def _list_chart_ids(db: Session, log_filter: SubstanceLogFilter) -> Sequence[UUI
         select(Chart.id)
         .join(Appointment, Appointment.id == Chart.id)
         .join(Appointment.office)
+        .with_hint(Appointment, DATE_INDEX_HINT)
         .where(build_date_range_filter(db, log_filter.first_date, log_filter.last_date))
         .order_by(Appointment.scheduled_start, Appointment.id)
     )
