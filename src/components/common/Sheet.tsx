@@ -41,6 +41,7 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   const isMounted = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const showToast = useContext(ToastContext);
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -53,11 +54,14 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   // An Undo button left above the sheet's controls could remove an entry by accident.
   useEffect(() => showToast?.(null), [showToast]);
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     isMounted.current = true;
     return () => {
       isMounted.current = false;
+      // The library leaves a sheet on screen if it is unmounted before its opening animation starts.
+      modal?.dismiss();
     };
   }, []);
 
@@ -90,9 +94,12 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             stickyHeaderIndices={header ? [0] : undefined}
+            onScroll={
+              header ? event => setIsScrolled(event.nativeEvent.contentOffset.y > 0) : undefined
+            }
             onContentSizeChange={(_, height) => setContentHeight(height)}
           >
-            <View style={styles.header}>
+            <View style={[styles.header, isScrolled && styles.dividedHeader]}>
               {header ?? <SheetTitle title={title} subtitle={subtitle} />}
             </View>
             <Stack
@@ -179,6 +186,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,
   },
+  dividedHeader: { boxShadow: `0 1px 0 ${colors.border}` },
   content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   title: { flexGrow: 1, flexShrink: 1 },
   footer: {
