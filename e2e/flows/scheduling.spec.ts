@@ -44,7 +44,7 @@ test('two people editing one appointment keep both changes', async ({ app, pract
 
   await practice.callApi('PATCH', path, { dentist: 'Dr. Lee' });
   await app.pressButtons('Save');
-  await expect(app.getText(/^Dentist: Dr\. Lee/)).toBeVisible();
+  await expect(app.getText(/^Dentist: Dr\. Lee/)).toBeInViewport();
   await app.pressButtons('Save');
 
   await expect(app.getText('Appointment saved')).toBeVisible();
@@ -52,6 +52,18 @@ test('two people editing one appointment keep both changes', async ({ app, pract
     dentist: 'Dr. Lee',
     depositCents: 120050,
   });
+});
+
+test('saving an invalid form scrolls to its first invalid field', async ({ app, practice }) => {
+  await practice.getOffice();
+  await app.signIn(practice.members.officeStaff.user.email);
+  await app.pressButtons('Book appointment');
+  await app.getField('Deposit').fill('abc');
+  await expect(app.getButton('Patient: Choose')).not.toBeInViewport();
+
+  await app.pressButtons('Save');
+
+  await expect(app.getButton('Patient: Choose')).toBeInViewport();
 });
 
 test('a deleted appointment leaves the calendar after confirmation', async ({ app, practice }) => {

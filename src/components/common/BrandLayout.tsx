@@ -17,8 +17,8 @@ import { AppText } from './AppText';
 import { Stack } from './Layout';
 import { Logo } from './Logo';
 
-const BREATH_WIDTH = 98;
-const BREATH_PATH =
+const WAVEFORM_PERIOD_WIDTH = 98;
+const WAVEFORM_PERIOD_PATH =
   'h24c3 0 4-2 4.5-5l4.5-25c.7-4 3-6 7-6.6l33-6c3-.5 4 .8 4.4 3.6l4.6 34c.5 3.5 2 5 5 5h11';
 const COMPACT_HEIGHT = 700;
 
@@ -58,7 +58,7 @@ export function BrandLayout({ children }: { children: ReactNode }) {
           {!isCompact && (
             <Svg width={width} height={50}>
               <Path
-                d={`M0 47${BREATH_PATH.repeat(Math.ceil(width / BREATH_WIDTH))}`}
+                d={`M0 47${WAVEFORM_PERIOD_PATH.repeat(Math.ceil(width / WAVEFORM_PERIOD_WIDTH))}`}
                 fill="none"
                 stroke={colors.brandFaint}
                 strokeWidth={2.5}

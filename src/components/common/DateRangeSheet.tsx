@@ -27,8 +27,6 @@ import { PagerRow } from './PagerRow';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
-const MAX_WEEK_COUNT = 6;
-
 interface DateRangeSheetProps {
   value: DateRange;
   onChange: (range: DateRange) => void;
@@ -117,9 +115,7 @@ export function DateRangeSheet({ value, onChange, onClose }: DateRangeSheetProps
           title={formatDate(month, 'monthAndYear')}
           onStep={step => setMonth(addMonths(month, step))}
         />
-        <Stack style={styles.grid}>
-          <MonthGrid month={month} renderDay={renderDay} />
-        </Stack>
+        <MonthGrid month={month} renderDay={renderDay} hasFixedHeight />
       </Stack>
     </Sheet>
   );
@@ -128,7 +124,6 @@ export function DateRangeSheet({ value, onChange, onClose }: DateRangeSheetProps
 const styles = StyleSheet.create({
   presets: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
   presetsContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  grid: { minHeight: MAX_WEEK_COUNT * (sizes.touchTarget + spacing.xs) + spacing.xl },
   day: {
     height: sizes.touchTarget,
     borderRadius: radii.button,

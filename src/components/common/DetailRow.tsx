@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/metrics';
 
 import { AppText } from './AppText';
-import { Row } from './Layout';
+import { layoutStyles, Row } from './Layout';
 
 /** A read-only label and value. It renders nothing without a value. */
 export function DetailRow({ label, value }: { label: string; value: string | null | undefined }) {
@@ -11,9 +11,9 @@ export function DetailRow({ label, value }: { label: string; value: string | nul
     return null;
   }
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap justify="space-between" align="flex-start" style={styles.row}>
       <AppText color="muted">{label}</AppText>
-      <AppText align="right" style={styles.value}>
+      <AppText align="right" style={layoutStyles.shrink}>
         {value}
       </AppText>
     </Row>
@@ -22,5 +22,4 @@ export function DetailRow({ label, value }: { label: string; value: string | nul
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.lg, rowGap: 0 },
-  value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,11 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, type ReactNode, useContext, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../styles/colors';
+import { spacing } from '../../styles/metrics';
 
 import { AppText } from './AppText';
-import { layoutStyles, Row, Stack } from './Layout';
+import { layoutStyles, Row } from './Layout';
+
+/** Collects the view of each field that shows an error, so that its form can scroll to it. */
+export const InvalidFieldsContext = createContext<Set<View> | null>(null);
 
 export interface FieldProps {
   label: string;
@@ -23,8 +27,21 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }) {
+  const invalidFields = useContext(InvalidFieldsContext);
+  const viewRef = useRef<View>(null);
+
+  useLayoutEffect(() => {
+    const view = viewRef.current;
+    if (error && view) {
+      invalidFields?.add(view);
+      return () => {
+        invalidFields?.delete(view);
+      };
+    }
+  }, [error, invalidFields]);
+
   return (
-    <Stack gap="xs">
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
         <AppText variant="detail" weight="semibold" color="muted">
           {label}
@@ -37,7 +54,7 @@ export function Field({
           {hint}
         </AppText>
       )}
-    </Stack>
+    </View>
   );
 }
 
@@ -53,5 +70,6 @@ export function FieldError({ message }: { message: string }) {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
   errorIcon: { marginTop: 2 },
 });

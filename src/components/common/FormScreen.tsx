@@ -1,12 +1,16 @@
 import { type FormikContextType, FormikProvider } from 'formik';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+
+import { hasErrorCode } from '../../network/apiError';
 
 import { Button } from './Button';
-import { FieldError } from './Field';
+import { FieldError, InvalidFieldsContext } from './Field';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { Screen, ScreenContent, ScreenFooter } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import { useContentScrolling } from './useContentScrolling';
 
 interface FormScreenProps<Values> {
   title: string;
@@ -28,6 +32,23 @@ export function FormScreen<Values>({
   children,
 }: FormScreenProps<Values>) {
   const { t } = useTranslation();
+  const { scrollRef, contentRef, scrollToTopmostView } = useContentScrolling();
+  const [invalidFields] = useState(() => new Set<View>());
+
+  const scrollToError = useEffectEvent(() => {
+    if (!form.isValid) {
+      void scrollToTopmostView([...invalidFields]);
+    } else if (hasErrorCode(form.saveError, 'versionConflict')) {
+      // A form lists the other person's changes above its fields.
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  });
+  useEffect(() => {
+    if (form.submitCount > 0 && !form.isSubmitting) {
+      scrollToError();
+    }
+  }, [form.isSubmitting, form.submitCount]);
+
   return (
     <FormikProvider value={form}>
       <Screen
@@ -46,7 +67,9 @@ export function FormScreen<Values>({
           </ScreenFooter>
         }
       >
-        <ScreenContent>{children}</ScreenContent>
+        <ScreenContent scrollRef={scrollRef} contentRef={contentRef}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </ScreenContent>
       </Screen>
     </FormikProvider>
   );

@@ -51,16 +51,12 @@ export function MonthCalendar({ value, onChange, providerId = null }: MonthCalen
         unit="month"
         onStep={step => setMonth(addMonths(month, step))}
       />
-      <Stack style={styles.grid}>
-        <MonthGrid month={month} renderDay={renderDay} />
-      </Stack>
+      <MonthGrid month={month} renderDay={renderDay} hasFixedHeight />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  // Room for six weeks, so that the month buttons stay in place.
-  grid: { minHeight: 6 * (sizes.touchTarget + spacing.xs) + spacing.xl },
   day: {
     height: sizes.touchTarget,
     alignItems: 'center',

@@ -56,6 +56,7 @@ export function PagedList<Item extends { id: string | number }>({
           }
           refreshControl={<PullToRefresh onRefresh={query.refetch} />}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={[layoutStyles.scrollContent, styles.content]}
         />
       )}

@@ -41,7 +41,7 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
   );
 }
 
-/** What stands in for a query that has no data. */
+/** The skeleton, or the error with Retry, for a query that has no data. */
 export function QueryPlaceholder({
   query,
   skeleton = <CardListSkeleton />,

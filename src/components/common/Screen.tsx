@@ -33,19 +33,22 @@ export function Screen({ header, footer, children }: ScreenProps) {
 interface ScreenContentProps {
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScrollView>;
+  contentRef?: Ref<View>;
   children: ReactNode;
 }
 
 /** A screen's scrolling body: a centered column of cards. */
-export function ScreenContent({ onRefresh, scrollRef, children }: ScreenContentProps) {
+export function ScreenContent({ onRefresh, scrollRef, contentRef, children }: ScreenContentProps) {
   return (
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layoutStyles.scrollContent}
+      contentContainerStyle={styles.scrollContainer}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
     >
-      {children}
+      <View ref={contentRef} collapsable={false} style={layoutStyles.scrollContent}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -89,6 +92,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  scrollContainer: { flexGrow: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   footerContent: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 });

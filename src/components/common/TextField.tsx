@@ -16,6 +16,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
   /** Draws the focus border on a field that the app's own keypad is filling. */
   isActive?: boolean;
+  /** Draws the error border on a field whose error message is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
 export function TextField({
@@ -26,6 +28,7 @@ export function TextField({
   icon: Icon,
   trailing,
   isActive,
+  isInvalid,
   onFocus,
   onBlur,
   style,
@@ -41,7 +44,7 @@ export function TextField({
         style={[
           inputStyles.box,
           (isActive ?? isFocused) && inputStyles.focused,
-          !!error && inputStyles.invalid,
+          (isInvalid || !!error) && inputStyles.invalid,
           inputProps.readOnly && inputStyles.readOnly,
         ]}
       >

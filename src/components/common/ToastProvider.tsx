@@ -20,7 +20,7 @@ const LONG_DURATION_MS = 7000;
 const BOTTOM_OFFSET = 112;
 
 interface ToastProviderProps {
-  /** Holds a toast back, unannounced, while someone other than staff may have the device. */
+  /** Defers a toast and its announcement while someone other than staff may have the device. */
   isHidden?: boolean;
   children: ReactNode;
 }

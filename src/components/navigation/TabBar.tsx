@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasPermission } from '../../domain/permissions';
 import { useActiveCase } from '../../hooks/useActiveCase';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { layoutStyles, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
 
 import { ActiveCaseBar } from './ActiveCaseBar';
 import { TABS } from './tabs';
@@ -22,9 +24,15 @@ export function TabBar() {
   const currentName = useRoute().name;
   const { role } = useCurrentUser();
   const activeCase = useActiveCase();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTablet = useIsTablet();
   const paddingBottom = useSafeAreaInsets().bottom;
   const tabs = TABS.filter(({ permission }) => !permission || hasPermission(role, permission));
 
+  // Above a phone's keyboard, the bar would leave almost no room for search results.
+  if (isKeyboardVisible && !isTablet) {
+    return null;
+  }
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {activeCase && <ActiveCaseBar key={activeCase.id} scheduledCase={activeCase} />}

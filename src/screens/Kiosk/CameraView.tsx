@@ -72,7 +72,7 @@ export function CameraView({ title, onAccept, onPickFile, onClose }: CameraViewP
   return (
     <View style={StyleSheet.absoluteFill}>
       <Screen header={header} footer={footer}>
-        <Stack fill align="center" justify="center" style={styles.picture}>
+        <Stack fill align="center" justify="center" style={styles.preview}>
           {photo ? (
             <PhotoImage base64={photo} resizeMode="contain" style={StyleSheet.absoluteFill} />
           ) : (
@@ -89,7 +89,7 @@ export function CameraView({ title, onAccept, onPickFile, onClose }: CameraViewP
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.lg },
-  picture: { overflow: 'hidden', backgroundColor: colors.dark },
+  preview: { overflow: 'hidden', backgroundColor: colors.dark },
   frame: {
     width: '88%',
     maxWidth: 720,

@@ -8,6 +8,7 @@ import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { layoutStyles, Row, Stack } from '../../components/common/Layout';
 import { HeaderSurface } from '../../components/common/ScreenHeader';
+import { useIsKeyboardVisible } from '../../components/common/useIsKeyboardVisible';
 import { INTAKE_STEPS, type IntakeLanguage, type LocalIntake } from '../../domain/intake/types';
 import { spacing } from '../../styles/metrics';
 
@@ -21,6 +22,7 @@ interface KioskHeaderProps {
 
 export function KioskHeader({ intake, onLanguageChange, onExit }: KioskHeaderProps) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const otherLanguage = intake.language === 'en' ? 'es' : 'en';
   const stepIndex = INTAKE_STEPS.indexOf(intake.step);
 
@@ -45,12 +47,13 @@ export function KioskHeader({ intake, onLanguageChange, onExit }: KioskHeaderPro
             onPress={() => onLanguageChange(otherLanguage)}
           />
         </Row>
-        <Stepper stepCount={INTAKE_STEPS.length} currentIndex={stepIndex} />
+        {/* A small phone needs this space for the field being typed in. */}
+        {!isKeyboardVisible && <Stepper stepCount={INTAKE_STEPS.length} currentIndex={stepIndex} />}
       </Stack>
     </HeaderSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: { paddingTop: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  titleRow: { paddingVertical: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.lg },
 });

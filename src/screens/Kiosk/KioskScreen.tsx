@@ -1,15 +1,15 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ConfirmationProvider } from '../../components/common/ConfirmationProvider';
 import { layoutStyles } from '../../components/common/Layout';
-import { Screen } from '../../components/common/Screen';
+import { Screen, ScreenContent } from '../../components/common/Screen';
+import { useContentScrolling } from '../../components/common/useContentScrolling';
+import { useBackButtonOverride } from '../../components/navigation/useBackButtonOverride';
 import type { LocalIntake } from '../../domain/intake/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useRuntime } from '../../hooks/useRuntime';
-import { spacing } from '../../styles/metrics';
 
 import { CameraView } from './CameraView';
 import { KioskContext } from './kioskContext';
@@ -42,28 +42,15 @@ export function KioskScreen({ initialDraft, isCovered }: KioskScreenProps) {
   );
 }
 
-/** Keeps Android's back button from reaching the staff screens beneath the kiosk. */
-function useKioskBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(() => {
-    onPress();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () => handlePress()).remove;
-    }
-  }, []);
-}
-
 function KioskContent({ form, isCovered }: { form: KioskForm; isCovered: boolean }) {
   const { t } = useTranslation();
   const { kiosk } = useRuntime();
   const requestConfirmation = useConfirmation();
   const photos = usePhotoCapture(form);
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollRef, contentRef, scrollToTopmostView } = useContentScrolling();
   const { intake } = form;
   const { cameraSlot } = photos;
+  const scrollToField = (field: View) => scrollToTopmostView([field]);
 
   async function confirmExit() {
     const isConfirmed = await requestConfirmation({
@@ -78,15 +65,7 @@ function KioskContent({ form, isCovered }: { form: KioskForm; isCovered: boolean
     }
   }
 
-  function scrollToField(field: View) {
-    if (contentRef.current) {
-      field.measureLayout(contentRef.current, (_left, top) =>
-        scrollRef.current?.scrollTo({ y: top - spacing.lg }),
-      );
-    }
-  }
-
-  useKioskBackButton(() => {
+  useBackButtonOverride(() => {
     if (cameraSlot) {
       photos.closeCamera();
     } else if (intake.step === 'signer') {
@@ -105,11 +84,9 @@ function KioskContent({ form, isCovered }: { form: KioskForm; isCovered: boolean
           }
           footer={<KioskFooter form={form} />}
         >
-          <ScrollView key={intake.step} ref={scrollRef} keyboardShouldPersistTaps="handled">
-            <View ref={contentRef} collapsable={false} style={layoutStyles.scrollContent}>
-              <StepCard />
-            </View>
-          </ScrollView>
+          <ScreenContent key={intake.step} scrollRef={scrollRef} contentRef={contentRef}>
+            <StepCard />
+          </ScreenContent>
         </Screen>
       </View>
       {cameraSlot && !isCovered && (

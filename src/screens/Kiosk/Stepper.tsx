@@ -38,7 +38,7 @@ export function Stepper({ stepCount, currentIndex }: { stepCount: number; curren
 }
 
 const styles = StyleSheet.create({
-  stepper: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  stepper: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   line: { flex: 1, height: 2, backgroundColor: colors.border },
   reachedLine: { backgroundColor: colors.brand },
   circle: {

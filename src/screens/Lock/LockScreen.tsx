@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { BrandLayout } from '../../components/common/BrandLayout';
 import { Button } from '../../components/common/Button';
@@ -10,22 +10,12 @@ import { Card } from '../../components/common/Card';
 import { FieldError } from '../../components/common/Field';
 import { LockHeading } from '../../components/lock/LockHeading';
 import { UNLOCK_ICONS } from '../../components/lock/unlockIcons';
+import { useBackButtonOverride } from '../../components/navigation/useBackButtonOverride';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useStoreSelector } from '../../hooks/useStore';
 import { useUnlockMethod } from '../../hooks/useUnlockMethod';
 import { ApiError, getErrorMessage } from '../../network/apiError';
-
-/** Keeps the keyboard and Android's back button from reaching the screens beneath the lock. */
-function useBlockedInput(): void {
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS === 'android') {
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => true);
-      return () => listener.remove();
-    }
-  }, []);
-}
 
 export function LockScreen() {
   const { t } = useTranslation();
@@ -42,7 +32,9 @@ export function LockScreen() {
     mutationFn: () => session.unlockSession(),
   });
 
-  useBlockedInput();
+  // Neither the back button nor the keyboard may reach the screens beneath the lock.
+  useBackButtonOverride();
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (isPromptDue) {
       unlockSession();

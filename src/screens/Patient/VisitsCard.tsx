@@ -5,9 +5,8 @@ import { PatientDrawer } from '../../components/case/PatientDrawer';
 import { StatusPill } from '../../components/case/StatusPill';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { CardPlaceholder } from '../../components/common/CardPlaceholder';
 import { ListRow, RowList } from '../../components/common/ListRow';
-import { QueryPlaceholder } from '../../components/common/QueryView';
-import { CardListSkeleton } from '../../components/common/Skeleton';
 import { getCaseDate } from '../../domain/cases';
 import { formatDate } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
@@ -23,9 +22,7 @@ export function VisitsCard({ patientId }: { patientId: string }) {
 
   return (
     <Card title={t('patients.visits')} gap="xs">
-      {!visits && (
-        <QueryPlaceholder query={visitsQuery} skeleton={<CardListSkeleton cardCount={1} />} />
-      )}
+      {!visits && <CardPlaceholder query={visitsQuery} />}
       {visits?.length === 0 && <AppText color="muted">{t('patients.noVisits')}</AppText>}
       <RowList>
         {visits?.map(visit => (

@@ -6,6 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Row, Stack } from '../../components/common/Layout';
 import { TextField } from '../../components/common/TextField';
+import { useBackButtonOverride } from '../../components/navigation/useBackButtonOverride';
 import type { Schemas } from '../../domain/types';
 import { useRequestCode, useVerifyCode } from '../../hooks/useEmailSignIn';
 import { getErrorMessage, isRefusal } from '../../network/apiError';
@@ -26,6 +27,8 @@ export function CodeStep({ email, onVerified, onBack }: CodeStepProps) {
   const resend = useRequestCode();
   const error = verification.error ?? resend.error;
   const canRetry = verification.isError && !isRefusal(verification.error);
+
+  useBackButtonOverride(onBack);
 
   function verifyCode(digits: string) {
     resend.reset();

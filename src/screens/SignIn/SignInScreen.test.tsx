@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/platform';
 import {
@@ -50,6 +51,21 @@ describe('email', () => {
     expect(api.listBodies('POST /auth/email/verify')).toMatchObject([
       { email: 'ana@example.com', code: '123456' },
     ]);
+  });
+
+  test("Android's back button returns from the code to the email", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderApp(platform);
+    fireEvent.changeText(await screen.findByLabelText('Work email'), 'ana@example.com');
+    const operatingSystem = jest.replaceProperty(Platform, 'OS', 'android');
+    await pressButton('Email me a code');
+    await screen.findByLabelText('Sign-in code');
+    operatingSystem.restore();
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.getByLabelText('Work email')).toHaveDisplayValue('ana@example.com');
   });
 
   test('a resend has a new request id', async () => {

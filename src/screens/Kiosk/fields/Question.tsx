@@ -32,12 +32,12 @@ export function Question({ name, label, hint, isErrorHidden, children }: Questio
   const error = useFieldError(name);
   const viewRef = useRef<View>(null);
 
-  const revealFirstError = useEffectEvent(() => {
+  const scrollToFirstError = useEffectEvent(() => {
     if (error && viewRef.current && Object.keys(errors)[0] === name) {
       scrollToField(viewRef.current);
     }
   });
-  useEffect(() => revealFirstError(), [submitCount]);
+  useEffect(() => scrollToFirstError(), [submitCount]);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.question}>

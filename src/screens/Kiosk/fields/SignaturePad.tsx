@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
+import { FieldError } from '../../../components/common/Field';
 import {
   buildSignaturePath,
   SIGNATURE_HEIGHT,
@@ -11,7 +12,7 @@ import {
 } from '../../../domain/intake/signature';
 import type { SignaturePoint, SignatureStroke } from '../../../domain/intake/types';
 import { colors } from '../../../styles/colors';
-import { radii } from '../../../styles/metrics';
+import { radii, spacing } from '../../../styles/metrics';
 
 const BASELINE_PATH = 'M32 240H568M36 204l20 20m0-20l-20 20';
 
@@ -36,10 +37,11 @@ export function SignatureDrawing({ strokes }: { strokes: SignatureStroke[] }) {
 interface SignaturePadProps {
   label: string;
   strokes: SignatureStroke[];
+  error?: string;
   onChange: (strokes: SignatureStroke[]) => void;
 }
 
-export function SignaturePad({ label, strokes, onChange }: SignaturePadProps) {
+export function SignaturePad({ label, strokes, error, onChange }: SignaturePadProps) {
   const padWidth = useRef(SIGNATURE_WIDTH);
   // Touch events can arrive faster than renders, so the ref holds every point and the state draws them.
   const points = useRef<SignatureStroke>([]);
@@ -71,18 +73,25 @@ export function SignaturePad({ label, strokes, onChange }: SignaturePadProps) {
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        collapsable={false}
-        onLayout={event => (padWidth.current = event.nativeEvent.layout.width)}
-        style={styles.pad}
-      >
-        <SignatureDrawing strokes={[...strokes, activeStroke]} />
-      </View>
-    </GestureDetector>
+    <View>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          onLayout={event => (padWidth.current = event.nativeEvent.layout.width)}
+          style={[styles.pad, !!error && styles.invalid]}
+        >
+          <SignatureDrawing strokes={[...strokes, activeStroke]} />
+        </View>
+      </GestureDetector>
+      {!!error && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -93,5 +102,14 @@ const styles = StyleSheet.create({
     borderColor: colors.brand,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.danger },
+  // Out of the layout flow, so that the pad does not move when the first stroke clears the error.
+  error: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    pointerEvents: 'none',
   },
 });

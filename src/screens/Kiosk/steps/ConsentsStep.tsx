@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { CheckRow } from '../../../components/common/CheckRow';
-import { FieldError } from '../../../components/common/Field';
 import { Divider, Row, Stack } from '../../../components/common/Layout';
 import { toggleItem } from '../../../domain/collections';
 import { getSignerName, listConsents } from '../../../domain/intake/drafts';
@@ -38,15 +37,14 @@ export function ConsentsStep() {
         name="signature"
         label={t('kiosk.consents.sign')}
         hint={t('kiosk.consents.signHint')}
-        // Above the pad, the error would move the pad when it disappears after the first stroke.
         isErrorHidden
       >
         <SignaturePad
           label={t('kiosk.consents.pad')}
           strokes={values.signature}
+          error={signatureError}
           onChange={signature => setValues({ signature })}
         />
-        {!!signatureError && <FieldError message={signatureError} />}
         <Row>
           <Stack fill>
             <AppText variant="strong">{getSignerName(values)}</AppText>

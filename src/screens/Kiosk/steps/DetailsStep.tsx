@@ -19,7 +19,7 @@ const WEIGHT_UNITS = ['lb', 'kg'] as const;
 
 export function DetailsStep() {
   const { t } = useTranslation();
-  const { values, setValues } = useKiosk();
+  const { values, errors, setValues } = useKiosk();
 
   return (
     <>
@@ -39,6 +39,7 @@ export function DetailsStep() {
                 placeholder={t(`kiosk.details.placeholders.${name}`)}
                 inputMode="numeric"
                 maxLength={maxLength}
+                isInvalid={!!errors.birthYear}
                 value={values[name]}
                 onChangeText={text => setValues({ [name]: text })}
               />
@@ -60,6 +61,7 @@ export function DetailsStep() {
             label={t('kiosk.details.weight')}
             isLabelHidden
             inputMode="decimal"
+            isInvalid={!!errors.weight}
             value={values.weight}
             onChangeText={weight => setValues({ weight })}
           />

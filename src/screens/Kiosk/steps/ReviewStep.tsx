@@ -10,6 +10,7 @@ import { buildAnswers } from '../../../domain/intake/submission';
 import { type IntakeStep, PHOTO_SLOTS } from '../../../domain/intake/types';
 import { joinDetails } from '../../../domain/text';
 import { parseWeight } from '../../../domain/weight';
+import { spacing } from '../../../styles/metrics';
 import { PhotoThumbnail } from '../fields/PhotoImage';
 import { SignatureDrawing } from '../fields/SignaturePad';
 import { useKiosk } from '../kioskContext';
@@ -120,6 +121,7 @@ function ReviewSection({ step, isEmpty, children }: ReviewSectionProps) {
           variant="link"
           isCompact
           onPress={() => editStep(step)}
+          style={styles.editButton}
         />
       </Row>
       {isEmpty && <AppText color="muted">{t('kiosk.review.none')}</AppText>}
@@ -145,5 +147,6 @@ function ReviewItem({
 }
 
 const styles = StyleSheet.create({
+  editButton: { marginRight: -spacing.md },
   signature: { width: 180 },
 });
