@@ -6,6 +6,7 @@ import { formatDate } from '../../domain/dates';
 import type { ScheduledCase } from '../../domain/types';
 import { useConsiderations } from '../../hooks/useConsiderations';
 import { usePermission } from '../../hooks/useCurrentUser';
+import { useLocalIntake } from '../../hooks/useIntake';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -18,6 +19,7 @@ import { BulletSections } from './BulletSections';
 import { ConsiderationsLink } from './ConsiderationsLink';
 import { DobBanner } from './DobBanner';
 import { MedicationTable } from './MedicationTable';
+import { UnsyncedIntakeBanner } from './UnsyncedIntakeBanner';
 
 /** Shows the considerations in full until anesthesia starts, and as a link afterwards. */
 export function ConsiderationsCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
@@ -42,6 +44,7 @@ function FullCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
   const navigation = useNavigation();
   const canApprove = usePermission('signCharts');
   const query = useConsiderations(scheduledCase);
+  const hasUnsyncedIntake = !!useLocalIntake(scheduledCase.patientId)?.submission;
 
   if (query.data === undefined) {
     return (
@@ -61,7 +64,8 @@ function FullCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
       <QueryView query={query}>
         {considerations => (
           <>
-            {intakeId === null && (
+            {hasUnsyncedIntake && <UnsyncedIntakeBanner />}
+            {intakeId === null && !hasUnsyncedIntake && (
               <AppText variant="detail" color="muted">
                 {t('considerations.noIntakeMessage')}
               </AppText>

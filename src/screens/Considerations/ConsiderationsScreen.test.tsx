@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCase, buildUser } from '../../../test/fixtures';
 import { buildConsiderations } from '../../../test/fixtures/considerations';
+import { buildSignedDraft } from '../../../test/fixtures/intake';
 import { createPracticeApi, pressButton, renderSignedInApp } from '../../../test/renderApp';
 import type { Considerations } from '../../domain/considerations';
 import type { Role } from '../../domain/types';
+import * as runtimeModule from '../../services/runtime';
 
 const APPROVAL_ROUTE = 'POST /appointments/case-1/considerations/approve';
 
@@ -60,4 +62,25 @@ test("another patient's considerations are never shown", async () => {
 
   expect(await screen.findByText(/^This appointment now has another patient/)).toBeVisible();
   expect(screen.queryByText('Lisinopril')).toBeNull();
+});
+
+describe('a signed intake that has not uploaded', () => {
+  beforeEach(async () => {
+    const createRuntime = jest.spyOn(runtimeModule, 'createRuntime');
+    const api = await openDrawer('anesAssistant');
+    api.stallRequests('POST /intakes');
+    const { intakeQueue } = createRuntime.mock.results.at(-1).value;
+    await act(() => intakeQueue.submitDraft(buildSignedDraft()));
+  });
+
+  test('the drawer says that the considerations omit it', async () => {
+    expect(await screen.findByText("The new intake isn't included yet")).toBeVisible();
+  });
+
+  test('the considerations screen shows it', async () => {
+    await pressButton('Open considerations');
+
+    await screen.findByText('Not yet approved by a provider.');
+    expect(screen.getByText('Elena Torres (mother)')).toBeVisible();
+  });
 });

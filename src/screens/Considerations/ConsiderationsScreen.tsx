@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { BulletSections } from '../../components/considerations/BulletSections';
 import { DobBanner } from '../../components/considerations/DobBanner';
 import { MedicationTable } from '../../components/considerations/MedicationTable';
+import { UnsyncedIntakeBanner } from '../../components/considerations/UnsyncedIntakeBanner';
 import { IntakeCard } from '../../components/intake/IntakeCard';
 import { formatAge, getCaseDate } from '../../domain/cases';
 import type { ConsiderationBullet, ConsiderationMedication } from '../../domain/considerations';
@@ -17,6 +18,7 @@ import { joinDetails } from '../../domain/text';
 import type { ScheduledCase } from '../../domain/types';
 import { useConsiderations } from '../../hooks/useConsiderations';
 import { usePermission } from '../../hooks/useCurrentUser';
+import { useLocalIntake } from '../../hooks/useIntake';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 import { ApprovalFooter } from './ApprovalFooter';
@@ -31,6 +33,7 @@ export function ConsiderationsScreen({
   const { scheduledCase } = route.params;
   const { patient } = scheduledCase;
   const query = useConsiderations(scheduledCase);
+  const hasUnsyncedIntake = !!useLocalIntake(patient.id)?.submission;
   const isOnline = useIsOnline();
   const canEdit = usePermission('signCharts') && isOnline;
   const age = query.data && formatAge(query.data.dob, getCaseDate(scheduledCase));
@@ -62,9 +65,14 @@ export function ConsiderationsScreen({
       <QueryView query={query}>
         {considerations => (
           <ScreenContent onRefresh={query.refetch}>
-            <StatusCard considerations={considerations} timezone={scheduledCase.office.timezone} />
+            <StatusCard
+              hasUnsyncedIntake={hasUnsyncedIntake}
+              considerations={considerations}
+              timezone={scheduledCase.office.timezone}
+            />
             <DobBanner considerations={considerations} />
-            {considerations.intakeId === null && (
+            {hasUnsyncedIntake && <UnsyncedIntakeBanner />}
+            {(considerations.intakeId === null || hasUnsyncedIntake) && (
               <IntakeCard patient={patient} scheduledCase={scheduledCase} />
             )}
             {(considerations.sections.length > 0 || canEdit) && (

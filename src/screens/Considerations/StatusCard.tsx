@@ -12,9 +12,10 @@ import { formatTime } from '../../domain/time';
 interface StatusCardProps {
   considerations: Considerations;
   timezone: string;
+  hasUnsyncedIntake: boolean;
 }
 
-export function StatusCard({ considerations, timezone }: StatusCardProps) {
+export function StatusCard({ considerations, timezone, hasUnsyncedIntake }: StatusCardProps) {
   const { t } = useTranslation();
   const { status, approval, intakeSignedOn } = considerations;
   const approvalText = approval
@@ -37,9 +38,11 @@ export function StatusCard({ considerations, timezone }: StatusCardProps) {
             {t(`considerations.status.${status}`)}
           </AppText>
           <AppText variant="detail">{approvalText}</AppText>
-          <AppText variant="detail" color="muted">
-            {sourceText}
-          </AppText>
+          {!hasUnsyncedIntake && (
+            <AppText variant="detail" color="muted">
+              {sourceText}
+            </AppText>
+          )}
         </Stack>
       </Row>
     </Card>
