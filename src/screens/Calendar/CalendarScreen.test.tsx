@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import moment from 'moment-timezone';
 
 import { buildCase, buildOffice, buildSchedule, buildUser } from '../../../test/fixtures';
@@ -56,6 +56,23 @@ test("office staff get the last visit's summary instead of its chart", async () 
   await pressButton(/Dec 14, 2026/);
 
   expect(await screen.findByText('Crowns')).toBeVisible();
+});
+
+test('the drawer of a case that moved to another day stays closed on that day', async () => {
+  const api = createPracticeApi({ cases: [buildCase()] });
+  const platform = await renderSignedInApp();
+  await pressButton(/Maya Torres/);
+  api.setResponse('GET /schedule', ({ params }) =>
+    params.date === '2027-01-13' ? buildSchedule(buildCase()) : buildSchedule(),
+  );
+  await act(async () => platform.setOnline(false));
+  await act(async () => platform.setOnline(true));
+  await screen.findByText('No appointments — add one.');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Wednesday, January 13' }));
+
+  await screen.findAllByText('Maya Torres');
+  expect(screen.queryByText('Start chart')).toBeNull();
 });
 
 test.each([

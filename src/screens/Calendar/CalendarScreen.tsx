@@ -12,7 +12,7 @@ import { MonthView } from './MonthView';
 
 export function CalendarScreen() {
   const [view, setView] = useState<CalendarView>('day');
-  const { selectDate } = useCalendarSelection();
+  const { date: selectedDate, selectDate } = useCalendarSelection();
 
   function openDay(date: LocalDate) {
     selectDate(date);
@@ -24,7 +24,7 @@ export function CalendarScreen() {
       header={<CalendarHeader view={view} onChangeView={setView} onOpenDay={openDay} />}
       footer={<TabBar />}
     >
-      {view === 'day' ? <DayView /> : <MonthView onOpenDay={openDay} />}
+      {view === 'day' ? <DayView key={selectedDate} /> : <MonthView onOpenDay={openDay} />}
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function CaseCard({
     <Touchable onPress={onPress}>
       <Card style={[styles.card, isCaseRunning(scheduledCase) && styles.running]}>
         <Stack style={styles.time}>
-          <AppText variant="strong" color={textColor}>
+          <AppText variant="strong" color={textColor} isDense>
             {formatShortTime(scheduledStart, office.timezone)}
           </AppText>
           <AppText variant="caption" color="muted">
@@ -40,11 +40,11 @@ export function CaseCard({
           </AppText>
         </Stack>
         <Stack fill style={styles.body}>
-          <Row align="flex-start">
+          <Row wrap justify="space-between" style={styles.title}>
             <AppText
               variant="strong"
               color={textColor}
-              style={[layoutStyles.fill, isCancelled && styles.cancelled]}
+              style={[layoutStyles.shrink, isCancelled && styles.cancelled]}
             >
               {patient.name}
             </AppText>
@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
   },
   running: { borderColor: colors.brand },
-  time: { minWidth: 44 },
+  time: { minWidth: 46 },
+  title: { rowGap: 2 },
   body: { rowGap: 2 },
   cancelled: { textDecorationLine: 'line-through' },
   badges: { rowGap: spacing.xs },

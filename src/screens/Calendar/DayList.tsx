@@ -23,7 +23,6 @@ interface DayListProps {
 export function DayList({ date, offices, maxColumnCount, onOpenCase, onRefresh }: DayListProps) {
   const isTablet = useIsTablet();
   const columnCount = Math.max(1, Math.min(offices.length, maxColumnCount));
-  const hasColumns = columnCount > 1;
 
   return (
     <FlatList
@@ -49,17 +48,12 @@ export function DayList({ date, offices, maxColumnCount, onOpenCase, onRefresh }
       }
       ListEmptyComponent={<EmptyDay />}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      contentContainerStyle={[
-        layoutStyles.scrollContent,
-        styles.content,
-        hasColumns && styles.wideContent,
-      ]}
+      contentContainerStyle={[layoutStyles.scrollContent, styles.content]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.sm },
-  wideContent: { maxWidth: '100%' },
+  content: { maxWidth: '100%', paddingHorizontal: spacing.sm },
   column: { paddingHorizontal: spacing.sm },
 });

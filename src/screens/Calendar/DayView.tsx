@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PatientDrawer } from '../../components/case/PatientDrawer';
 import { Row, Stack } from '../../components/common/Layout';
@@ -14,6 +14,7 @@ import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 
 import { DayList } from './DayList';
+import { UpcomingDays } from './UpcomingDays';
 
 const SIDEBAR_WIDTH = 340;
 const MIN_COLUMN_WIDTH = 380;
@@ -33,15 +34,15 @@ export function DayView() {
   return (
     <Row fill gap="none" align="stretch">
       {isTablet && (
-        <Stack style={styles.sidebar}>
-          <MonthCalendar key={date} value={date} providerId={providerId} onChange={selectDate} />
-        </Stack>
+        <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
+          <MonthCalendar value={date} providerId={providerId} onChange={selectDate} />
+          <UpcomingDays />
+        </ScrollView>
       )}
       <Stack fill>
         <QueryView query={scheduleQuery}>
           {schedule => (
             <DayList
-              key={date}
               date={date}
               offices={filterByProvider(schedule.offices, providerId)}
               maxColumnCount={maxColumnCount}
@@ -59,9 +60,10 @@ export function DayView() {
 const styles = StyleSheet.create({
   sidebar: {
     width: SIDEBAR_WIDTH,
-    padding: spacing.md,
+    flexGrow: 0,
     borderRightWidth: 1,
     borderRightColor: colors.border,
     backgroundColor: colors.surface,
   },
+  sidebarContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -86,8 +86,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: 1,
     paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.gridLine,
   },
   wideCell: { minHeight: 76, paddingHorizontal: spacing.xs },
   dayNumber: { alignSelf: 'center', minWidth: 28, borderRadius: radii.button, overflow: 'hidden' },

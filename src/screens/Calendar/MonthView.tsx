@@ -72,6 +72,7 @@ function MonthContent({ days, onOpenDay, onRefresh }: MonthContentProps) {
           />
           <MonthGrid
             month={date}
+            hasWeekDividers
             renderDay={cellDate => (
               <MonthDayCell
                 date={cellDate}
