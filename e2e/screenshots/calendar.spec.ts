@@ -1,11 +1,12 @@
 import { getSeededEmail, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 import { getTimeFromNow } from '../support/times';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
+const SCHEDULE_REQUESTS = /\/schedule(\/month)?\?/;
 
 test('calendar and drawer', async ({ app }) => {
   await app.signIn(getSeededEmail('provider'));
-  await app.getText('Noah Bennett').waitFor();
+  await app.getText('15 min over').waitFor();
   await app.saveScreenshot('calendar-day');
   await app.openDrawer('Eli Whitaker');
   await app.saveScreenshot('drawer');
@@ -32,10 +33,12 @@ test('calendar and drawer', async ({ app }) => {
 });
 
 test('calendar states', async ({ app, practice }) => {
-  await app.page.route('**/schedule?*', () => {});
+  await app.page.route(SCHEDULE_REQUESTS, () => {});
   await app.signIn(practice.members.provider.user.email);
   await app.saveScreenshot('calendar-loading');
-  await app.page.route('**/schedule?*', route => route.abort());
+  await app.selectOption('Month');
+  await app.saveScreenshot('calendar-month-loading');
+  await app.page.route(SCHEDULE_REQUESTS, route => route.abort());
   await app.restartApp();
   await app.getButton('Retry').waitFor();
   await app.saveScreenshot('calendar-error');
@@ -43,6 +46,33 @@ test('calendar states', async ({ app, practice }) => {
   await app.pressButtons('Retry');
   await app.getButton('Add office').waitFor();
   await app.saveScreenshot('calendar-setup');
+  await app.pressButtons('Add appointment');
+  await app.saveScreenshot('appointment-no-office');
+});
+
+test("an assistant's calendar", async ({ app, practice }) => {
+  await app.signIn(practice.members.anesAssistant.user.email);
+  await app.getText('No appointments — add one.').waitFor();
+  await app.saveScreenshot('calendar-assistant-empty');
+  await practice.createAppointment({ status: 'cancelled', cancelReason: 'Did not fast' });
+  await app.restartApp();
+  await app.getText('0 patients').waitFor();
+  await app.saveScreenshot('calendar-cancelled');
+  await app.openDrawer('Maya Torres');
+  await app.saveScreenshot('drawer-cancelled');
+});
+
+test('new appointment', async ({ app, practice }) => {
+  await practice.getOffice();
+  await app.signIn(practice.members.admin.user.email);
+  await app.pressButtons('Book appointment', 'Save');
+  await app.saveScreenshot('appointment-new');
+  await app.pressButtons(/^Time:/);
+  await app.saveScreenshot('appointment-time');
+  await app.closeSheet();
+  await app.pressButtons(/^Patient:/);
+  await app.getText('No patients yet').waitFor();
+  await app.saveScreenshot('appointment-patient-picker-empty');
 });
 
 test('appointment editor', async ({ app, practice }) => {
@@ -80,6 +110,6 @@ test('appointment editor', async ({ app, practice }) => {
   await app.getField('Deposit').clear();
   await practice.callApi('PATCH', `/appointments/${id}`, { procedure: 'Extractions' });
   await app.pressButtons('Save');
-  await app.getText('Changed while you were editing').scrollIntoViewIfNeeded();
+  await app.getText('Changed while you were editing').waitFor();
   await app.saveScreenshot('appointment-conflict');
 });

@@ -1,8 +1,8 @@
 import { getSeededEmail, test } from '../support/fixtures';
 import { submitIntake } from '../support/intakeForms';
+import { LONG_NAME } from '../support/names';
 import { addFile } from '../support/patientFiles';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 const CARD_REQUESTS = /\/(considerations|files)$/;
 
 test('considerations and files in the drawer', async ({ app }) => {

@@ -83,6 +83,9 @@ test('intake status for staff', async ({ app, practice }) => {
   await kiosk.completeForms('2020-02-06');
   await app.pressButtons('Unlock');
   await saveCard('Waiting to upload', 'intake-pending');
+  await app.pressButtons('Open considerations');
+  await app.saveScreenshot('intake-pending-considerations');
+  await app.pressButtons('Done');
   await app.page.route('**/intakes', route =>
     route.fulfill({ status: 422, json: { code: 'guardianRequired' } }),
   );

@@ -1,4 +1,5 @@
 import { getSeededEmail, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 
 test('patient list and page', async ({ app }) => {
   await app.signIn(getSeededEmail('officeStaff'));
@@ -13,6 +14,38 @@ test('patient list and page', async ({ app }) => {
   await app.saveScreenshot('patient');
   await app.getText(/Crowns and fillings/).scrollIntoViewIfNeeded();
   await app.saveScreenshot('patient-visits');
+});
+
+test('patient states', async ({ app, practice }) => {
+  const { id: patientId } = await practice.createPatient({
+    name: LONG_NAME,
+    allergies: ['latex', 'amoxicillin'],
+    email: 'maximiliana.featherstonehaugh@example.org',
+  });
+  await practice.createAppointment({ patientId });
+  await app.signIn(practice.members.officeStaff.user.email);
+  await app.page.route('**/patients/search', () => {});
+  await app.openTab('Patients');
+  await app.saveScreenshot('patients-loading');
+  await app.page.route('**/patients/search', route => route.abort());
+  await app.restartApp();
+  await app.openTab('Patients');
+  await app.getButton('Retry').waitFor();
+  await app.saveScreenshot('patients-error');
+  await app.page.unrouteAll();
+  await app.pressButtons('Retry', new RegExp(`^${LONG_NAME}`));
+  await app.getButton('Add file').waitFor();
+  await app.saveScreenshot('patient-long-name');
+  await app.setOffline(true);
+  await app.pressButtons('Edit patient');
+  await app.getField('Phone').fill('(415) 555-0100');
+  await app.pressButtons('Save');
+  await app.getText(/^Couldn't/).waitFor();
+  await app.saveScreenshot('patient-editor-offline');
+  await app.pressButtons('Back');
+  await app.saveScreenshot('patient-editor-discard');
+  await app.pressButtons('Discard', 'Back');
+  await app.saveScreenshot('patients-offline');
 });
 
 test('patient editor', async ({ app, practice }) => {

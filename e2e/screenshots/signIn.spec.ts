@@ -10,6 +10,9 @@ test('sign-in', async ({ app, practice }) => {
   await app.requestCode(practice.members.provider.user.email);
   await app.getField('Sign-in code').fill('481');
   await app.saveScreenshot('sign-in-code');
+  await app.getField('Sign-in code').fill('481000');
+  await app.getText(/^That code isn't right/).waitFor();
+  await app.saveScreenshot('sign-in-incorrect-code');
 });
 
 test('sign-in without a network', async ({ app }) => {
