@@ -30,7 +30,7 @@ def update_fields(chart: Chart, patch: ChartFields, stamp: str) -> None:
 
 
 def add_time_shift(chart: Chart, shift: TimeShift, stamp: str) -> None:
-    stored_shift = {"stamp": stamp, "entered": shift.model_dump(mode="json")}
+    stored_shift = shift.model_dump(mode="json") | {"stamp": stamp}
     stored_shifts = sorted([*chart.time_shifts, stored_shift], key=itemgetter("stamp"))
     _write_fields(chart, ChartFields(anes_start=shift.anes_start), stamp, stored_shifts)
 
@@ -50,7 +50,7 @@ def _write_fields(chart: Chart, patch: ChartFields, stamp: str, stored_shifts: l
 
     fields = ChartFields.model_validate(values)
     aligned_shifts = [_align_stored_shift(shift, fields.anes_start) for shift in stored_shifts]
-    _shift_fields(fields, [TimeShift.model_validate(shift["aligned"]) for shift in aligned_shifts])
+    _shift_fields(fields, [TimeShift.model_validate(shift) for shift in aligned_shifts])
     _check_case_times(fields)
     chart.fields, chart.field_stamps, chart.time_shifts = values, stamps, aligned_shifts
     chart.anes_start, chart.anes_end = fields.anes_start, fields.anes_end
@@ -58,8 +58,9 @@ def _write_fields(chart: Chart, patch: ChartFields, stamp: str, stored_shifts: l
 
 def _align_stored_shift(stored_shift: JsonObject, anes_start: datetime | None) -> JsonObject:
     """Always starts from the entered shift, so the result does not depend on the order of arrival."""
-    shift = align_shift(TimeShift.model_validate(stored_shift["entered"]), anes_start)
-    return stored_shift | {"aligned": shift.model_dump(mode="json")}
+    entered = stored_shift.get("entered", stored_shift)
+    aligned = entered | align_shift(TimeShift.model_validate(entered), anes_start).model_dump(mode="json")
+    return entered if aligned == entered else aligned | {"entered": entered}
 
 
 def _shift_fields(fields: ChartFields, shifts: Sequence[TimeShift]) -> None:

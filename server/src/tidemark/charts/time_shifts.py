@@ -15,7 +15,7 @@ REVERSAL_DISTANCE = timedelta(hours=6)
 
 
 def get_time_shifts(chart: Chart) -> list[TimeShift]:
-    return [TimeShift.model_validate(shift["aligned"]) for shift in chart.time_shifts]
+    return [TimeShift.model_validate(shift) for shift in chart.time_shifts]
 
 
 def align_shift(shift: TimeShift, anes_start: datetime | None) -> TimeShift:
