@@ -116,7 +116,7 @@ test('billing with no deposit', async ({ app, practice }) => {
   await app.saveScreenshot('billing-loading');
   await app.page.unrouteAll({ behavior: 'ignoreErrors' });
   await app.pressButtons('Back', new RegExp(`^${PATIENT_NAME}`));
-  await app.getText('Anesthesia fee').waitFor();
+  await app.getText("Patient's fee").waitFor();
   await app.saveScreenshot('billing-no-deposit');
 
   await app.pressButtons('Back', new RegExp(`^${LONG_NAME}`));
