@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AllergyPill } from '../../components/case/AllergyPill';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { layoutStyles, Row, Stack } from '../../components/common/Layout';
+import { layoutStyles, Row } from '../../components/common/Layout';
 import { Pill } from '../../components/common/Pill';
 import { Touchable } from '../../components/common/Touchable';
 import { formatAgeAtVisit, isCaseRunning } from '../../domain/cases';
@@ -53,29 +54,37 @@ export function ChartCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
 
   return (
     <Touchable disabled={!canOpen} onPress={() => navigation.navigate('Chart', { chartId: id })}>
-      <Card gap="sm" align="center" style={styles.card}>
-        <Stack fill>
-          <Row align="flex-start">
-            <AppText
-              variant="strong"
-              color={isCancelled ? 'muted' : 'text'}
-              style={layoutStyles.fill}
-            >
-              {patient.name}
-            </AppText>
-            <Pill label={t(`chartList.status.${chartStatus}`)} {...APPEARANCES[chartStatus]} />
-          </Row>
-          <AppText variant="detail">{describeCaseTime(scheduledCase)}</AppText>
-          <AppText variant="detail" color="muted">
-            {joinDetails(formatAgeAtVisit(scheduledCase), isCancelled ? cancelReason : procedure)}
+      <Card gap="none" style={[styles.card, chartStatus === 'inProgress' && styles.running]}>
+        <Row align="flex-start">
+          <AppText
+            variant="strong"
+            color={isCancelled ? 'muted' : 'text'}
+            style={[layoutStyles.fill, isCancelled && styles.cancelled]}
+          >
+            {patient.name}
           </AppText>
-        </Stack>
-        <ChevronRight size={18} color={canOpen ? colors.muted : colors.transparent} />
+          <Pill label={t(`chartList.status.${chartStatus}`)} {...APPEARANCES[chartStatus]} />
+        </Row>
+        <AppText variant="detail" color="muted">
+          {joinDetails(formatAgeAtVisit(scheduledCase), isCancelled ? cancelReason : procedure)}
+        </AppText>
+        <Row wrap style={styles.badges}>
+          <Pill icon={Clock} label={describeCaseTime(scheduledCase)} />
+          <AllergyPill allergies={patient.allergies} />
+        </Row>
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: spacing.md, paddingRight: spacing.sm },
+  card: {
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.md - 2,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+  running: { borderColor: colors.brand },
+  cancelled: { textDecorationLine: 'line-through' },
+  badges: { marginTop: spacing.xs, rowGap: spacing.xs },
 });

@@ -48,7 +48,7 @@ export function ChartsScreen() {
 
   return (
     <Screen header={header} footer={<TabBar />}>
-      <DayChartList key={date} date={date} />
+      <DayChartList key={date} date={date} onPickDay={() => setIsPickerOpen(true)} />
       {isPickerOpen && (
         <DatePickerSheet
           title={t('chartList.pickDay')}

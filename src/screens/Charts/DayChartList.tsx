@@ -1,27 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
-import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { ExportDayButton } from '../../components/case/ExportDayButton';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { layoutStyles, Row, Stack } from '../../components/common/Layout';
+import { layoutStyles, Stack } from '../../components/common/Layout';
 import { QueryView } from '../../components/common/QueryView';
 import { PullToRefresh } from '../../components/common/Screen';
 import { listCases } from '../../domain/cases';
 import type { LocalDate } from '../../domain/dates';
-import { usePermission } from '../../hooks/useCurrentUser';
 import { useDaySchedule } from '../../hooks/useSchedule';
 import { useOutstandingCharts } from '../../hooks/useSubmissions';
 import { spacing } from '../../styles/metrics';
 
 import { ChartCard } from './ChartCard';
+import { DaySummaryCard } from './DaySummaryCard';
 import { OutstandingChartNotices } from './OutstandingChartNotices';
 
-export function DayChartList({ date }: { date: LocalDate }) {
+export function DayChartList({ date, onPickDay }: { date: LocalDate; onPickDay: () => void }) {
   const { t } = useTranslation();
   const scheduleQuery = useDaySchedule(date);
   const outstandingQuery = useOutstandingCharts();
@@ -36,7 +33,7 @@ export function DayChartList({ date }: { date: LocalDate }) {
           ListHeaderComponent={
             <Stack gap="sm">
               {outstandingQuery.data && <OutstandingChartNotices {...outstandingQuery.data} />}
-              {listCases(schedule).length > 0 && <DayActions date={date} />}
+              <DaySummaryCard date={date} cases={listCases(schedule)} />
             </Stack>
           }
           renderSectionHeader={({ section }) => (
@@ -50,6 +47,9 @@ export function DayChartList({ date }: { date: LocalDate }) {
               icon={Activity}
               title={t('chartList.empty.title')}
               message={t('chartList.empty.message')}
+              action={
+                <Button label={t('chartList.empty.action')} variant="outline" onPress={onPickDay} />
+              }
             />
           }
           refreshControl={
@@ -62,26 +62,6 @@ export function DayChartList({ date }: { date: LocalDate }) {
         />
       )}
     </QueryView>
-  );
-}
-
-function DayActions({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canSign = usePermission('signCharts');
-  return (
-    <Row align="stretch">
-      <ExportDayButton date={date} variant="outline" isCompact fill />
-      {canSign && (
-        <Button
-          label={t('send.all.title')}
-          icon={Send}
-          isCompact
-          fill
-          onPress={() => navigation.navigate('SendAll', { date })}
-        />
-      )}
-    </Row>
   );
 }
 
