@@ -17,16 +17,22 @@ export interface CaseChart {
 interface LoaderProps {
   /** The screen's title while it loads. */
   title: string;
+  skeleton?: ReactNode;
   children: (loaded: CaseChart, isRefreshFailed: boolean) => ReactNode;
 }
 
 /** Shows a loading or error screen until a case and its chart are available. */
-export function CaseChartLoader({ chartId, title, children }: LoaderProps & { chartId: string }) {
+export function CaseChartLoader({
+  chartId,
+  title,
+  skeleton,
+  children,
+}: LoaderProps & { chartId: string }) {
   const caseQuery = useCase(chartId);
   return (
     <ScreenLoader title={title} query={caseQuery}>
       {scheduledCase => (
-        <ChartLoader key={chartId} scheduledCase={scheduledCase} title={title}>
+        <ChartLoader key={chartId} scheduledCase={scheduledCase} title={title} skeleton={skeleton}>
           {children}
         </ChartLoader>
       )}
@@ -37,13 +43,14 @@ export function CaseChartLoader({ chartId, title, children }: LoaderProps & { ch
 function ChartLoader({
   scheduledCase,
   title,
+  skeleton,
   children,
 }: LoaderProps & { scheduledCase: ScheduledCase }) {
   const chartQuery = useChart(scheduledCase);
   if (!chartQuery.data) {
     return (
       <Screen header={<ScreenHeader title={title} subtitle={scheduledCase.patient.name} />}>
-        <QueryPlaceholder query={chartQuery} />
+        <QueryPlaceholder query={chartQuery} skeleton={skeleton} />
       </Screen>
     );
   }

@@ -8,22 +8,28 @@ import { IconButton } from '../../components/common/IconButton';
 import { Row, Stack } from '../../components/common/Layout';
 import { BackButton, HeaderSurface } from '../../components/common/ScreenHeader';
 import { formatAgeAtVisit } from '../../domain/cases';
-import { isCaseCurrent } from '../../domain/chart/caseTimes';
 import type { ChartStage } from '../../domain/chart/types';
 import { joinDetails } from '../../domain/text';
-import { countMinutes, formatShortTime, MINUTE_MS } from '../../domain/time';
 import { formatWeight } from '../../domain/weight';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { spacing } from '../../styles/metrics';
 
 import { useChartContext } from './chartContext';
+import { ElapsedTime } from './ElapsedTime';
 import { StageTabs } from './StageTabs';
 import { useAllergyNames } from './useAllergyNames';
 
 const MAX_FULL_SIZE_LENGTH = 22;
+// With the name on one line, and the details and allergies on another.
+const BASE_IDENTITY_HEIGHT = 60;
 
-export function ChartHeader({ stage }: { stage: ChartStage }) {
+interface ChartHeaderProps {
+  stage: ChartStage;
+  /** Receives the height that a wrapped name or allergy list adds. */
+  onExtraHeightChange: (height: number) => void;
+}
+
+export function ChartHeader({ stage, onExtraHeightChange }: ChartHeaderProps) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const { scheduledCase, chart, openSheet } = useChartContext();
@@ -33,7 +39,14 @@ export function ChartHeader({ stage }: { stage: ChartStage }) {
   return (
     <HeaderSurface>
       <Row gap="none" align="flex-end">
-        <Row fill gap="none" style={styles.identity}>
+        <Row
+          fill
+          gap="none"
+          onLayout={({ nativeEvent }) =>
+            onExtraHeightChange(Math.max(0, nativeEvent.layout.height - BASE_IDENTITY_HEIGHT))
+          }
+          style={styles.identity}
+        >
           <BackButton />
           <Stack fill>
             <AppText
@@ -71,37 +84,6 @@ export function ChartHeader({ stage }: { stage: ChartStage }) {
       </Row>
       {!isTablet && <StageTabs stage={stage} />}
     </HeaderSurface>
-  );
-}
-
-function ElapsedTime() {
-  const { t } = useTranslation();
-  const now = useCurrentTime(MINUTE_MS);
-  const { chart, scheduledCase, timezone } = useChartContext();
-  const { anesStart, anesEnd } = chart;
-
-  if (anesStart === null) {
-    return (
-      <AppText variant="caption" color="muted" isDense>
-        {t('chart.notStarted')}
-      </AppText>
-    );
-  }
-  const start = formatShortTime(anesStart, timezone);
-  const hasDuration = anesEnd !== null || isCaseCurrent(chart, scheduledCase, now);
-  return (
-    <Stack align="flex-end">
-      <AppText variant="strong" color={hasDuration ? 'primary' : 'warning'} isDense>
-        {hasDuration
-          ? t('common.minutes', { count: Math.max(0, countMinutes(anesStart, anesEnd ?? now)) })
-          : t('chart.noEnd')}
-      </AppText>
-      <AppText variant="caption" color="muted" isDense>
-        {anesEnd
-          ? `${start}–${formatShortTime(anesEnd, timezone)}`
-          : t('chart.since', { time: start })}
-      </AppText>
-    </Stack>
   );
 }
 

@@ -5,6 +5,7 @@ import { pressButton } from '../../../test/renderApp';
 import { buildFilledChart, renderChart, streamHeartRate } from '../../../test/renderChart';
 import * as keypadModule from '../../components/common/Keypad';
 import * as timeWheelModule from '../../components/common/TimeWheel';
+import { completeEvent } from '../../domain/chart/entries';
 
 import * as chartHeaderModule from './ChartHeader';
 import * as vitalCellModule from './grid/VitalCellView';
@@ -89,6 +90,80 @@ test('a dose is repeated in two taps', async () => {
   expect(
     await screen.findByLabelText('Propofol at 10:30: 20', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+test('a template dose that is not due yet cannot be repeated', async () => {
+  await renderChart(
+    buildChart({
+      drugEntries: [
+        buildDrugEntry({ start: buildTime('11:15'), offsetMin: 77, isConfirmed: false }),
+      ],
+    }),
+  );
+
+  await pressButton('Drug');
+
+  await screen.findByText('Favorites');
+  expect(screen.queryByText('Give again')).toBeNull();
+});
+
+describe('the sheet of a drug with many entries', () => {
+  beforeEach(async () => {
+    const infusion = buildDrugEntry({
+      type: 'infusion',
+      amount: 150,
+      unit: 'mcg/kg/min',
+      endMode: 'untilEnded',
+    });
+    const boluses = [11, 12, 13, 14].map(amount =>
+      buildDrugEntry({ id: `bolus-${amount}`, amount, start: buildTime(`10:${amount}`) }),
+    );
+    await renderChart(buildChart({ drugEntries: [infusion, ...boluses] }));
+    await pressButton(/^Propofol at 10:10/);
+  });
+
+  test('starts with the recent and the running ones', async () => {
+    await screen.findByText('Show 2 earlier doses');
+
+    expect(screen.getByText('Running')).toBeOnTheScreen();
+    expect(screen.getByText('13 mg')).toBeOnTheScreen();
+    expect(screen.queryByText('12 mg')).toBeNull();
+  });
+
+  test('shows the earlier ones on request', async () => {
+    await pressButton('Show 2 earlier doses');
+
+    expect(screen.getByText('11 mg')).toBeOnTheScreen();
+  });
+});
+
+test('Pre-op shows the live values', async () => {
+  await renderChart(buildChart());
+  fireEvent.press(screen.getByRole('tab', { name: 'Pre-op' }));
+
+  streamHeartRate(123, buildTime('10:32'));
+
+  expect(screen.getByText('HR 123')).toBeOnTheScreen();
+});
+
+test('Post-op warns of a throat pack that was not removed', async () => {
+  const throatPackIn = completeEvent(
+    { id: 'event-1', kind: 'throatPackIn', occurredAt: buildTime('10:05') },
+    'user-1',
+  );
+  await renderChart(buildChart({ events: [throatPackIn] }));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Post-op' }));
+
+  expect(screen.getByText('The throat pack is still charted as in')).toBeOnTheScreen();
+});
+
+test('a cell in a future column opens with a warning', async () => {
+  await renderChart(buildChart({ anesStart: buildTime('10:25') }));
+
+  await pressButton(/^HR at 10:35/);
+
+  expect(await screen.findByText(/^This time hasn't come yet/)).toBeOnTheScreen();
 });
 
 test('an end before the start is refused', async () => {

@@ -22,8 +22,11 @@ import {
 } from './chartContext';
 import { ChartHeader } from './ChartHeader';
 import { ChartSheets } from './ChartSheets';
+import { ChartSkeleton } from './ChartSkeleton';
 import { KitNotices } from './kit/KitNotices';
 import { MonitorBar } from './MonitorBar';
+import { SheetInsetProvider } from './SheetInsetProvider';
+import { SignatureBar } from './SignatureBar';
 import { StageContent } from './StageContent';
 import { SyncNotices } from './sync/SyncNotices';
 
@@ -38,7 +41,7 @@ export type ChartParams = {
 export function ChartScreen({ route: { params } }: StaticScreenProps<ChartParams>) {
   const { t } = useTranslation();
   return (
-    <CaseChartLoader chartId={params.chartId} title={t('chart.title')}>
+    <CaseChartLoader chartId={params.chartId} title={t('chart.title')} skeleton={<ChartSkeleton />}>
       {(loaded, isRefreshFailed) => (
         <LoadedChart {...loaded} params={params} isRefreshFailed={isRefreshFailed} />
       )}
@@ -59,6 +62,7 @@ function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedCh
     section: params.section,
   });
   const [sheet, setSheet] = useState<ChartSheet | null>(null);
+  const [extraHeaderHeight, setExtraHeaderHeight] = useState(0);
 
   useEnsureChart(scheduledCase);
   useChartStream(chart);
@@ -93,13 +97,15 @@ function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedCh
     <ChartContext value={context}>
       {/* Sheets render inside their provider, so this one gives them the chart's context. */}
       <BottomSheetModalProvider>
-        <Screen header={<ChartHeader stage={stage} />}>
-          <MonitorBar stage={stage} />
-          <KitNotices />
-          <SyncNotices isRefreshFailed={isRefreshFailed} />
-          <StageContent stage={stage} />
+        <Screen header={<ChartHeader stage={stage} onExtraHeightChange={setExtraHeaderHeight} />}>
+          <SheetInsetProvider extraTop={extraHeaderHeight}>
+            {context.isReadOnly ? <SignatureBar /> : <MonitorBar stage={stage} />}
+            <KitNotices />
+            <SyncNotices isRefreshFailed={isRefreshFailed} />
+            <StageContent stage={stage} />
+            {sheet && <ChartSheets sheet={sheet} />}
+          </SheetInsetProvider>
         </Screen>
-        {sheet && <ChartSheets sheet={sheet} />}
       </BottomSheetModalProvider>
     </ChartContext>
   );

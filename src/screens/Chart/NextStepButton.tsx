@@ -18,7 +18,7 @@ interface NextStepButtonProps extends Pick<ButtonProps, 'variant' | 'fill' | 'st
   hasShortLabel?: boolean;
 }
 
-/** Moves the case on: start, end, review, and at last export. */
+/** The action for the chart's state: start, end, review or export. */
 export function NextStepButton({ hasShortLabel, ...buttonProps }: NextStepButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -29,21 +29,21 @@ export function KitActionsSheet({ kit, subtitle, onTokenIssued, onClose }: KitAc
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const { id, name, officeId } = kit;
-  const rotate = useKitMutation(
+  const rotateMutation = useKitMutation(
     () => rotateKitToken(id),
     token => {
       onClose();
       onTokenIssued({ ...token, name });
     },
   );
-  const revoke = useKitMutation(
+  const revokeMutation = useKitMutation(
     () => revokeKitToken(id),
     () => {
       onClose();
       showToast({ message: t('kits.settings.revoked', { kit: name }) });
     },
   );
-  const error = rotate.error ?? revoke.error;
+  const error = rotateMutation.error ?? revokeMutation.error;
 
   function editKit() {
     onClose();
@@ -58,7 +58,7 @@ export function KitActionsSheet({ kit, subtitle, onTokenIssued, onClose }: KitAc
       confirmLabel: t('kits.settings.rotateConfirm'),
     });
     if (isConfirmed) {
-      rotate.mutate();
+      rotateMutation.mutate();
     }
   }
 
@@ -70,7 +70,7 @@ export function KitActionsSheet({ kit, subtitle, onTokenIssued, onClose }: KitAc
       isDestructive: true,
     });
     if (isConfirmed) {
-      revoke.mutate();
+      revokeMutation.mutate();
     }
   }
 
@@ -83,7 +83,7 @@ export function KitActionsSheet({ kit, subtitle, onTokenIssued, onClose }: KitAc
         label={t('kits.settings.rotate')}
         icon={KeyRound}
         variant="outline"
-        isLoading={rotate.isPending}
+        isLoading={rotateMutation.isPending}
         onPress={confirmRotation}
       />
       {!kit.isRevoked && (
@@ -91,7 +91,7 @@ export function KitActionsSheet({ kit, subtitle, onTokenIssued, onClose }: KitAc
           label={t('kits.settings.revoke')}
           icon={Ban}
           variant="dangerTinted"
-          isLoading={revoke.isPending}
+          isLoading={revokeMutation.isPending}
           onPress={confirmRevocation}
         />
       )}

@@ -41,7 +41,7 @@ function KitForm({
   const [id] = useState(() => kit?.id ?? generateId());
   const defaultOffice = offices.length === 1 ? offices[0] : undefined;
 
-  const save = useKitMutation(async (values: Pick<Kit, 'name' | 'officeId'>) => {
+  const saveMutation = useKitMutation(async (values: Pick<Kit, 'name' | 'officeId'>) => {
     if (kit) {
       return updateKit(id, values);
     }
@@ -58,7 +58,7 @@ function KitForm({
         t(offices.length > 0 ? 'kits.settings.officeError' : 'kits.settings.noOffices'),
       ),
     }),
-    onSave: save.mutateAsync,
+    onSave: saveMutation.mutateAsync,
     successMessage: t('kits.settings.saved'),
   });
 

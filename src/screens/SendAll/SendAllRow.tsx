@@ -67,7 +67,7 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
   const isEditable = readiness !== 'sent' && !isSending && !isUnconfirmed;
   const sendError = readiness !== 'sent' && (result.sendError ?? error);
   const isRefused = readiness !== 'sent' && !!result.sendError;
-  const showsReadiness = readiness !== 'cancelled' && !isUnconfirmed && !isRefused;
+  const isReadinessShown = readiness !== 'cancelled' && !isUnconfirmed && !isRefused;
   const findings = readiness === 'blocked' ? review?.blockers : review?.warnings;
 
   return (
@@ -91,7 +91,7 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
               : describeCaseTime(scheduledCase)}
           </AppText>
         </Touchable>
-        {showsReadiness && (
+        {isReadinessShown && (
           <Stack>
             <Pill
               label={t(`send.all.readiness.${readiness}`, { count: findings?.length ?? 0 })}
@@ -137,7 +137,7 @@ export function SendAllRow({ plan, result, isSending, onChange, onReconciled }: 
           onPress={() => navigation.navigate('SendChart', { chartId: id })}
         />
       )}
-      {review && showsReadiness && ['blocked', 'unacknowledged', 'ready'].includes(readiness) && (
+      {review && isReadinessShown && ['blocked', 'unacknowledged', 'ready'].includes(readiness) && (
         <CaseFindings
           chartId={id}
           review={review}

@@ -31,7 +31,7 @@ export function useSendAll(date: LocalDate) {
   const isSyncing = outboxEntries.some(isPending);
 
   useEffect(() => {
-    // Picks up this provider's own corrections on their return from a chart.
+    // Loads the edits that the user made in a chart opened from this screen.
     if (isFocused && !isSyncing) {
       void refetch();
     }
@@ -85,7 +85,7 @@ export function useSendAll(date: LocalDate) {
     }
   }
 
-  const run = useMutation({
+  const sendAllMutation = useMutation({
     async mutationFn() {
       for (const plan of plans.filter(item => item.unsavedCancelReason || canSendChart(item))) {
         const result = await submitCase(plan);
@@ -103,8 +103,8 @@ export function useSendAll(date: LocalDate) {
     cancellationCount: plans.filter(plan => plan.unsavedCancelReason).length,
     updateChoices: (caseId: string, changes: CaseChoices) =>
       setChoicesById(current => ({ ...current, [caseId]: { ...current[caseId], ...changes } })),
-    sendAll: () => run.mutate(),
-    isSending: run.isPending,
-    hasFinished: run.isSuccess,
+    sendAll: () => sendAllMutation.mutate(),
+    isSending: sendAllMutation.isPending,
+    hasFinished: sendAllMutation.isSuccess,
   };
 }

@@ -19,8 +19,8 @@ import { getErrorMessage } from '../../network/apiError';
 
 import { useUnseenChanges } from './useUnseenChanges';
 
-/** Returns why this device cannot send the chart now, whatever the chart holds. */
-function useSendObstacle(chartId: string) {
+/** Returns why this device cannot send the chart now. */
+function useSendDisabledReason(chartId: string, review: ChartReview | undefined) {
   const canSign = usePermission('signCharts');
   const isOnline = useIsOnline();
   const hasPendingEntries = usePendingEntries(chartId).length > 0;
@@ -34,7 +34,10 @@ function useSendObstacle(chartId: string) {
   if (hasPendingEntries) {
     return 'syncing';
   }
-  return hasRejectedEntries ? 'rejectedChanges' : null;
+  if (hasRejectedEntries) {
+    return 'rejectedChanges';
+  }
+  return review?.blockers.length ? 'incomplete' : null;
 }
 
 interface SendFooterProps {
@@ -47,7 +50,7 @@ export function SendFooter({ chart, review }: SendFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName } = useCurrentUser();
-  const obstacle = useSendObstacle(chart.id);
+  const disabledReason = useSendDisabledReason(chart.id, review);
   const hasUnseenChanges = useUnseenChanges(chart, review !== undefined);
   const { sendChart, isSending, isUnconfirmed, error } = useSendChart(chart.id);
   const [acknowledgmentKey, setAcknowledgmentKey] = useState<string>();
@@ -71,7 +74,7 @@ export function SendFooter({ chart, review }: SendFooterProps) {
     );
   }
 
-  const isUnblocked = obstacle === null && review?.blockers.length === 0;
+  const isUnblocked = disabledReason === null && review !== undefined;
   const isAcknowledged = !!review && acknowledgmentKey === getAcknowledgmentKey(review);
   return (
     <ScreenFooter>
@@ -85,8 +88,10 @@ export function SendFooter({ chart, review }: SendFooterProps) {
           }
         />
       )}
-      <AppText variant="caption" color={obstacle ? 'warning' : 'muted'} align="center">
-        {obstacle ? t(`send.obstacles.${obstacle}`) : t('send.signature', { name: displayName })}
+      <AppText variant="caption" color={disabledReason ? 'warning' : 'muted'} align="center">
+        {disabledReason
+          ? t(`send.disabledReasons.${disabledReason}`)
+          : t('send.signature', { name: displayName })}
       </AppText>
       <Button
         label={t('send.action')}

@@ -23,7 +23,7 @@ export function SentStep({ scheduledCase, chart }: CaseChart) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('send.title')} subtitle={scheduledCase.patient.name} />}
+      header={<ScreenHeader title={t('chart.title')} subtitle={scheduledCase.patient.name} />}
       footer={
         <ScreenFooter>
           <ExportChartButton chartId={chart.id} />

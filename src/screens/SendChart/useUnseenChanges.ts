@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { Chart } from '../../domain/chart/types';
 import { usePendingEntries } from '../../hooks/useOutbox';
 
-/** True once another device changes the chart under an open review, until the user leaves to look. */
+/** True once another device changes the chart during an open review, until the screen loses focus. */
 export function useUnseenChanges({ id, version }: Chart, isReviewLoaded: boolean): boolean {
   const isFocused = useIsFocused();
   const hasPendingEntries = usePendingEntries(id).length > 0;

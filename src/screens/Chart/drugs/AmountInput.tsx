@@ -19,13 +19,24 @@ interface AmountInputProps {
   unit: string;
   equivalents: string;
   presets: number[];
+  /** Without `presets`, the keypad is shown regardless. */
+  isKeypadOpen: boolean;
+  onToggleKeypad: () => void;
   onChange: (value: string) => void;
 }
 
 /** A stepper with preset chips. Tapping the number swaps the chips for the keypad. */
-export function AmountInput({ value, unit, equivalents, presets, onChange }: AmountInputProps) {
+export function AmountInput({
+  value,
+  unit,
+  equivalents,
+  presets,
+  isKeypadOpen,
+  onToggleKeypad,
+  onChange,
+}: AmountInputProps) {
   const { t } = useTranslation();
-  const [isKeypadShown, setIsKeypadShown] = useState(presets.length === 0);
+  const isKeypadShown = isKeypadOpen || presets.length === 0;
   // The first key replaces an amount that it did not type. Appending would turn 10 into 105.
   const [typedValue, setTypedValue] = useState('');
 
@@ -47,7 +58,8 @@ export function AmountInput({ value, unit, equivalents, presets, onChange }: Amo
         <Touchable
           aria-label={t('drugs.typeAmount', { amount: value || 0, unit })}
           aria-expanded={isKeypadShown}
-          onPress={() => setIsKeypadShown(!isKeypadShown || presets.length === 0)}
+          disabled={presets.length === 0}
+          onPress={onToggleKeypad}
           style={styles.amount}
         >
           <Row gap="xs" align="baseline" justify="center" wrap>
@@ -65,7 +77,7 @@ export function AmountInput({ value, unit, equivalents, presets, onChange }: Amo
             isDense
             style={styles.equivalents}
           >
-            {(value && equivalents) || t('drugs.tapToType')}
+            {(value && equivalents) || t(isKeypadShown ? 'drugs.typeBelow' : 'drugs.tapToType')}
           </AppText>
         </Touchable>
         <Touchable

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,20 +20,47 @@ import { useChartContext } from '../chartContext';
 import { useDoseActions } from './useDoseActions';
 import { useDoseContext } from './useDoseContext';
 
+// A longer list would push the form out of view.
+const MAX_EXPANDED_COUNT = 3;
+const RECENT_COUNT = 2;
+
 interface DoseListProps {
   entries: DrugEntry[];
   selectedId: string | undefined;
   onSelect: (entry: DrugEntry) => void;
 }
 
+/** A drug's entries in time order. A long list starts with only the recent and running ones. */
 export function DoseList({ entries, selectedId, onSelect }: DoseListProps) {
+  const { t } = useTranslation();
+  const { isReadOnly } = useChartContext();
+  const doseContext = useDoseContext();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && !isReadOnly && entries.length > MAX_EXPANDED_COUNT;
+  const shownEntries = entries.filter(
+    (entry, index) =>
+      !isCollapsed ||
+      index >= entries.length - RECENT_COUNT ||
+      entry.id === selectedId ||
+      isRunning(entry, doseContext),
+  );
+  const hiddenCount = entries.length - shownEntries.length;
+
   if (entries.length === 0) {
     return null;
   }
   return (
     <Card isOutlined isList>
       <RowList>
-        {entries.map(entry => (
+        {hiddenCount > 0 && (
+          <Button
+            label={t('drugs.showEarlier', { count: hiddenCount })}
+            variant="link"
+            isCompact
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {shownEntries.map(entry => (
           <DoseRow
             key={entry.id}
             entry={entry}

@@ -11,7 +11,6 @@ import { joinDetails } from '../../../domain/text';
 import { formatWeight } from '../../../domain/weight';
 
 import { useDoseContext } from './useDoseContext';
-import { WeightPrompt } from './WeightPrompt';
 
 export function DrugHeader({ drug, entries }: { drug: Drug; entries: DrugEntry[] }) {
   const { t } = useTranslation();
@@ -25,22 +24,19 @@ export function DrugHeader({ drug, entries }: { drug: Drug; entries: DrugEntry[]
   );
 
   return (
-    <>
-      <Row>
-        <DrugMark category={drug.category} height={44} />
-        <SheetTitle title={drug.name} subtitle={subtitle} />
-        <Stack align="flex-end">
-          <AppText variant="title" isDense>
-            {formatTotals(totals)}
+    <Row>
+      <DrugMark category={drug.category} height={44} />
+      <SheetTitle title={drug.name} subtitle={subtitle} />
+      <Stack align="flex-end">
+        <AppText variant="title" isDense>
+          {formatTotals(totals)}
+        </AppText>
+        {!!perKg && (
+          <AppText variant="detail" color="muted" isDense>
+            {t('drugs.soFar', { amount: perKg })}
           </AppText>
-          {!!perKg && (
-            <AppText variant="detail" color="muted" isDense>
-              {t('drugs.soFar', { amount: perKg })}
-            </AppText>
-          )}
-        </Stack>
-      </Row>
-      <WeightPrompt />
-    </>
+        )}
+      </Stack>
+    </Row>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { v4 as generateId } from 'uuid';
 
 import { Button } from '../../../components/common/Button';
@@ -23,9 +24,13 @@ import { useEntryTime } from '../useEntryTime';
 
 import { DoseForm } from './DoseForm';
 import { DoseList } from './DoseList';
+import { DoseTimeFields } from './DoseTimeFields';
 import { DrugHeader } from './DrugHeader';
 import { LimitMeter } from './LimitMeter';
 import { useDoseActions } from './useDoseActions';
+import { WeightPrompt } from './WeightPrompt';
+
+const MIN_FULL_HEIGHT = 800;
 
 export function DrugSheet({ drugName }: { drugName: string }) {
   const { chart } = useChartContext();
@@ -39,12 +44,17 @@ function DrugEditor({ drug }: { drug: Drug }) {
   const { chart, isReadOnly, closeSheet } = useChartContext();
   const { getDefaultTime } = useEntryTime();
   const { saveDose, deleteDose } = useDoseActions();
+  const windowHeight = useWindowDimensions().height;
   // One id for the life of the sheet, so pressing the button twice cannot chart two doses.
   const [id] = useState(() => generateId());
   const [editedEntry, setEditedEntry] = useState<DrugEntry | null>(null);
   const [draft, setDraft] = useState(() => createDraft(drug));
+  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
 
   const entries = chart.drugEntries.filter(entry => isSameDrug(entry.drug, drug.name));
+  // A short screen cannot fit the list beside the keypad or the end's wheel.
+  const isListReduced = windowHeight < MIN_FULL_HEIGHT && (isKeypadOpen || draft.end !== null);
+  const listedEntries = entries.filter(entry => !isListReduced || entry.id === editedEntry?.id);
   const buildDraftEntry = () =>
     buildEntry(drug, draft, { id, authorId, editedEntry, defaultStart: getDefaultTime() });
   const draftEntry = buildDraftEntry();
@@ -74,6 +84,12 @@ function DrugEditor({ drug }: { drug: Drug }) {
 
   const footer = (
     <>
+      <DoseTimeFields
+        key={editedEntry?.id}
+        draft={draft}
+        isEditing={editedEntry !== null}
+        onChange={setDraft}
+      />
       {error !== null && <FieldError message={error} />}
       <Row align="stretch">
         {editedEntry && (
@@ -103,7 +119,8 @@ function DrugEditor({ drug }: { drug: Drug }) {
       footer={!isReadOnly && footer}
       onClose={closeSheet}
     >
-      <DoseList entries={entries} selectedId={editedEntry?.id} onSelect={toggleEditing} />
+      <WeightPrompt />
+      <DoseList entries={listedEntries} selectedId={editedEntry?.id} onSelect={toggleEditing} />
       {drug.limit && <LimitMeter draftEntry={draftEntry} />}
       {!isReadOnly && (
         <DoseForm
@@ -112,6 +129,8 @@ function DrugEditor({ drug }: { drug: Drug }) {
           draft={draft}
           draftEntry={draftEntry}
           isEditing={editedEntry !== null}
+          isKeypadOpen={isKeypadOpen}
+          onToggleKeypad={() => setIsKeypadOpen(!isKeypadOpen)}
           onChange={setDraft}
         />
       )}

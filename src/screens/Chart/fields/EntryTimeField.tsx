@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,10 +21,12 @@ interface EntryTimeFieldProps {
   /** Null stands for the moment of saving. */
   value: number | null;
   onChange: (value: number) => void;
+  /** Shown below the row while the wheel is collapsed. */
+  children?: ReactNode;
 }
 
-/** A row with an entry's time, which unfolds into the time wheel. */
-export function EntryTimeField({ label, value, onChange }: EntryTimeFieldProps) {
+/** A row with an entry's time, which expands into the time wheel. */
+export function EntryTimeField({ label, value, onChange, children }: EntryTimeFieldProps) {
   const { t } = useTranslation();
   const { timezone } = useChartContext();
   const { getDefaultTime, isDefaultNow, windowStart } = useEntryTime();
@@ -51,8 +53,10 @@ export function EntryTimeField({ label, value, onChange }: EntryTimeFieldProps) 
         </AppText>
         <Chevron size={18} color={colors.primary} />
       </Touchable>
-      {isExpanded && (
+      {isExpanded ? (
         <TimeWheel value={time} onChange={onChange} timezone={timezone} windowStart={windowStart} />
+      ) : (
+        children
       )}
     </>
   );

@@ -14,23 +14,16 @@ import {
   VITAL_ROWS,
   type VitalRow,
 } from '../../../domain/chart/cells';
-import { getLiveValue } from '../../../domain/chart/latestVitals';
 import type { VitalKind } from '../../../domain/chart/types';
-import { SECOND_MS } from '../../../domain/time';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useLatestVitals } from '../../../hooks/useLiveVitals';
 import { colors, vitalColors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
 
+import type { VitalSetName } from './fieldNames';
 import { VitalKeypadSheet } from './VitalKeypadSheet';
 
-interface VitalSetProps {
-  name: 'baseline' | 'recoveryVitals';
-}
-
 /** One set of vital signs, each entered on the keypad. */
-export function VitalTiles({ name }: VitalSetProps) {
+export function VitalTiles({ name }: { name: VitalSetName }) {
   const { t } = useTranslation();
   const { chart, isReadOnly, updateFields } = useChartContext();
   const [openRow, setOpenRow] = useState<VitalRow | null>(null);
@@ -90,30 +83,6 @@ export function VitalTiles({ name }: VitalSetProps) {
         />
       )}
     </Row>
-  );
-}
-
-/** Fills the set from the live values. It is hidden while none is arriving. */
-export function CopyMonitorButton({ name }: VitalSetProps) {
-  const { t } = useTranslation();
-  const { chart, isReadOnly, updateFields } = useChartContext();
-  const latest = useLatestVitals(chart);
-  const now = useCurrentTime(5 * SECOND_MS);
-  const liveKinds = VITAL_ROWS.filter(
-    row => getLiveValue(latest, row, now)?.isStale === false,
-  ).flatMap(getRowKinds);
-
-  if (isReadOnly || liveKinds.length === 0) {
-    return null;
-  }
-  const values = Object.fromEntries(liveKinds.map(kind => [kind, latest[kind]?.value ?? null]));
-  return (
-    <Button
-      label={t('vitals.copyMonitor')}
-      variant="tinted"
-      isCompact
-      onPress={() => updateFields({ [name]: values })}
-    />
   );
 }
 

@@ -4,3 +4,5 @@ import type { Chart, ChartFields } from '../../../domain/chart/types';
 export type FieldName<Value> = {
   [Name in keyof ChartFields]-?: [Value] extends [Chart[Name]] ? Name : never;
 }[keyof ChartFields];
+
+export type VitalSetName = 'baseline' | 'recoveryVitals';

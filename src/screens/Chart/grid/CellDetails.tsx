@@ -23,7 +23,7 @@ interface CellDetailsProps {
   onMarkArtifact: () => void;
 }
 
-/** Where a cell's value came from. It follows the stream by itself, so the keypad beside it holds still. */
+/** The source of a cell's value. It subscribes to the stream itself, so a reading does not re-render the keypad. */
 export function CellDetails({ row, columnTime, storedCells, onMarkArtifact }: CellDetailsProps) {
   const { t } = useTranslation();
   const { chart, timezone, isReadOnly } = useChartContext();

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
 import {
@@ -12,6 +13,7 @@ import {
 import type { ChartEdit } from '../../../domain/chart/types';
 import { formatTime, toIsoString, toMilliseconds } from '../../../domain/time';
 import { usePlatform } from '../../../hooks/useRuntime';
+import { getCurrentTime } from '../../../network/serverClock';
 import { useChartContext } from '../chartContext';
 import { VitalKeypadSheet } from '../fields/VitalKeypadSheet';
 
@@ -91,6 +93,7 @@ export function CellSheet({ row, columnTime }: { row: VitalRow; columnTime: numb
       }
       onClose={closeSheet}
     >
+      {columnTime > getCurrentTime() && <Banner title={t('vitals.futureColumn')} />}
       {details}
     </VitalKeypadSheet>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import type { DrugCell } from '../../../domain/chart/gridColumns';
-import { colors, drugColors } from '../../../styles/colors';
+import { drugColors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/metrics';
 import { t } from '../../../translations';
 
@@ -38,7 +38,7 @@ export function DrugCellView({
             styles.bolus,
             isStacked && styles.shortBolus,
             { backgroundColor: drugColors[category].fill },
-            !bolus.isConfirmed && doseStyles.unconfirmed,
+            !bolus.isConfirmed && gridStyles.unconfirmedDose,
           ]}
         >
           <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1}>
@@ -49,15 +49,6 @@ export function DrugCellView({
     </Touchable>
   );
 }
-
-export const doseStyles = StyleSheet.create({
-  unconfirmed: {
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.muted,
-    backgroundColor: colors.surface,
-  },
-});
 
 const styles = StyleSheet.create({
   aboveInfusion: { justifyContent: 'flex-start', paddingTop: 2 },

@@ -14,8 +14,7 @@ import { drugColors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/metrics';
 import { useDoseContext } from '../drugs/useDoseContext';
 
-import { doseStyles } from './DrugCellView';
-import { getDrugRowTop, type GridLayout } from './gridLayout';
+import { getDrugRowTop, type GridLayout, gridStyles } from './gridLayout';
 
 const MIN_BAR_WIDTH = 10;
 const NUMBER_LABEL_WIDTH = 42;
@@ -28,7 +27,7 @@ interface InfusionBarsProps {
   scrollX: Animated.Value;
 }
 
-/** Bars span columns, so they are drawn as the list's footer, reaching back over the whole list. */
+/** Bars span columns, so they are drawn in the list's footer, in a layer as wide as the list's content. */
 export function InfusionBars({ columns, drugRows, layout, scrollX }: InfusionBarsProps) {
   const doseContext = useDoseContext();
   const contentWidth = columns.length * layout.columnWidth;
@@ -62,7 +61,7 @@ export function InfusionBars({ columns, drugRows, layout, scrollX }: InfusionBar
                 row.isStacked && styles.belowBoluses,
                 frame,
                 { backgroundColor: drugColors[row.category].fill },
-                !entry.isConfirmed && doseStyles.unconfirmed,
+                !entry.isConfirmed && gridStyles.unconfirmedDose,
               ]}
             >
               {width >= NUMBER_LABEL_WIDTH && (
@@ -85,21 +84,21 @@ interface RateLabelProps {
 
 /** Slides along its bar, so the rate stays readable after the bar's start has scrolled away. */
 function RateLabel({ entry, left, width, scrollX }: RateLabelProps) {
-  const hasRoomForUnit = width >= FULL_LABEL_WIDTH;
-  const travel = width - (hasRoomForUnit ? FULL_LABEL_WIDTH : NUMBER_LABEL_WIDTH) + 1;
+  const isUnitShown = width >= FULL_LABEL_WIDTH;
+  const maxTranslateX = width - (isUnitShown ? FULL_LABEL_WIDTH : NUMBER_LABEL_WIDTH) + 1;
   const translateX = useMemo(
     () =>
       scrollX.interpolate({
-        inputRange: [left, left + travel],
-        outputRange: [0, travel],
+        inputRange: [left, left + maxTranslateX],
+        outputRange: [0, maxTranslateX],
         extrapolate: 'clamp',
       }),
-    [left, scrollX, travel],
+    [left, scrollX, maxTranslateX],
   );
   return (
     <Animated.View style={[styles.label, { transform: [{ translateX }] }]}>
       <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1}>
-        {hasRoomForUnit ? formatDose(entry) : formatNumber(entry.amount ?? 0)}
+        {isUnitShown ? formatDose(entry) : formatNumber(entry.amount ?? 0)}
       </AppText>
     </Animated.View>
   );

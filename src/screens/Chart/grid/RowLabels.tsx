@@ -15,7 +15,7 @@ import { StageSwipeArea } from '../StageSwipeArea';
 
 import { getGraphY, type GridLayout, gridStyles } from './gridLayout';
 
-const MAX_FULL_SIZE_LENGTH = 11;
+const LABEL_WIDTH_PER_CHARACTER = 9;
 
 interface RowLabelsProps {
   drugRows: DrugRow[];
@@ -31,6 +31,7 @@ export function RowLabels({
   const { t } = useTranslation();
   const { openSheet } = useChartContext();
   const doseContext = useDoseContext();
+  const maxFullSizeLength = labelWidth / LABEL_WIDTH_PER_CHARACTER;
 
   return (
     <StageSwipeArea stage="intraop" style={{ width: labelWidth }}>
@@ -62,7 +63,7 @@ export function RowLabels({
         >
           <View style={[styles.drugMark, { backgroundColor: drugColors[category].mark }]} />
           <AppText
-            variant={name.length > MAX_FULL_SIZE_LENGTH ? 'caption' : 'label'}
+            variant={name.length > maxFullSizeLength ? 'caption' : 'label'}
             weight="bold"
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -21,7 +21,7 @@ export interface GridLayout {
 
 /** Sizes the columns so that a whole number of them fills `width`. */
 export function computeGridLayout(width: number, height: number, fontScale: number): GridLayout {
-  const labelWidth = width >= WIDE_GRID_WIDTH ? 132 : 96;
+  const labelWidth = width >= WIDE_GRID_WIDTH ? 132 : 100;
   const visibleColumnCount = Math.max(
     1,
     Math.floor((width - labelWidth) / (MIN_COLUMN_WIDTH * fontScale)),
@@ -56,4 +56,10 @@ export const gridStyles = StyleSheet.create({
     borderTopColor: colors.gridLine,
   },
   groupStart: { borderTopColor: colors.borderStrong },
+  unconfirmedDose: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.muted,
+    backgroundColor: colors.surface,
+  },
 });

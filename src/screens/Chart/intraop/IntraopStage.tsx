@@ -43,11 +43,11 @@ export function IntraopStage() {
             {!isReadOnly && <RepeatDoseTiles />}
             <ThroatPackButton />
             <EventList title={t('events.title')} />
-            {!isReadOnly && chart.events.length === 0 && (
+            {chart.events.length === 0 && (
               <EmptyState
                 icon={Flag}
-                title={t('events.emptyTitle')}
-                message={t('events.emptyMessage')}
+                title={t(isReadOnly ? 'events.none' : 'events.emptyTitle')}
+                message={isReadOnly ? undefined : t('events.emptyMessage')}
               />
             )}
           </ScreenContent>

@@ -14,6 +14,9 @@ import { colors, vitalColors } from '../../../styles/colors';
 import { useChartContext } from '../chartContext';
 import { BufferingNote } from '../kit/BufferingNote';
 
+// Wide enough for the usual digits, so the strip does not shift between 99 and 100.
+const MIN_WIDTHS = { hr: 48, bp: 96, spo2: 48, etco2: 32, rr: 32, temp: 48 };
+
 export function LiveStrip() {
   return (
     <>
@@ -44,7 +47,7 @@ function LiveValues() {
             key={row}
             testID={`live-${row}`}
             fill={isTablet}
-            style={row === 'bp' ? styles.pressure : styles.value}
+            style={{ minWidth: MIN_WIDTHS[row] }}
           >
             <AppText variant="caption" numberOfLines={1} isDense style={{ color }}>
               {joinDetails(t(`vitals.rows.${row}`), row === 'bp' && !value?.isStale && age)}
@@ -69,8 +72,5 @@ function LiveValues() {
 }
 
 const styles = StyleSheet.create({
-  // Wide enough for three digits, so the strip does not shift between 99 and 100.
-  value: { minWidth: 48 },
-  pressure: { minWidth: 96 },
   number: { marginTop: -3 },
 });

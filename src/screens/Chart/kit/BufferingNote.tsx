@@ -5,17 +5,17 @@ import { getKitState } from '../../../domain/kits';
 
 import { useChartKit } from './useChartKit';
 
-/** Shown on the live strip while this device or the connected kit is offline. */
+/** Shown on the live strip while the connected kit is offline. */
 export function BufferingNote() {
   const { t } = useTranslation();
   const { connectedKit, isReachable, now } = useChartKit();
 
-  if (!connectedKit || (isReachable && getKitState(connectedKit, now) !== 'offline')) {
+  if (!connectedKit || !isReachable || getKitState(connectedKit, now) !== 'offline') {
     return null;
   }
   return (
     <AppText variant="caption" color="attentionOnDark" isDense>
-      {t(isReachable ? 'kits.status.kitOffline' : 'kits.status.buffering')}
+      {t('kits.status.kitOffline')}
     </AppText>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
+import { Button } from '../../../components/common/Button';
 import { QueryView } from '../../../components/common/QueryView';
 import { CardListSkeleton } from '../../../components/common/Skeleton';
 import { KitStateCard } from '../../../components/kit/KitStateCard';
@@ -10,8 +11,9 @@ import { formatTime, toMilliseconds } from '../../../domain/time';
 import type { Kit } from '../../../domain/types';
 import { useChartContext } from '../chartContext';
 
+import { CaptionedAction } from './CaptionedAction';
 import { KitFailureBanner } from './KitFailureBanner';
-import { CaptionedButton, KitPanel } from './KitPanel';
+import { KitPanel } from './KitPanel';
 import { TrendPicker } from './TrendPicker';
 import { useKitConnection } from './useKitConnection';
 import { useKitStart } from './useKitStart';
@@ -48,12 +50,11 @@ export function ConnectPanel({ kit, pickedStart, onPickStart, children }: Connec
     <KitPanel
       title={t('kits.panel.connectTitle', { kit: kit.name })}
       footer={
-        <CaptionedButton
-          label={t('kits.connect')}
+        <CaptionedAction
           caption={t('kits.readingsFrom', { time: formatTime(start, timezone), patient })}
-          isLoading={isLoading}
-          onPress={connectAndClose}
-        />
+        >
+          <Button label={t('kits.connect')} isLoading={isLoading} onPress={connectAndClose} />
+        </CaptionedAction>
       }
     >
       <AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
 import { Button } from '../../../components/common/Button';
+import { layoutStyles, Row } from '../../../components/common/Layout';
 import { SaveErrorBanner } from '../../../components/common/SaveErrorBanner';
 import type { TimeInterval, TrendSession } from '../../../domain/kits';
 import { formatTime, formatTimeRange, toIsoString, toMilliseconds } from '../../../domain/time';
@@ -12,7 +13,7 @@ import { useStaffNames } from '../../../hooks/useStaff';
 import { connectKit, endKitCase, takeOverKit } from '../../../services/api/kits';
 import { useChartContext } from '../chartContext';
 
-import { CaptionedButton } from './KitPanel';
+import { CaptionedAction } from './CaptionedAction';
 
 interface InUseActionsProps {
   kit: Kit;
@@ -20,6 +21,8 @@ interface InUseActionsProps {
   interval: TimeInterval;
   /** The other charts' sessions that overlap `interval`, in time order. */
   sessions: TrendSession[];
+  /** Puts the buttons in one row. */
+  isCompact: boolean;
   onConnected: () => void;
   onCaseEnded: () => void;
 }
@@ -28,6 +31,7 @@ export function InUseActions({
   kit,
   interval,
   sessions,
+  isCompact,
   onConnected,
   onCaseEnded,
 }: InUseActionsProps) {
@@ -43,55 +47,81 @@ export function InUseActions({
   const openSession =
     endedAt === null && !laterSession && firstSession?.endedAt === null ? firstSession : null;
 
-  const takeOver = useKitMutation(
+  const takeOverMutation = useKitMutation(
     () => takeOverKit(kit.id, { id: sessionId, chartId: chart.id, startedAt, endedAt }),
     onConnected,
   );
-  const keepEarlier = useKitMutation(
+  const keepEarlierMutation = useKitMutation(
     (session: TrendSession) =>
       connectKit(kit.id, { chartId: chart.id, startedAt, endedAt: session.startedAt }),
     onConnected,
   );
-  const endCase = useKitMutation(
+  const endCaseMutation = useKitMutation(
     ({ chartId }: TrendSession) => endKitCase(kit.id, { chartId, endedAt: startedAt }),
     onCaseEnded,
   );
-  const error = takeOver.error ?? keepEarlier.error ?? endCase.error;
-  const isDisabled = [takeOver, keepEarlier, endCase].some(mutation => mutation.isPending);
+  const mutations = [takeOverMutation, keepEarlierMutation, endCaseMutation];
+  const error = mutations.find(mutation => mutation.error)?.error;
+  const isDisabled = mutations.some(mutation => mutation.isPending);
   const time = endedAt
     ? formatTimeRange(startedAt, endedAt, timezone)
     : formatTime(startedAt, timezone);
 
+  const buttonProps = { isDisabled, style: isCompact && layoutStyles.fill };
+  const takeOverCaption = t('kits.readingsFrom', { time, patient: scheduledCase.patient.name });
+
+  const takeOverButton = (
+    <Button
+      label={t('kits.inUse.takeOver')}
+      isLoading={takeOverMutation.isPending}
+      onPress={takeOverMutation.mutate}
+      {...buttonProps}
+    />
+  );
+  const endCaseButton = openSession && (
+    <Button
+      label={t('kits.inUse.endCase')}
+      variant="outline"
+      isLoading={endCaseMutation.isPending}
+      onPress={() => endCaseMutation.mutate(openSession)}
+      {...buttonProps}
+    />
+  );
+  const keepEarlierButton = laterSession && (
+    <Button
+      label={t('kits.inUse.keepEarlier', { time: formatTime(laterSession.startedAt, timezone) })}
+      variant="outline"
+      isLoading={keepEarlierMutation.isPending}
+      onPress={() => keepEarlierMutation.mutate(laterSession)}
+      {...buttonProps}
+    />
+  );
+
   return (
     <>
       {error && <SaveErrorBanner error={error} />}
-      <CaptionedButton
-        label={t('kits.inUse.takeOver')}
-        caption={t('kits.readingsFrom', { time, patient: scheduledCase.patient.name })}
-        isLoading={takeOver.isPending}
-        isDisabled={isDisabled}
-        onPress={takeOver.mutate}
-      />
-      {openSession && (
-        <CaptionedButton
-          label={t('kits.inUse.endCase')}
-          caption={t('kits.inUse.endCaseDetail', { name: getStaffNames(openSession.ownerUserId) })}
-          variant="outline"
-          isLoading={endCase.isPending}
-          isDisabled={isDisabled}
-          onPress={() => endCase.mutate(openSession)}
-        />
-      )}
-      {laterSession && (
-        <Button
-          label={t('kits.inUse.keepEarlier', {
-            time: formatTime(laterSession.startedAt, timezone),
-          })}
-          variant="outline"
-          isLoading={keepEarlier.isPending}
-          isDisabled={isDisabled}
-          onPress={() => keepEarlier.mutate(laterSession)}
-        />
+      {isCompact ? (
+        <CaptionedAction caption={takeOverCaption}>
+          <Row align="stretch">
+            {endCaseButton}
+            {keepEarlierButton}
+            {takeOverButton}
+          </Row>
+        </CaptionedAction>
+      ) : (
+        <>
+          <CaptionedAction caption={takeOverCaption}>{takeOverButton}</CaptionedAction>
+          {openSession && (
+            <CaptionedAction
+              caption={t('kits.inUse.endCaseDetail', {
+                name: getStaffNames(openSession.ownerUserId),
+              })}
+            >
+              {endCaseButton}
+            </CaptionedAction>
+          )}
+          {keepEarlierButton}
+        </>
       )}
     </>
   );

@@ -10,7 +10,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useToast } from '../../../hooks/useToast';
 import { useChartContext } from '../chartContext';
 
-import { CompetingCasesCard } from './CompetingCasesCard';
+import { ConflictingSessionsCard } from './ConflictingSessionsCard';
 import type { ConnectPanelProps } from './ConnectPanel';
 import { InUseActions } from './InUseActions';
 import { KitPanel } from './KitPanel';
@@ -27,7 +27,7 @@ export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }
   const { t } = useTranslation();
   const { outbox } = useRuntime();
   const showToast = useToast();
-  const { chart, scheduledCase, closeSheet } = useChartContext();
+  const { chart, closeSheet } = useChartContext();
   const { clearProposedEnd } = useKitConnection(kit);
   const { start, needsBoundary, isLoading } = useKitStart(
     kit,
@@ -39,6 +39,7 @@ export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }
     start: Math.min(start, toMilliseconds(chart.anesStart ?? start)),
   });
   const isPast = interval.end !== Infinity || kit.openSession === null;
+  const hasTrendPicker = needsBoundary || conflict !== null;
   const skeleton = <CardListSkeleton cardCount={2} />;
 
   function dismissConflict() {
@@ -64,19 +65,14 @@ export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }
     dismissConflict();
   }
 
-  function renderChoices(trend: KitTrend) {
-    const sessions = listOverlappingSessions(trend, interval).filter(
-      session => session.chartId !== chart.id,
-    );
+  const listConflictingSessions = (trend: KitTrend) =>
+    listOverlappingSessions(trend, interval).filter(session => session.chartId !== chart.id);
+
+  function renderSessions(trend: KitTrend) {
     return (
       <>
-        <CompetingCasesCard kit={kit} sessions={sessions} />
-        {needsBoundary && !conflict && (
-          <AppText variant="detail" color="muted">
-            {t('kits.trend.noGap', { patient: scheduledCase.patient.name })}
-          </AppText>
-        )}
-        {(needsBoundary || conflict) && (
+        <ConflictingSessionsCard kit={kit} sessions={listConflictingSessions(trend)} />
+        {hasTrendPicker && (
           <TrendPicker
             trend={trend}
             range={range}
@@ -86,30 +82,41 @@ export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }
             onChange={onPickStart}
           />
         )}
-        <InUseActions
-          kit={kit}
-          interval={interval}
-          sessions={sessions}
-          onConnected={handleConnected}
-          onCaseEnded={handleCaseEnded}
-        />
       </>
     );
   }
+
+  const actions = !isLoading && trendQuery.data && (
+    <InUseActions
+      kit={kit}
+      interval={interval}
+      sessions={listConflictingSessions(trendQuery.data)}
+      isCompact={hasTrendPicker}
+      onConnected={handleConnected}
+      onCaseEnded={handleCaseEnded}
+    />
+  );
 
   return (
     <KitPanel
       title={t(isPast ? 'kits.inUse.pastTitle' : 'kits.inUse.title', { kit: kit.name })}
       tone="warning"
+      // Below the trend, the actions would be out of view on a small phone.
+      footer={hasTrendPicker && actions}
     >
-      <AppText>{t(isPast ? 'kits.inUse.pastMessage' : 'kits.inUse.message')}</AppText>
+      <AppText>
+        {needsBoundary && !conflict
+          ? t('kits.inUse.noGap')
+          : t(isPast ? 'kits.inUse.pastMessage' : 'kits.inUse.message')}
+      </AppText>
       {isLoading ? (
         skeleton
       ) : (
         <QueryView query={trendQuery} skeleton={skeleton}>
-          {renderChoices}
+          {renderSessions}
         </QueryView>
       )}
+      {!hasTrendPicker && actions}
       <Button label={t('kits.chartByHand')} variant="link" onPress={dismissAndClose} />
       {children}
     </KitPanel>

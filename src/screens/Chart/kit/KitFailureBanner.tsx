@@ -15,14 +15,14 @@ export function KitFailureBanner({ kit }: { kit: Kit }) {
   const { t } = useTranslation();
   const { connectedKit, isReachable, now } = useChartKit();
   const { refetch } = useKits();
-  const retry = useMutation({ mutationFn: () => refetch() });
+  const retryMutation = useMutation({ mutationFn: () => refetch() });
   const retryButton = (
     <Button
       label={t('common.retry')}
       variant="warning"
       isCompact
-      isLoading={retry.isPending}
-      onPress={retry.mutate}
+      isLoading={retryMutation.isPending}
+      onPress={retryMutation.mutate}
     />
   );
 

@@ -15,7 +15,8 @@ import { useOffices } from '../../../hooks/useOffices';
 import { moveKit } from '../../../services/api/kits';
 import { useChartContext } from '../chartContext';
 
-import { KitPanel, KitSection } from './KitPanel';
+import { KitPanel } from './KitPanel';
+import { KitSection } from './KitSection';
 
 interface KitListPanelProps {
   onSelect: (kit: Kit) => void;
@@ -43,7 +44,7 @@ function KitList({ kits, onSelect }: { kits: Kit[]; onSelect: (kit: Kit) => void
   } = useChartContext();
   const offices = useOffices().data;
   const isReachable = useIsKitListCurrent();
-  const move = useKitMutation(
+  const moveMutation = useKitMutation(
     (kit: Kit) => moveKit(kit.id, { officeId }),
     (_, kit) => onSelect(kit),
   );
@@ -62,7 +63,7 @@ function KitList({ kits, onSelect }: { kits: Kit[]; onSelect: (kit: Kit) => void
   }
   return (
     <>
-      {move.error && <SaveErrorBanner error={move.error} />}
+      {moveMutation.error && <SaveErrorBanner error={moveMutation.error} />}
       <KitSection title={t('kits.list.here')}>
         {officeKits.map(kit => (
           <ListRow
@@ -89,8 +90,8 @@ function KitList({ kits, onSelect }: { kits: Kit[]; onSelect: (kit: Kit) => void
                   accessibilityLabel={t('kits.list.moveKit', { kit: kit.name })}
                   variant="tinted"
                   isCompact
-                  isLoading={move.isPending && move.variables.id === kit.id}
-                  onPress={() => move.mutate(kit)}
+                  isLoading={moveMutation.isPending && moveMutation.variables.id === kit.id}
+                  onPress={() => moveMutation.mutate(kit)}
                 />
               ) : undefined
             }

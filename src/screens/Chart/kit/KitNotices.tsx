@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isCaseCurrent } from '../../../domain/chart/caseTimes';
 import { findKitConflict, isStreaming } from '../../../domain/kits';
-import { formatTime, HOUR_MS, toMilliseconds } from '../../../domain/time';
+import { formatTime } from '../../../domain/time';
 import { useKitSessions } from '../../../hooks/useKits';
 import { useRejectedKitEntries } from '../../../hooks/useOutbox';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -14,9 +15,6 @@ import { KitNotice } from './KitNotice';
 import { OwnershipPrompt, StartPrompt } from './KitPrompts';
 import { useChartKit } from './useChartKit';
 import { useKitLifecycle } from './useKitLifecycle';
-
-// The patient on the monitor now is not the patient of another day's chart.
-const PROMPT_WINDOW_MS = 12 * HOUR_MS;
 
 /** Shows the most urgent thing that the chart's kit needs from the provider. */
 export function KitNotices() {
@@ -90,10 +88,9 @@ export function KitNotices() {
 
   const kit = connectedKit ?? officeKit;
   const promptKey = chart.anesStart === null ? 'start' : 'ownership';
-  const isCurrentCase =
-    Math.abs(now - toMilliseconds(chart.anesStart ?? scheduledCase.scheduledStart)) <
-      PROMPT_WINDOW_MS && chart.anesEnd === null;
-  if (!kit || !isCurrentCase || dismissedKeys.includes(promptKey)) {
+  // The patient on the monitor now is not the patient of another day's chart.
+  const canPrompt = isCaseCurrent(chart, scheduledCase, now) && chart.anesEnd === null;
+  if (!kit || !canPrompt || dismissedKeys.includes(promptKey)) {
     return null;
   }
   const promptProps = { kit, onDismiss: () => dismissNotice(promptKey) };

@@ -86,7 +86,7 @@ export function KitSheet() {
     return <ConnectedPanel kit={kit}>{details}</ConnectedPanel>;
   }
   if (conflict || (isReachable && isUsedByOtherChart(kit, chart.id))) {
-    // The key reloads the patients' names when the kit changes hands while the sheet is open.
+    // The key reloads the patients' names when the kit's session changes while the sheet is open.
     return (
       <InUsePanel key={kit.openSession?.id} {...panelProps} conflict={conflict}>
         {details}

@@ -29,7 +29,10 @@ function useStatusLine(): { text: string; dotColor: ColorName } {
   const isLive = isReceivingVitals(useLatestVitals(chart), now);
 
   if (!kit) {
-    if (!isReachable || !officeKit || !isStreaming(officeKit, now) || chart.anesEnd !== null) {
+    if (chart.anesEnd !== null) {
+      return { text: t('kits.status.noKit'), dotColor: 'inverseMuted' };
+    }
+    if (!isReachable || !officeKit || !isStreaming(officeKit, now)) {
       return { text: t('kits.status.notConnected'), dotColor: 'inverseMuted' };
     }
     const text = isUsedByOtherChart(officeKit, chart.id)
@@ -38,7 +41,10 @@ function useStatusLine(): { text: string; dotColor: ColorName } {
     return { text, dotColor: 'attentionOnDark' };
   }
   if (!isReachable) {
-    return { text: joinDetails(kit.name, t('kits.panel.noNetwork')), dotColor: 'attentionOnDark' };
+    return {
+      text: joinDetails(kit.name, t('kits.panel.noNetwork'), t('kits.status.buffering')),
+      dotColor: 'attentionOnDark',
+    };
   }
   if (isLive) {
     const backlog = kit.oldestBufferedAt && t('kits.status.catchingUp');

@@ -47,7 +47,7 @@ export function SessionEditorPanel({ draft }: { draft: SessionDraft }) {
     trendQuery.data &&
     listOverlappingSessions(trendQuery.data, selection).find(session => session.id !== draft.id);
 
-  const save = useKitMutation(
+  const saveMutation = useKitMutation(
     ({ start, end }: TimeInterval) =>
       saveKitSession(draft.kitId, draft.id, {
         chartId: chart.id,
@@ -68,7 +68,7 @@ export function SessionEditorPanel({ draft }: { draft: SessionDraft }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      save.mutate({ start: draft.interval.start, end: draft.interval.start });
+      saveMutation.mutate({ start: draft.interval.start, end: draft.interval.start });
     }
   }
 
@@ -89,16 +89,16 @@ export function SessionEditorPanel({ draft }: { draft: SessionDraft }) {
             <Button
               label={t('kits.sessions.remove')}
               variant="dangerTinted"
-              isDisabled={!trendQuery.data || save.isPending}
+              isDisabled={!trendQuery.data || saveMutation.isPending}
               onPress={removeReadings}
             />
           )}
           <Button
             label={t('common.save')}
             fill
-            isLoading={save.isPending}
+            isLoading={saveMutation.isPending}
             isDisabled={!trendQuery.data || !!overlap}
-            onPress={() => save.mutate(selection)}
+            onPress={() => saveMutation.mutate(selection)}
           />
         </Row>
       }
@@ -133,7 +133,7 @@ export function SessionEditorPanel({ draft }: { draft: SessionDraft }) {
           })}
         />
       )}
-      {save.error && <SaveErrorBanner error={save.error} />}
+      {saveMutation.error && <SaveErrorBanner error={saveMutation.error} />}
     </KitPanel>
   );
 }

@@ -6,7 +6,7 @@ import { joinDetails } from '../../../domain/text';
 import { useKits, useKitSessions } from '../../../hooks/useKits';
 import { useChartContext } from '../chartContext';
 
-import { KitSection } from './KitPanel';
+import { KitSection } from './KitSection';
 import type { SessionDraft } from './SessionEditorPanel';
 import { formatSessionTimes } from './sessionText';
 

@@ -34,7 +34,7 @@ export function useKitConnection(kit: Kit) {
     ]);
   }
 
-  /** A case that gets a kit again did not end when another case proposed. */
+  /** Reconnecting shows that the case continued past `proposedAnesEnd`. */
   function clearProposedEnd() {
     if (chart.proposedAnesEnd !== null) {
       updateFields({ proposedAnesEnd: null });

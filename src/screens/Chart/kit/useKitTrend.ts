@@ -11,7 +11,7 @@ const MARGIN_MS = 30 * MINUTE_MS;
 const FUTURE_MARGIN_MS = 4 * MINUTE_MS;
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
-/** Loads the kit's trend around the first render's `interval`, so the graph holds still while it is edited. */
+/** Loads the kit's trend around the first render's `interval`, so `range` stays constant during editing. */
 export function useKitTrend(kitId: string, interval: TimeInterval, enabled = true) {
   const [range] = useState<TimeInterval>(() => {
     const now = getCurrentTime();

@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { CheckRow } from '../../../components/common/CheckRow';
-import { ChipGroup } from '../../../components/common/ChipGroup';
 import { Row, Stack } from '../../../components/common/Layout';
 import { RowList } from '../../../components/common/ListRow';
-import { buildOptions } from '../../../components/common/options';
 import { Pill } from '../../../components/common/Pill';
-import { Sheet } from '../../../components/common/Sheet';
-import { TextField } from '../../../components/common/TextField';
 import type { Chart } from '../../../domain/chart/types';
-import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useChartContext } from '../chartContext';
+
+import { OmissionSheet } from './OmissionSheet';
 
 export function ChecklistCard() {
   const { t } = useTranslation();
@@ -78,44 +75,5 @@ export function ChecklistCard() {
         />
       )}
     </Card>
-  );
-}
-
-interface OmissionSheetProps {
-  itemLabel: string;
-  onSave: (reason: string) => void;
-  onClose: () => void;
-}
-
-function OmissionSheet({ itemLabel, onSave, onClose }: OmissionSheetProps) {
-  const { t } = useTranslation();
-  const [reason, setReason] = useState('');
-  return (
-    <Sheet
-      title={t('preop.checklist.omitTitle')}
-      subtitle={itemLabel}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={reason.trim() === ''}
-          onPress={() => onSave(reason.trim())}
-        />
-      }
-    >
-      <ChipGroup
-        label={t('preop.checklist.commonReasons')}
-        isLabelHidden
-        options={buildOptions(t('preop.checklist.reasons', { returnObjects: true }))}
-        selected={reason}
-        onSelect={setReason}
-      />
-      <TextField
-        label={t('preop.checklist.reason')}
-        value={reason}
-        onChangeText={setReason}
-        maxLength={MAX_SHORT_TEXT_LENGTH}
-      />
-    </Sheet>
   );
 }

@@ -17,7 +17,7 @@ import { useChartContext } from '../chartContext';
 import { formatSessionTimes } from './sessionText';
 
 /** Names the patients whose charts hold the readings, above the patient of this chart. */
-export function CompetingCasesCard({ kit, sessions }: { kit: Kit; sessions: TrendSession[] }) {
+export function ConflictingSessionsCard({ kit, sessions }: { kit: Kit; sessions: TrendSession[] }) {
   const { t } = useTranslation();
   const { scheduledCase, timezone } = useChartContext();
   const getStaffNames = useStaffNames();
