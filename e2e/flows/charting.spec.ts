@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { VIEWPORTS } from '../support/environment';
+import { buildDoseEdit, createFinishedCase } from '../support/finishedCases';
 import { expect, test } from '../support/fixtures';
 import { createTemplate } from '../support/templates';
 import { getColumnLabel, getTimeFromNow } from '../support/times';
@@ -66,4 +68,63 @@ test('a swipe changes the stage', async ({ app, practice }) => {
   await app.getText('Maple Pediatric Dental').dragTo(app.getText('Office'), { steps: 10 });
 
   await expect(app.page.getByRole('tab', { name: 'Pre-op', selected: true })).toBeVisible();
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: VIEWPORTS.smallPhone });
+
+  test('the tallest sheet leaves a long name and its allergies in view', async ({
+    app,
+    practice,
+  }) => {
+    const name = 'Maximiliana Featherstonehaugh-Castellano';
+    const patient = await practice.createPatient({ name, allergies: ['penicillin', 'latex'] });
+    await practice.startChart(await practice.createAppointment({ patientId: patient.id }));
+    await app.signIn(practice.members.provider.user.email);
+    await app.openChart(name);
+
+    await app.pressButtons('Drug');
+    await app.getButton('Propofol').click({ trial: true });
+
+    const allergyBox = await app.getText('Allergies: penicillin, latex').boundingBox();
+    const sheetBox = await app.page.getByRole('dialog').boundingBox();
+    expect(sheetBox?.y).toBeGreaterThan((allergyBox?.y ?? NaN) + (allergyBox?.height ?? NaN));
+  });
+
+  test("an infusion's end is set without scrolling", async ({ app, practice }) => {
+    await practice.startChart(await practice.createAppointment());
+    await app.signIn(practice.members.provider.user.email);
+    await app.openChart('Maya Torres');
+    await app.pressButtons('Drug', 'Propofol');
+    await app.selectOption('Infusion');
+
+    await app.selectOption('Ends at');
+
+    await expect(app.page.getByRole('slider', { name: 'Minute' })).toBeInViewport({ ratio: 0.99 });
+  });
+});
+
+test('an infusion gets an end after anesthesia has ended', async ({ app, practice }) => {
+  const { id } = await createFinishedCase(practice);
+  await practice.editChart(
+    id,
+    buildDoseEdit({
+      drug: 'Propofol',
+      type: 'infusion',
+      amount: 150,
+      unit: 'mcg/kg/min',
+      endMode: 'untilEnded',
+    }),
+  );
+  await app.signIn(practice.members.provider.user.email);
+  await app.openChart('Maya Torres');
+  await app.openTab('Intra-op');
+  await app.pressButtons(/^Propofol \d/, /Until ended$/);
+
+  await app.selectOption('Ends at');
+  await app.pressButtons('Save 150 mcg/kg/min');
+
+  await expect
+    .poll(async () => (await practice.getChart(id)).drugEntries)
+    .toMatchObject([{ endMode: 'endsAt', end: expect.any(String) }]);
 });

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import type { AppDriver } from '../support/AppDriver';
-import { buildDoseEdit, createFinishedCase } from '../support/finishedCases';
+import { buildDoseEdit, createFinishedCase, createSentCase } from '../support/finishedCases';
 import { expect, test } from '../support/fixtures';
 import type { Practice } from '../support/Practice';
 
@@ -44,9 +46,7 @@ test("another device's edit must be seen before signing", async ({ app, practice
 });
 
 test('a dose that arrives after sending is signed as an addendum', async ({ app, practice }) => {
-  const { id } = await createFinishedCase(practice);
-  const { version } = await practice.getChart(id);
-  await practice.callApi('POST', `/charts/${id}/send`, { version });
+  const { id } = await createSentCase(practice);
   await practice.editChart(id, buildDoseEdit());
   await app.signIn(practice.members.provider.user.email);
 
@@ -60,4 +60,29 @@ test('a dose that arrives after sending is signed as an addendum', async ({ app,
     addenda: [{ lateEdits: [{ description: expect.stringMatching(/^Ondansetron 2 mg · IV/) }] }],
     lateEntries: { edits: [] },
   });
+});
+
+test('a sent chart counts its addenda', async ({ app, practice }) => {
+  const { id } = await createSentCase(practice);
+  await practice.callApi('POST', `/charts/${id}/addenda`, {
+    id: randomUUID(),
+    text: 'Called home.',
+  });
+  await app.signIn(practice.members.provider.user.email);
+  await app.openChart('Maya Torres');
+
+  await app.pressButtons(/^Signed and locked .* 1 addendum$/);
+
+  await expect(app.getText('Called home.')).toBeVisible();
+});
+
+test('an assistant can review a chart but not send it', async ({ app, practice }) => {
+  await createFinishedCase(practice);
+  await app.signIn(practice.members.anesAssistant.user.email);
+  await app.openChart('Maya Torres');
+
+  await app.pressButtons('Review and send');
+
+  await expect(app.getText('Nothing is missing from this chart.')).toBeVisible();
+  await expect(app.getButton('Send chart')).toBeDisabled();
 });

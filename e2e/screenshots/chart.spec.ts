@@ -1,5 +1,7 @@
 import type { AppDriver } from '../support/AppDriver';
+import { buildDoseEdit, createSentCase } from '../support/finishedCases';
 import { getSeededEmail, test } from '../support/fixtures';
+import { saveQueryStates } from '../support/queryStates';
 import { createTemplate } from '../support/templates';
 import { TestKit } from '../support/TestKit';
 import { getTimeFromNow } from '../support/times';
@@ -30,6 +32,8 @@ test('case in progress', async ({ app }) => {
   await captureSheet(app, 'chart-cell-pressure', /^BP at .*: \d/);
   await captureSheet(app, 'chart-drug-picker', 'Drug');
   await captureSheet(app, 'chart-drug-bolus', /^Propofol \d/);
+  await captureSheet(app, 'chart-drug-keypad', /^Propofol \d/, /Type an amount$/, '2', '5');
+  await captureSheet(app, 'chart-drug-time', /^Propofol \d/, /^Given/);
   await captureSheet(app, 'chart-drug-local', 'Drug', 'Lidocaine 2%', 'Increase', 'Increase');
   await captureSheet(app, 'chart-events', 'Event');
   await captureSheet(app, 'chart-event-details', 'Event', /^\d+ Airway placed/);
@@ -46,6 +50,8 @@ test('case in progress', async ({ app }) => {
   await app.saveScreenshot('chart-preop');
   await captureSection(app, 'chart-preop-vitals', 'Baseline vitals');
   await captureSection(app, 'chart-preop-checklist', 'Consults');
+  await app.openTab('Post-op');
+  await app.saveScreenshot('chart-postop-throat-pack');
 });
 
 test('recovery', async ({ app }) => {
@@ -74,6 +80,8 @@ test('chart states', async ({ app, practice }) => {
   await app.saveScreenshot('chart-intraop-empty');
   await captureSheet(app, 'chart-drug-pending', /^Ondansetron(?! at)/);
   await captureSheet(app, 'chart-start-time', 'Start');
+  await captureSheet(app, 'chart-drug-picker-long-name', 'Drug');
+  await captureSheet(app, 'chart-cell-future', /^HR at/);
 
   await practice.startChart(appointment);
   const kit = await TestKit.create(practice);
@@ -89,4 +97,52 @@ test('chart states', async ({ app, practice }) => {
   await app.setOffline(true);
   await app.pressButtons('Fill empty cells with defaults');
   await captureSection(app, 'chart-offline-defaults', 'Temp');
+});
+
+test('an assistant charts a long case', async ({ app, practice }) => {
+  const appointment = await practice.createAppointment();
+  await practice.startChart(appointment, { anesStart: getTimeFromNow(-45) });
+  await practice.editChart(
+    appointment.id,
+    ...[-44, -36, -28, -19, -11, -4].map(minuteCount =>
+      buildDoseEdit({
+        drug: 'Propofol',
+        category: 'induction',
+        amount: 20,
+        start: getTimeFromNow(minuteCount),
+      }),
+    ),
+  );
+  await app.signIn(practice.members.anesAssistant.user.email);
+  await app.openChart('Maya Torres');
+  await captureSheet(app, 'chart-drug-many-doses', /^Propofol \d/);
+  await captureSheet(app, 'chart-drug-editing', /^Propofol \d/, /^\d+:\d+ 20 mg/);
+  await app.pressButtons('Drug');
+  await app.page.getByLabel('Search drugs').fill('propafol');
+  await captureSheet(app, 'chart-drug-no-match');
+  await captureSheet(app, 'kit-none', /No kit connected/);
+
+  await app.setOffline(true);
+  await app.pressButtons('End time', /^Set \d/);
+  await practice.editChart(appointment.id, {
+    type: 'updateFields',
+    fields: { anesStart: getTimeFromNow(5) },
+  });
+  await app.setOffline(false);
+  await app.getText("1 change wasn't saved").waitFor();
+  await app.saveScreenshot('chart-rejected');
+  await captureSheet(app, 'chart-rejected-sheet', 'Review');
+});
+
+test('a sent chart', async ({ app, practice }) => {
+  const { id } = await createSentCase(practice);
+  await saveQueryStates(app, 'chart', `**/charts/${id}`, async () => {
+    await app.signIn(practice.members.provider.user.email);
+    await app.openDrawer('Maya Torres');
+    await app.pressButtons('Open chart');
+  });
+  await app.getButton(/^Signed and locked/).waitFor();
+  await app.saveScreenshot('chart-sent');
+  await app.openTab('General');
+  await app.saveScreenshot('chart-sent-general');
 });

@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { createCase, createSharedDay } from '../support/kitCases';
+import { saveQueryStates } from '../support/queryStates';
 import { TestKit } from '../support/TestKit';
 
 const LONG_NAME = 'Alexandria Wolfeschlegelstein-Montgomery';
@@ -12,7 +13,9 @@ test('kit in use', async ({ app, practice }) => {
   await app.openChart(LONG_NAME);
   await app.getButton(/^Start anesthesia at/).waitFor();
   await app.saveScreenshot('kit-start-prompt');
-  await app.pressButtons(/In use by another case/);
+  await saveQueryStates(app, 'kit-in-use', '**/trend?*', () =>
+    app.pressButtons(/In use by another case/),
+  );
   await app.getButton('Take over').waitFor();
   await app.saveScreenshot('kit-in-use');
   await app.closeSheet();
@@ -72,9 +75,12 @@ test('choosing a kit', async ({ app, practice }) => {
 
 test('kit settings', async ({ app, practice }) => {
   await practice.getOffice();
-  await app.signIn(practice.members.provider.user.email);
-  await app.openTab('Settings');
-  await app.pressButtons(/^Vitals kits/);
+  await saveQueryStates(app, 'kits', '**/kits', async () => {
+    await app.signIn(practice.members.provider.user.email);
+    await app.openTab('Settings');
+    await app.pressButtons(/^Vitals kits/);
+  });
+  await app.getText('No kits yet').waitFor();
   await app.saveScreenshot('kits-empty');
   await app.pressButtons('Add kit', 'Save');
   await app.saveScreenshot('kits-editor');
@@ -89,4 +95,6 @@ test('kit settings', async ({ app, practice }) => {
   await app.pressButtons('Revoke');
   await app.getText('Revoked').waitFor();
   await app.saveScreenshot('kits-list');
+  await app.setOffline(true);
+  await app.saveScreenshot('kits-offline');
 });

@@ -61,6 +61,17 @@ export async function createFinishedCase(
   return appointment;
 }
 
+export async function createSentCase(practice: Practice, name?: string): Promise<Appointment> {
+  const appointment = await createFinishedCase(practice, name);
+  await sendChart(practice, appointment.id);
+  return appointment;
+}
+
+export async function sendChart(practice: Practice, chartId: string): Promise<void> {
+  const { version } = await practice.getChart(chartId);
+  await practice.callApi('POST', `/charts/${chartId}/send`, { version, acknowledgeWarnings: true });
+}
+
 export function buildDoseEdit(fields: Partial<DrugEntryInput> = {}): ChartEdit {
   return {
     type: 'upsertDrugEntry',
