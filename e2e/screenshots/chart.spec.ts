@@ -23,43 +23,48 @@ async function captureSection(app: AppDriver, name: string, text: string): Promi
   await app.saveScreenshot(name);
 }
 
-test('case in progress', async ({ app }) => {
-  await app.signIn(getSeededEmail('provider'));
-  await app.openChart('Maya Torres');
-  await app.getButton(/Live/).waitFor();
-  await app.saveScreenshot('chart-intraop');
-  await captureSheet(app, 'chart-cell-keypad', /^EtCO₂ at/);
-  await captureSheet(app, 'chart-cell-pressure', /^BP at .*: \d/);
-  await captureSheet(app, 'chart-drug-picker', 'Drug');
-  await captureSheet(app, 'chart-drug-bolus', /^Propofol \d/);
-  await captureSheet(app, 'chart-drug-keypad', /^Propofol \d/, /Type an amount$/, '2', '5');
-  await captureSheet(app, 'chart-drug-time', /^Propofol \d/, /^Given/);
-  await captureSheet(app, 'chart-drug-local', 'Drug', 'Lidocaine 2%', 'Increase', 'Increase');
-  await captureSheet(app, 'chart-events', 'Event');
-  await captureSheet(app, 'chart-event-details', 'Event', /^\d+ Airway placed/);
-  await captureSheet(app, 'chart-end-time', 'End time');
-  await app.pressButtons(/^Propofol \d/);
-  for (const option of ['Infusion', '125', 'Ends at']) {
-    await app.selectOption(option);
-  }
-  await captureSheet(app, 'chart-drug-infusion');
-  await app.openTab('General');
-  await app.saveScreenshot('chart-general');
-  await captureSheet(app, 'chart-templates', /^Template/);
-  await app.openTab('Pre-op');
-  await app.saveScreenshot('chart-preop');
-  await captureSection(app, 'chart-preop-vitals', 'Baseline vitals');
-  await captureSection(app, 'chart-preop-checklist', 'Consults');
-  await app.openTab('Post-op');
-  await app.saveScreenshot('chart-postop-throat-pack');
-});
+test.describe('the seeded day', () => {
+  // In parallel, the second sign-in code would replace the first.
+  test.describe.configure({ mode: 'default' });
 
-test('recovery', async ({ app }) => {
-  await app.signIn(getSeededEmail('provider'));
-  await app.openChart('Noah Bennett');
-  await app.saveScreenshot('chart-postop');
-  await captureSheet(app, 'chart-score', /of 10$/);
-  await captureSection(app, 'chart-postop-discharge', 'Hydrated');
+  test('case in progress', async ({ app }) => {
+    await app.signIn(getSeededEmail('provider'));
+    await app.openChart('Maya Torres');
+    await app.getButton(/Live/).waitFor();
+    await app.saveScreenshot('chart-intraop');
+    await captureSheet(app, 'chart-cell-keypad', /^EtCO₂ at/);
+    await captureSheet(app, 'chart-cell-pressure', /^BP at .*: \d/);
+    await captureSheet(app, 'chart-drug-picker', 'Drug');
+    await captureSheet(app, 'chart-drug-bolus', /^Propofol \d/);
+    await captureSheet(app, 'chart-drug-keypad', /^Propofol \d/, /Type an amount$/, '2', '5');
+    await captureSheet(app, 'chart-drug-time', /^Propofol \d/, /^Given/);
+    await captureSheet(app, 'chart-drug-local', 'Drug', 'Lidocaine 2%', 'Increase', 'Increase');
+    await captureSheet(app, 'chart-events', 'Event');
+    await captureSheet(app, 'chart-event-details', 'Event', /^\d+ Airway placed/);
+    await captureSheet(app, 'chart-end-time', 'End time');
+    await app.pressButtons(/^Propofol \d/);
+    for (const option of ['Infusion', '125', 'Ends at']) {
+      await app.selectOption(option);
+    }
+    await captureSheet(app, 'chart-drug-infusion');
+    await app.openTab('General');
+    await app.saveScreenshot('chart-general');
+    await captureSheet(app, 'chart-templates', /^Template/);
+    await app.openTab('Pre-op');
+    await app.saveScreenshot('chart-preop');
+    await captureSection(app, 'chart-preop-vitals', 'Baseline vitals');
+    await captureSection(app, 'chart-preop-checklist', 'Consults');
+    await app.openTab('Post-op');
+    await app.saveScreenshot('chart-postop-throat-pack');
+  });
+
+  test('recovery', async ({ app }) => {
+    await app.signIn(getSeededEmail('provider'));
+    await app.openChart('Noah Bennett');
+    await app.saveScreenshot('chart-postop');
+    await captureSheet(app, 'chart-score', /of 10$/);
+    await captureSection(app, 'chart-postop-discharge', 'Hydrated');
+  });
 });
 
 test('chart states', async ({ app, practice }) => {

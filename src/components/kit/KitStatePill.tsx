@@ -18,8 +18,7 @@ const STATE_TONES: Record<KitState, Tone> = {
 export function KitStatePill({ kit }: { kit: Kit }) {
   const { t } = useTranslation();
   const state = getKitState(kit, useCurrentTime(5 * SECOND_MS));
-  // A cached kit says nothing about its current state.
-  return (
-    useIsKitListCurrent() && <Pill label={t(`kits.states.${state}`)} tone={STATE_TONES[state]} />
-  );
+  // Except for a revocation, a cached kit says nothing about its current state.
+  const isStateKnown = useIsKitListCurrent() || kit.isRevoked;
+  return isStateKnown && <Pill label={t(`kits.states.${state}`)} tone={STATE_TONES[state]} />;
 }

@@ -48,7 +48,7 @@ export function ChartHeader({ stage, onExtraHeightChange }: ChartHeaderProps) {
           style={styles.identity}
         >
           <BackButton />
-          <Stack fill>
+          <Stack fill style={styles.patient}>
             <AppText
               role="heading"
               variant={
@@ -89,6 +89,7 @@ export function ChartHeader({ stage, onExtraHeightChange }: ChartHeaderProps) {
 
 const styles = StyleSheet.create({
   identity: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  patient: { marginRight: spacing.xs },
   details: { rowGap: 0, columnGap: spacing.sm - 2 },
   tabletTabs: { width: '42%' },
 });

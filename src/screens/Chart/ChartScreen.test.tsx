@@ -166,6 +166,18 @@ test('a cell in a future column opens with a warning', async () => {
   expect(await screen.findByText(/^This time hasn't come yet/)).toBeOnTheScreen();
 });
 
+test('a start in the future is pointed out', async () => {
+  await renderChart(buildChart());
+  fireEvent.press(screen.getByRole('tab', { name: 'General' }));
+  await pressButton(/^Anesthesia start/);
+
+  fireEvent(await screen.findByLabelText('AM or PM'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(await screen.findByText("That time hasn't come yet. Check AM or PM.")).toBeOnTheScreen();
+});
+
 test('an end before the start is refused', async () => {
   await renderChart(buildChart());
   await pressButton('End time');

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Row } from '../../components/common/Layout';
 import { getLiveValue } from '../../domain/chart/latestVitals';
-import { SECOND_MS } from '../../domain/time';
+import { joinDetails } from '../../domain/text';
+import { formatTimeAgo, SECOND_MS } from '../../domain/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLatestVitals } from '../../hooks/useLiveVitals';
 import { vitalColors } from '../../styles/colors';
@@ -12,7 +13,7 @@ import { spacing } from '../../styles/metrics';
 
 import { useChartContext } from './chartContext';
 
-const ROWS = ['hr', 'bp', 'spo2', 'etco2'] as const;
+const ROWS = ['hr', 'spo2', 'etco2', 'bp'] as const;
 
 /** The live values in one line, for the stages without the grid. A stale value is left out. */
 export function LiveVitalsLine() {
@@ -21,7 +22,7 @@ export function LiveVitalsLine() {
   const latest = useLatestVitals(useChartContext().chart);
   const values = ROWS.flatMap(row => {
     const value = getLiveValue(latest, row, now);
-    return value && !value.isStale ? [{ row, text: value.text }] : [];
+    return value && !value.isStale ? [{ row, ...value }] : [];
   });
 
   if (values.length === 0) {
@@ -29,9 +30,12 @@ export function LiveVitalsLine() {
   }
   return (
     <Row wrap style={styles.line}>
-      {values.map(({ row, text }) => (
+      {values.map(({ row, text, measuredAt }) => (
         <AppText key={row} variant="label" isDense style={{ color: vitalColors[row].onDark }}>
-          {`${t(`vitals.rows.${row}`)} ${text}`}
+          {joinDetails(
+            `${t(`vitals.rows.${row}`)} ${text}`,
+            row === 'bp' && formatTimeAgo(measuredAt, now),
+          )}
         </AppText>
       ))}
     </Row>
@@ -39,5 +43,5 @@ export function LiveVitalsLine() {
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0, columnGap: spacing.lg, marginTop: -spacing.xs },
+  line: { rowGap: 0, columnGap: spacing.md, marginTop: -spacing.xs },
 });

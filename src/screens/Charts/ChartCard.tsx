@@ -79,8 +79,7 @@ export function ChartCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
 
 const styles = StyleSheet.create({
   card: {
-    paddingHorizontal: spacing.lg - 2,
-    paddingVertical: spacing.md - 2,
+    padding: spacing.md - 2,
     borderWidth: 2,
     borderColor: colors.surface,
   },

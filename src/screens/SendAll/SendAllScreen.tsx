@@ -1,7 +1,8 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { RowList } from '../../components/common/ListRow';
@@ -19,6 +20,7 @@ import { useSendAll } from './useSendAll';
 
 export function SendAllScreen({ route }: StaticScreenProps<{ date: LocalDate }>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { date } = route.params;
   const { query, plans, resultsById, updateChoices, ...progress } = useSendAll(date);
   const plansByOffice = [...groupBy(plans, plan => plan.scheduledCase.office.name)];
@@ -37,6 +39,13 @@ export function SendAllScreen({ route }: StaticScreenProps<{ date: LocalDate }>)
                 icon={Send}
                 title={t('send.all.empty.title')}
                 message={t('send.all.empty.message')}
+                action={
+                  <Button
+                    label={t('send.all.empty.action')}
+                    variant="outline"
+                    onPress={navigation.goBack}
+                  />
+                }
               />
             )}
             {plansByOffice.map(([officeName, officePlans]) => (

@@ -56,6 +56,9 @@ export function StartTimeSheet() {
       subtitle={scheduledCase.patient.name}
       initialTime={getDefaultStartTime(chart, scheduledCase, getCurrentTime())}
       timezone={timezone}
+      describeTime={time =>
+        t(time > getCurrentTime() ? 'chart.startInFuture' : 'chart.startPurpose')
+      }
       findError={time =>
         isAfterEnd(time) && detectTwelveHourShift(chart.anesStart, time) === null
           ? t('chart.startAfterEnd')

@@ -50,7 +50,11 @@ function LiveValues() {
             style={{ minWidth: MIN_WIDTHS[row] }}
           >
             <AppText variant="caption" numberOfLines={1} isDense style={{ color }}>
-              {joinDetails(t(`vitals.rows.${row}`), row === 'bp' && !value?.isStale && age)}
+              {joinDetails(
+                t(`vitals.rows.${row}`),
+                row === 'bp' && !value?.isStale && age,
+                row === 'temp' && t('vitals.units.temp'),
+              )}
             </AppText>
             <AppText
               variant={isTablet ? 'display' : 'number'}

@@ -8,11 +8,12 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRejectedEntries } from '../../../hooks/useOutbox';
 import { useStoreSelector } from '../../../hooks/useStore';
 import { tones } from '../../../styles/colors';
+import { spacing } from '../../../styles/metrics';
 import { useChartContext } from '../chartContext';
 
 export function SyncNotices({ isRefreshFailed }: { isRefreshFailed: boolean }) {
   const { t } = useTranslation();
-  const { chart, scheduledCase, openSheet } = useChartContext();
+  const { chart, scheduledCase, isReadOnly, openSheet } = useChartContext();
   const isOnline = useIsOnline();
   const count = useRejectedEntries(chart.id).length;
   const hasStorageFailure = useStoreSelector(state => state.outbox.hasStorageFailure);
@@ -26,7 +27,7 @@ export function SyncNotices({ isRefreshFailed }: { isRefreshFailed: boolean }) {
       return t('chart.sync.behindServer');
     }
     if (!isOnline) {
-      return t('chart.sync.offline');
+      return t(isReadOnly ? 'common.offline' : 'chart.sync.offline');
     }
     return isRefreshFailed ? t('common.refreshFailed') : null;
   }
@@ -56,5 +57,5 @@ export function SyncNotices({ isRefreshFailed }: { isRefreshFailed: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  rejected: { backgroundColor: tones.danger.background },
+  rejected: { paddingHorizontal: spacing.xs, backgroundColor: tones.danger.background },
 });
