@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { VIEWPORTS } from '../support/environment';
 import { buildDoseEdit, createFinishedCase } from '../support/finishedCases';
 import { expect, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 import { createTemplate } from '../support/templates';
 import { getColumnLabel, getTimeFromNow } from '../support/times';
 
@@ -77,11 +78,13 @@ test.describe('on a small phone', () => {
     app,
     practice,
   }) => {
-    const name = 'Maximiliana Featherstonehaugh-Castellano';
-    const patient = await practice.createPatient({ name, allergies: ['penicillin', 'latex'] });
+    const patient = await practice.createPatient({
+      name: LONG_NAME,
+      allergies: ['penicillin', 'latex'],
+    });
     await practice.startChart(await practice.createAppointment({ patientId: patient.id }));
     await app.signIn(practice.members.provider.user.email);
-    await app.openChart(name);
+    await app.openChart(LONG_NAME);
 
     await app.pressButtons('Drug');
     await app.getButton('Propofol').click({ trial: true });

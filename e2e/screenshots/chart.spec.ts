@@ -1,12 +1,11 @@
 import type { AppDriver } from '../support/AppDriver';
 import { buildDoseEdit, createSentCase } from '../support/finishedCases';
 import { getSeededEmail, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 import { saveQueryStates } from '../support/queryStates';
 import { createTemplate } from '../support/templates';
 import { TestKit } from '../support/TestKit';
 import { getTimeFromNow } from '../support/times';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Castellano';
 
 async function captureSheet(
   app: AppDriver,

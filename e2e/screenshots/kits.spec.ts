@@ -1,9 +1,8 @@
 import { test } from '../support/fixtures';
 import { createCase, createSharedDay } from '../support/kitCases';
+import { LONG_NAME } from '../support/names';
 import { saveQueryStates } from '../support/queryStates';
 import { TestKit } from '../support/TestKit';
-
-const LONG_NAME = 'Alexandria Wolfeschlegelstein-Montgomery';
 
 test('kit in use', async ({ app, practice }) => {
   const { kit } = await createSharedDay(practice, LONG_NAME);
@@ -96,5 +95,7 @@ test('kit settings', async ({ app, practice }) => {
   await app.getText('Revoked').waitFor();
   await app.saveScreenshot('kits-list');
   await app.setOffline(true);
+  await app.getText(/^You're offline/).waitFor();
+  await app.getText('Revoked').waitFor();
   await app.saveScreenshot('kits-offline');
 });

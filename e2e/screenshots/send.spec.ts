@@ -8,10 +8,9 @@ import {
   sendChart,
 } from '../support/finishedCases';
 import { test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 import { saveQueryStates } from '../support/queryStates';
 import { getTimeFromNow } from '../support/times';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 test('sending a chart', async ({ app, practice }) => {
   const { id } = await createFinishedCase(practice, 'Maya Torres', {
@@ -77,6 +76,7 @@ test('addenda and history', async ({ app, practice }) => {
   await app.setOffline(true);
   await app.saveScreenshot('addenda-offline');
   await app.pressButtons('Back');
+  await app.getText(/^You're offline. Showing/).waitFor();
   await app.saveScreenshot('chart-sent-addendum');
 });
 

@@ -4,12 +4,12 @@ import type { CaseChart } from '../../components/case/CaseChartLoader';
 import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
 import { Divider } from '../../components/common/Layout';
-import { formatWeight } from '../../domain/weight';
 import { formatTotals } from '../../domain/chart/doseText';
 import { computeDoseTotals } from '../../domain/chart/doseTotals';
 import { formatDate } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
 import { countMinutes, formatTimeRange } from '../../domain/time';
+import { formatWeight } from '../../domain/weight';
 import { useStaffNames } from '../../hooks/useStaff';
 import { getCurrentTime } from '../../network/serverClock';
 

@@ -59,7 +59,7 @@ export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
               key={dose.id}
               dose={dose}
               timezone={scheduledCase.office.timezone}
-              obstacle={findConfirmationBlocker(dose, context)}
+              blocker={findConfirmationBlocker(dose, context)}
               isNotGiven={notGivenIds.includes(dose.id)}
               onToggle={() => setNotGivenIds(toggleItem(notGivenIds, dose.id))}
             />
@@ -92,12 +92,12 @@ export function TemplateDoseList({ scheduledCase, chart }: CaseChart) {
 interface DoseRowProps {
   dose: DrugEntry;
   timezone: string;
-  obstacle: ConfirmationBlocker | null;
+  blocker: ConfirmationBlocker | null;
   isNotGiven: boolean;
   onToggle: () => void;
 }
 
-function DoseRow({ dose, timezone, obstacle, isNotGiven, onToggle }: DoseRowProps) {
+function DoseRow({ dose, timezone, blocker, isNotGiven, onToggle }: DoseRowProps) {
   const { t } = useTranslation();
   const name = `${dose.drug} ${formatDose(dose)}`;
   return (
@@ -116,7 +116,7 @@ function DoseRow({ dose, timezone, obstacle, isNotGiven, onToggle }: DoseRowProp
             t(`drugs.routes.${dose.route}`),
           )}
         </AppText>
-        {obstacle && !isNotGiven && <FieldError message={t(`send.doses.obstacles.${obstacle}`)} />}
+        {blocker && !isNotGiven && <FieldError message={t(`send.doses.blockers.${blocker}`)} />}
       </Stack>
       <ChipGroup
         label={name}
