@@ -58,7 +58,7 @@ def _write_fields(chart: Chart, patch: ChartFields, stamp: str, stored_shifts: l
 
 def _align_stored_shift(stored_shift: JsonObject, anes_start: datetime | None) -> JsonObject:
     """Always starts from the entered shift, so the result does not depend on the order of arrival."""
-    entered = stored_shift.get("entered", stored_shift)
+    entered: JsonObject = stored_shift.get("entered", stored_shift)
     aligned = entered | align_shift(TimeShift.model_validate(entered), anes_start).model_dump(mode="json")
     return entered if aligned == entered else aligned | {"entered": entered}
 
