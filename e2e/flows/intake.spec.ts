@@ -100,6 +100,18 @@ test('forms signed offline survive a restart and upload later', async ({ app, pr
   expect(await practice.callApi('GET', `/patients/${patient.id}/files`)).toHaveLength(5);
 });
 
+test('Pre-op says that the considerations omit forms signed offline', async ({ app, practice }) => {
+  await startIntake(app, practice.members.provider.user.email);
+  await app.getText('Step 1 of 8').waitFor();
+  await app.setOffline(true);
+  await new KioskDriver(app).completeForms(patient.dob);
+
+  await app.pressButtons('Unlock', 'Start chart');
+  await app.openTab('Pre-op');
+
+  await expect(app.getButton(/The new intake isn't included yet/)).toBeVisible();
+});
+
 test('a draft survives the idle lock and a restart', async ({ app, practice }) => {
   await app.page.clock.install();
   await startIntake(app, practice.members.anesAssistant.user.email);

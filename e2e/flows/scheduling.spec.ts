@@ -1,4 +1,6 @@
+import { VIEWPORTS } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { getTimeFromNow } from '../support/times';
 
 test('an admin takes an empty practice to its first appointment', async ({ app, practice }) => {
   await app.signIn(practice.members.admin.user.email);
@@ -87,6 +89,37 @@ test('the provider picker is remembered after a restart', async ({ app, practice
   await app.restartApp();
 
   await expect(app.getButton(`Provider: ${displayName}`)).toBeVisible();
+});
+
+test('a day designation appears on the office line', async ({ app, practice }) => {
+  await practice.createAppointment();
+  await app.signIn(practice.members.officeStaff.user.email);
+  await app.pressButtons(/^Maple Pediatric Dental/);
+
+  await app.selectOption('Adult office');
+  await app.closeSheet();
+
+  await expect(app.getButton('Maple Pediatric Dental 1 patient Adult office')).toBeVisible();
+});
+
+test("an office line exports the day's patient list as a PDF", async ({ app, practice }) => {
+  await practice.createAppointment();
+  await app.signIn(practice.members.anesAssistant.user.email);
+  await app.pressButtons(/^Maple Pediatric Dental/);
+
+  const { content } = await app.receiveSharedFile('Export patient list (PDF)');
+
+  expect(content.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test('a tablet opens the next booked day from its sidebar', async ({ app, practice }) => {
+  await practice.createAppointment({ scheduledStart: getTimeFromNow(3 * 24 * 60) });
+  await app.page.setViewportSize(VIEWPORTS.tablet);
+  await app.signIn(practice.members.provider.user.email);
+
+  await app.pressButtons(/Maple Pediatric Dental · 1 patient$/);
+
+  await expect(app.getText('Maya Torres')).toBeVisible();
 });
 
 test('adding a known patient offers the existing record', async ({ app, practice }) => {

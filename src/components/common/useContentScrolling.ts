@@ -3,6 +3,9 @@ import type { ScrollView, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
 
+// Keeps the top edge of a field's card, and the gap above it, in view.
+const SCROLL_MARGIN = 2 * spacing.lg;
+
 function measureOffset(view: View, ancestor: View): Promise<number> {
   return new Promise(resolve => view.measureLayout(ancestor, (_left, top) => resolve(top)));
 }
@@ -16,7 +19,7 @@ export function useContentScrolling() {
     const content = contentRef.current;
     if (content && views.length > 0) {
       const offsets = await Promise.all(views.map(view => measureOffset(view, content)));
-      scrollRef.current?.scrollTo({ y: Math.min(...offsets) - spacing.lg });
+      scrollRef.current?.scrollTo({ y: Math.min(...offsets) - SCROLL_MARGIN });
     }
   }
 

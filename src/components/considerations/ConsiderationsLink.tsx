@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatIntakeSummary, listAlerts } from '../../domain/considerations';
 import type { ScheduledCase } from '../../domain/types';
 import { useConsiderations } from '../../hooks/useConsiderations';
+import { useLocalIntake } from '../../hooks/useIntake';
 import { colors } from '../../styles/colors';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -27,6 +28,7 @@ export function ConsiderationsLink({ scheduledCase, isOutlined }: Considerations
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: considerations, isError } = useConsiderations(scheduledCase);
+  const hasUnsyncedIntake = !!useLocalIntake(scheduledCase.patientId)?.submission;
 
   return (
     <Touchable onPress={() => navigation.navigate('Considerations', { scheduledCase })}>
@@ -41,8 +43,10 @@ export function ConsiderationsLink({ scheduledCase, isOutlined }: Considerations
                   label={t(`considerations.status.${considerations.status}`)}
                   tone={STATUS_TONES[considerations.status]}
                 />
-                <AppText variant="caption" color="muted">
-                  {formatIntakeSummary(considerations)}
+                <AppText variant="caption" color={hasUnsyncedIntake ? 'warning' : 'muted'}>
+                  {hasUnsyncedIntake
+                    ? t('considerations.unsyncedIntake.title')
+                    : formatIntakeSummary(considerations)}
                 </AppText>
               </Row>
             ) : (

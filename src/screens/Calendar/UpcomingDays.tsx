@@ -30,9 +30,11 @@ export function UpcomingDays() {
           <ListRow
             key={day.date}
             title={formatDate(day.date, 'shortDay')}
-            subtitle={joinDetails(
-              ...day.offices.map(({ name, patientCount }) => `${name} (${patientCount})`),
-            )}
+            subtitle={day.offices
+              .map(({ name, patientCount }) =>
+                joinDetails(name, t('calendar.patientCount', { count: patientCount })),
+              )
+              .join('\n')}
             onPress={() => selectDate(day.date)}
           />
         ))}
