@@ -1,6 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
 import { buildDoseEdit, createSentCase } from '../support/finishedCases';
-import { getSeededEmail, test } from '../support/fixtures';
+import { expect, getSeededEmail, test } from '../support/fixtures';
 import { LONG_NAME } from '../support/names';
 import { saveQueryStates } from '../support/queryStates';
 import { createTemplate } from '../support/templates';
@@ -148,5 +148,7 @@ test('a sent chart', async ({ app, practice }) => {
   await app.getButton(/^Signed and locked/).waitFor();
   await app.saveScreenshot('chart-sent');
   await app.openTab('General');
+  await app.getText('Jordan Lee').waitFor();
+  await expect(app.getText('Dr. Marcus Chen')).toBeHidden();
   await app.saveScreenshot('chart-sent-general');
 });

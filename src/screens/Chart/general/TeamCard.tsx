@@ -30,13 +30,18 @@ function TeamField({
   const { chart, isReadOnly, updateFields } = useChartContext();
   const staff = useStaff().data ?? [];
   const candidates = staff.filter(
-    user => chart[name].includes(user.id) || (user.isActive && user.role === userRole),
+    user =>
+      chart[name].includes(user.id) || (!isReadOnly && user.isActive && user.role === userRole),
   );
 
   return (
     <ChipGroup
       label={t(`chart.fields.${name}`)}
-      hint={candidates.length === 0 ? t('chart.nobodyInRole') : undefined}
+      hint={
+        candidates.length === 0
+          ? t(isReadOnly ? 'chart.nobodyListed' : 'chart.nobodyInRole')
+          : undefined
+      }
       options={candidates.map(user => ({ value: user.id, label: user.displayName }))}
       selected={chart[name]}
       onSelect={userId => updateFields({ [name]: toggleItem(chart[name], userId) })}
