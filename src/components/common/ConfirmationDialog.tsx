@@ -15,10 +15,15 @@ import { Stack } from './Layout';
 
 interface ConfirmationDialogProps {
   options: ConfirmationOptions;
+  isConfirmDisabled: boolean;
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-export function ConfirmationDialog({ options, onAnswer }: ConfirmationDialogProps) {
+export function ConfirmationDialog({
+  options,
+  isConfirmDisabled,
+  onAnswer,
+}: ConfirmationDialogProps) {
   const { t } = useTranslation();
   const {
     title,
@@ -73,6 +78,7 @@ export function ConfirmationDialog({ options, onAnswer }: ConfirmationDialogProp
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
+            isDisabled={isConfirmDisabled}
             onPress={() => onAnswer(true)}
           />
           <Button label={cancelLabel} variant="outline" onPress={() => onAnswer(false)} />

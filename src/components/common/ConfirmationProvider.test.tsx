@@ -60,3 +60,24 @@ test('overlapping requests each get their own answer', async () => {
   expect(onFirstAnswer).toHaveBeenCalledWith(true);
   expect(onSecondAnswer).toHaveBeenCalledWith(false);
 });
+
+test('a double tap does not confirm the next dialog', async () => {
+  openDialog('First');
+  const onSecondAnswer = openDialog('Second');
+
+  await pressButton('Confirm');
+  await pressButton('Confirm');
+
+  expect(onSecondAnswer).not.toHaveBeenCalled();
+});
+
+test('the next dialog can be confirmed after a second', async () => {
+  openDialog('First');
+  const onSecondAnswer = openDialog('Second');
+  await pressButton('Confirm');
+
+  act(() => jest.advanceTimersByTime(1000));
+  await pressButton('Confirm');
+
+  expect(onSecondAnswer).toHaveBeenCalledWith(true);
+});

@@ -1,10 +1,13 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { v4 as generateId } from 'uuid';
 
 import { ConfirmationContext, type ConfirmationOptions } from '../../hooks/useConfirmation';
 
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { Stack } from './Layout';
+
+// The second tap of a double tap would otherwise confirm the next dialog before anyone reads it.
+const DOUBLE_TAP_GUARD_MS = 600;
 
 interface ConfirmationRequest {
   id: string;
@@ -21,6 +24,7 @@ interface ConfirmationProviderProps {
 /** Shows one dialog at a time, in the order of the requests. It fills its parent view. */
 export function ConfirmationProvider({ isHidden, children }: ConfirmationProviderProps) {
   const [requests, setRequests] = useState<ConfirmationRequest[]>([]);
+  const [justAnsweredId, setJustAnsweredId] = useState<string | null>(null);
   const visibleRequest = isHidden ? undefined : requests[0];
 
   const requestConfirmation = useCallback(
@@ -32,8 +36,16 @@ export function ConfirmationProvider({ isHidden, children }: ConfirmationProvide
     [],
   );
 
+  useEffect(() => {
+    if (justAnsweredId !== null) {
+      const timer = setTimeout(() => setJustAnsweredId(null), DOUBLE_TAP_GUARD_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [justAnsweredId]);
+
   function answerRequest(request: ConfirmationRequest, isConfirmed: boolean) {
     setRequests(queue => queue.filter(({ id }) => id !== request.id));
+    setJustAnsweredId(request.id);
     request.resolve(isConfirmed);
   }
 
@@ -46,6 +58,7 @@ export function ConfirmationProvider({ isHidden, children }: ConfirmationProvide
         <ConfirmationDialog
           key={visibleRequest.id}
           options={visibleRequest.options}
+          isConfirmDisabled={justAnsweredId !== null}
           onAnswer={isConfirmed => answerRequest(visibleRequest, isConfirmed)}
         />
       )}
