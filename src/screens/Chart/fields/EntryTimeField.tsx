@@ -8,8 +8,9 @@ import { AppText } from '../../../components/common/AppText';
 import { layoutStyles } from '../../../components/common/Layout';
 import { TimeWheel } from '../../../components/common/TimeWheel';
 import { Touchable } from '../../../components/common/Touchable';
+import { shiftTime } from '../../../domain/chart/timeShifts';
 import { joinDetails } from '../../../domain/text';
-import { formatTime, MINUTE_MS } from '../../../domain/time';
+import { formatTime, MINUTE_MS, toIsoString } from '../../../domain/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { colors } from '../../../styles/colors';
 import { sizes, spacing } from '../../../styles/metrics';
@@ -28,12 +29,13 @@ interface EntryTimeFieldProps {
 /** A row with an entry's time, which expands into the time wheel. */
 export function EntryTimeField({ label, value, onChange, children }: EntryTimeFieldProps) {
   const { t } = useTranslation();
-  const { timezone } = useChartContext();
+  const { chart, timezone } = useChartContext();
   const { getDefaultTime, isDefaultNow, windowStart } = useEntryTime();
   const [isExpanded, setIsExpanded] = useState(false);
   const now = useCurrentTime(MINUTE_MS);
   const isNow = value === null && isDefaultNow;
   const time = isNow ? now : (value ?? getDefaultTime());
+  const chartedTime = shiftTime(toIsoString(time), chart.timeShifts);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   function toggleWheel() {
@@ -53,6 +55,11 @@ export function EntryTimeField({ label, value, onChange, children }: EntryTimeFi
         </AppText>
         <Chevron size={18} color={colors.primary} />
       </Touchable>
+      {chartedTime !== toIsoString(time) && (
+        <AppText role="alert" variant="detail" color="warning">
+          {t('chart.shift.movedEntry', { time: formatTime(chartedTime, timezone) })}
+        </AppText>
+      )}
       {isExpanded ? (
         <TimeWheel value={time} onChange={onChange} timezone={timezone} windowStart={windowStart} />
       ) : (

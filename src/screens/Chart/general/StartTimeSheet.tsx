@@ -18,13 +18,16 @@ export function StartTimeSheet() {
 
   const isAfterEnd = (time: number) => time > toMilliseconds(chart.anesEnd ?? Infinity);
 
+  // Entries follow the start of a chart that was shifted before.
+  const canDeclineShift = (time: number) => !isAfterEnd(time) && chart.timeShifts.length === 0;
+
   function offerShift(time: number): Promise<boolean> {
     return requestConfirmation({
       icon: Clock,
       title: t('chart.shift.title'),
       message: t('chart.shift.message', { time: formatTime(time, timezone) }),
       confirmLabel: t('chart.shift.confirm'),
-      cancelLabel: t(isAfterEnd(time) ? 'common.cancel' : 'chart.shift.decline'),
+      cancelLabel: t(canDeclineShift(time) ? 'chart.shift.decline' : 'common.cancel'),
     });
   }
 
@@ -36,7 +39,7 @@ export function StartTimeSheet() {
       showStage('intraop');
     } else if (hours !== null && (await offerShift(time))) {
       editChart({ type: 'shiftTimes', hours, anesStart });
-    } else if (isAfterEnd(time)) {
+    } else if (hours !== null && !canDeclineShift(time)) {
       return;
     } else {
       updateFields({ anesStart });
