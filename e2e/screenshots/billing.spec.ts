@@ -1,9 +1,8 @@
 import { BillingCase, PATIENT_NAME, UNCONFIRMED_TEXT } from '../support/billing';
 import { getSeededEmail, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 import { chartCaseTimes } from '../support/production';
 import { getPayerId, setRate } from '../support/rates';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 test('billing of the sample day', async ({ app }) => {
   await app.signIn(getSeededEmail('provider'));

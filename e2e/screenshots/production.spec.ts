@@ -1,9 +1,9 @@
 import { scheduleCase } from '../support/finishedCases';
 import { getSeededEmail, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 import { chartCaseTimes } from '../support/production';
 import { setRate } from '../support/rates';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 const LONG_PAYER_NAME = 'Northern California Dental Benefit Trust';
 
 test('production worksheet', async ({ app }) => {

@@ -1,5 +1,6 @@
 import { buildDoseEdit } from '../support/finishedCases';
 import { getSeededEmail, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/names';
 import {
   createFentanylCase,
   openPostop,
@@ -7,7 +8,6 @@ import {
   saveLogEntry,
 } from '../support/substances';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 const LOG_URL = '**/substance-log?*';
 
 test('logging in Post-op', async ({ app, practice }) => {

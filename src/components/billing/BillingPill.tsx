@@ -6,6 +6,7 @@ import { BillingStatusPill } from './BillingStatusPill';
 
 interface BillingPillProps {
   scheduledCase: ScheduledCase;
+  isPaidDepositHidden?: boolean;
 }
 
 /** Renders nothing for assistants, who see no money. */
@@ -13,7 +14,7 @@ export function BillingPill(props: BillingPillProps) {
   return usePermission('managePractice') ? <DayTotalsPill {...props} /> : null;
 }
 
-function DayTotalsPill({ scheduledCase }: BillingPillProps) {
-  const totals = useBillingTotals(scheduledCase);
-  return totals ? <BillingStatusPill scheduledCase={scheduledCase} totals={totals} /> : null;
+function DayTotalsPill(props: BillingPillProps) {
+  const totals = useBillingTotals(props.scheduledCase);
+  return totals ? <BillingStatusPill {...props} totals={totals} /> : null;
 }

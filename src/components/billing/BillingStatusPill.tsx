@@ -16,20 +16,25 @@ const TONES: Record<BillingStatus, Tone> = {
   rateMissing: 'warning',
   invoiced: 'info',
   credit: 'info',
-  depositPaid: 'neutral',
+  depositPaid: 'success',
   paid: 'success',
 };
 
 interface BillingStatusPillProps {
   scheduledCase: ScheduledCase;
   totals: BillingTotals;
+  isPaidDepositHidden?: boolean;
 }
 
-export function BillingStatusPill({ scheduledCase, totals }: BillingStatusPillProps) {
+export function BillingStatusPill({
+  scheduledCase,
+  totals,
+  isPaidDepositHidden,
+}: BillingStatusPillProps) {
   const { t } = useTranslation();
   const isUnconfirmed = usePaymentActivity(scheduledCase.id, totals) === 'unconfirmed';
   const status = isUnconfirmed ? 'unconfirmed' : getBillingStatus(totals, scheduledCase);
-  if (status === null) {
+  if (status === null || (status === 'depositPaid' && isPaidDepositHidden)) {
     return null;
   }
   const amount = formatMoney(Math.max(0, totals.depositDueCents) + getBalanceDue(totals));

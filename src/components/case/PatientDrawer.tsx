@@ -25,6 +25,7 @@ import { Sheet, SheetTitle } from '../common/Sheet';
 import { ConsiderationsCard } from '../considerations/ConsiderationsCard';
 import { FilesCard } from '../files/FilesCard';
 import { IntakeCard } from '../intake/IntakeCard';
+import { NewAllergiesPill } from '../intake/NewAllergiesPill';
 
 import { ActualTime } from './ActualTime';
 import { AllergyPill } from './AllergyPill';
@@ -79,6 +80,7 @@ export function PatientDrawer({ scheduledCase, isOnPatientPage, onClose }: Patie
           label={t('cases.scheduled', { time: formatTime(scheduledStart, office.timezone) })}
         />
         <AllergyPill allergies={patient.allergies} />
+        <NewAllergiesPill patient={patient} />
         <BillingPill scheduledCase={scheduledCase} />
         <ActualTime scheduledCase={scheduledCase} />
       </Row>

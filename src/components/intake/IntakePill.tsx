@@ -4,15 +4,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { includesAllergy, listAllergyNames } from '../../domain/chart/allergies';
 import { getIntakeStatus, type IntakeStatus } from '../../domain/intake/status';
 import type { ScheduledCase } from '../../domain/types';
-import { useLocalIntake, useUnsyncedAllergies } from '../../hooks/useIntake';
+import { useLocalIntake } from '../../hooks/useIntake';
 import type { Tone } from '../../styles/colors';
 import { Pill } from '../common/Pill';
+
+import { NewAllergiesPill } from './NewAllergiesPill';
 
 export const STATUS_APPEARANCES: Record<IntakeStatus, { tone: Tone; icon: LucideIcon }> = {
   needed: { tone: 'warning', icon: ClipboardList },
@@ -26,7 +26,6 @@ export const STATUS_APPEARANCES: Record<IntakeStatus, { tone: Tone; icon: Lucide
 export function IntakePill({ scheduledCase }: { scheduledCase: ScheduledCase }) {
   const { t } = useTranslation();
   const localIntake = useLocalIntake(scheduledCase.patientId);
-  const unsyncedAllergies = useUnsyncedAllergies(scheduledCase.patientId);
   const status = getIntakeStatus(localIntake, scheduledCase.hasIntake);
   const isCaseClosed = ['completed', 'cancelled'].includes(scheduledCase.status);
   const isUnsigned = status === 'needed' || status === 'draft';
@@ -34,20 +33,10 @@ export function IntakePill({ scheduledCase }: { scheduledCase: ScheduledCase }) 
   if (status === 'complete' || (isCaseClosed && isUnsigned)) {
     return null;
   }
-  const newAllergies = listAllergyNames(
-    unsyncedAllergies.filter(allergy => !includesAllergy(scheduledCase.patient.allergies, allergy)),
-  );
-
   return (
     <>
       <Pill label={t(`intake.pill.${status}`)} {...STATUS_APPEARANCES[status]} />
-      {newAllergies.length > 0 && (
-        <Pill
-          tone="danger"
-          icon={TriangleAlert}
-          label={t('intake.newAllergies', { allergies: [...new Set(newAllergies)].join(', ') })}
-        />
-      )}
+      <NewAllergiesPill patient={scheduledCase.patient} />
     </>
   );
 }

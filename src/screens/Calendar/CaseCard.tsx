@@ -58,7 +58,7 @@ export function CaseCard({
             <AllergyPill allergies={patient.allergies} />
             {scheduledCase.lastVisit && <RepeatBadge visit={scheduledCase.lastVisit} />}
             <IntakePill scheduledCase={scheduledCase} />
-            <BillingPill scheduledCase={scheduledCase} />
+            <BillingPill scheduledCase={scheduledCase} isPaidDepositHidden />
           </Row>
         </Stack>
       </Card>

@@ -6,8 +6,8 @@ import { ConfirmationProvider } from '../../components/common/ConfirmationProvid
 import { layoutStyles } from '../../components/common/Layout';
 import { Screen, ScreenContent } from '../../components/common/Screen';
 import { useContentScrolling } from '../../components/common/useContentScrolling';
-import { useBackButtonOverride } from '../../components/navigation/useBackButtonOverride';
 import type { LocalIntake } from '../../domain/intake/types';
+import { useBackButtonOverride } from '../../hooks/useBackButton';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useRuntime } from '../../hooks/useRuntime';
 

@@ -10,7 +10,7 @@ import { Card } from '../../components/common/Card';
 import { FieldError } from '../../components/common/Field';
 import { LockHeading } from '../../components/lock/LockHeading';
 import { UNLOCK_ICONS } from '../../components/lock/unlockIcons';
-import { useBackButtonOverride } from '../../components/navigation/useBackButtonOverride';
+import { useBackButtonOverride } from '../../hooks/useBackButton';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useStoreSelector } from '../../hooks/useStore';

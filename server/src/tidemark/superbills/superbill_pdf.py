@@ -28,7 +28,7 @@ PAYMENT_COLUMNS = (
     Column("Method", 1, NUMBER_STYLE),
     Column("Amount", 1.3, NUMBER_STYLE),
 )
-KIND_LABELS = {PaymentKind.DEPOSIT: "Deposit", PaymentKind.OVERAGE: "Overage", PaymentKind.INVOICE: "Invoice"}
+KIND_LABELS = {PaymentKind.DEPOSIT: "Deposit", PaymentKind.OVERAGE: "Balance", PaymentKind.INVOICE: "Invoice"}
 NON_CARD_METHOD_LABELS = {PaymentMethod.CASH: "Cash", PaymentMethod.CHECK: "Check"}
 MISSING_CODE = StyledText("Not coded", theme.ALERT_STYLE)
 MISSING_CODE_NOTE = (
