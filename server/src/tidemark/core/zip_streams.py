@@ -43,7 +43,8 @@ def stream_zip(files: Iterable[ExportedFile]) -> Iterator[bytes]:
     """
     buffer = ChunkBuffer()
     used_names: set[str] = set()
-    with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=1) as archive:
+    # Images and PDFs are compressed already. Java's ZipInputStream refuses a streamed ZIP_STORED entry.
+    with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=0) as archive:
         for file_name, content in files:
             archive.writestr(_reserve_unique_name(file_name, used_names), content)
             yield buffer.take_bytes()
