@@ -23,6 +23,8 @@ const VISIBLE_HEADER_HEIGHT = 62;
 const HANDLE_HEIGHT = 20;
 
 export const IsInSheetContext = createContext(false);
+/** Lowers the top of the tallest sheet, below a header that has more than its usual lines. */
+export const ExtraHeaderHeightContext = createContext(0);
 
 interface SheetProps {
   title: string;
@@ -45,7 +47,8 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   const showToast = useContext(ToastContext);
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const topInset = insets.top + VISIBLE_HEADER_HEIGHT;
+  const extraHeaderHeight = useContext(ExtraHeaderHeightContext);
+  const topInset = insets.top + VISIBLE_HEADER_HEIGHT + extraHeaderHeight;
   const isScrollable = contentHeight > windowSize.height - topInset - HANDLE_HEIGHT;
   const marginHorizontal = Math.max(0, (windowSize.width - sizes.sheetMaxWidth) / 2);
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
@@ -84,45 +87,48 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
       style={{ marginHorizontal }}
     >
       <IsInSheetContext value>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={layoutStyles.fill}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            stickyHeaderIndices={header ? [0] : undefined}
-            onScroll={
-              header ? event => setIsScrolled(event.nativeEvent.contentOffset.y > 0) : undefined
-            }
-            onContentSizeChange={(_, height) => setContentHeight(height)}
+        {/* A sheet renders in a portal, so a nested sheet would not get the screen's value. */}
+        <ExtraHeaderHeightContext value={extraHeaderHeight}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={layoutStyles.fill}
           >
-            <View style={[styles.header, isScrolled && styles.dividedHeader]}>
-              {header ?? <SheetTitle title={title} subtitle={subtitle} />}
-            </View>
-            <Stack
-              gap="md"
-              style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              stickyHeaderIndices={header ? [0] : undefined}
+              onScroll={
+                header ? event => setIsScrolled(event.nativeEvent.contentOffset.y > 0) : undefined
+              }
+              onContentSizeChange={(_, height) => setContentHeight(height)}
             >
-              {children}
-            </Stack>
-          </BottomSheetScrollView>
-          {!!footer && (
-            <Stack
-              gap="sm"
-              onLayout={event => setFooterHeight(event.nativeEvent.layout.height + spacing.xs)}
-              style={[
-                styles.footer,
-                isScrollable && styles.dividedFooter,
-                { paddingBottom: bottomPadding },
-              ]}
-            >
-              {footer}
-            </Stack>
-          )}
-        </View>
+              <View style={[styles.header, isScrolled && styles.dividedHeader]}>
+                {header ?? <SheetTitle title={title} subtitle={subtitle} />}
+              </View>
+              <Stack
+                gap="md"
+                style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+              >
+                {children}
+              </Stack>
+            </BottomSheetScrollView>
+            {!!footer && (
+              <Stack
+                gap="sm"
+                onLayout={event => setFooterHeight(event.nativeEvent.layout.height + spacing.xs)}
+                style={[
+                  styles.footer,
+                  isScrollable && styles.dividedFooter,
+                  { paddingBottom: bottomPadding },
+                ]}
+              >
+                {footer}
+              </Stack>
+            )}
+          </View>
+        </ExtraHeaderHeightContext>
       </IsInSheetContext>
     </BottomSheetModal>
   );

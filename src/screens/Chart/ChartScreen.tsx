@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type CaseChart, CaseChartLoader } from '../../components/case/CaseChartLoader';
 import { Screen } from '../../components/common/Screen';
+import { ExtraHeaderHeightContext } from '../../components/common/Sheet';
 import { isCaseCurrent } from '../../domain/chart/caseTimes';
 import { getInitialStage } from '../../domain/chart/stages';
 import type { ChartStage } from '../../domain/chart/types';
@@ -25,7 +26,6 @@ import { ChartSheets } from './ChartSheets';
 import { ChartSkeleton } from './ChartSkeleton';
 import { KitNotices } from './kit/KitNotices';
 import { MonitorBar } from './MonitorBar';
-import { SheetInsetProvider } from './SheetInsetProvider';
 import { SignatureBar } from './SignatureBar';
 import { StageContent } from './StageContent';
 import { SyncNotices } from './sync/SyncNotices';
@@ -98,13 +98,13 @@ function LoadedChart({ scheduledCase, chart, params, isRefreshFailed }: LoadedCh
       {/* Sheets render inside their provider, so this one gives them the chart's context. */}
       <BottomSheetModalProvider>
         <Screen header={<ChartHeader stage={stage} onExtraHeightChange={setExtraHeaderHeight} />}>
-          <SheetInsetProvider extraTop={extraHeaderHeight}>
+          <ExtraHeaderHeightContext value={extraHeaderHeight}>
             {context.isReadOnly ? <SignatureBar /> : <MonitorBar stage={stage} />}
             <KitNotices />
             <SyncNotices isRefreshFailed={isRefreshFailed} />
             <StageContent stage={stage} />
             {sheet && <ChartSheets sheet={sheet} />}
-          </SheetInsetProvider>
+          </ExtraHeaderHeightContext>
         </Screen>
       </BottomSheetModalProvider>
     </ChartContext>
