@@ -31,7 +31,7 @@ test.describe('the seeded day', () => {
     await app.openChart('Maya Torres');
     await app.getButton(/Live/).waitFor();
     await app.saveScreenshot('chart-intraop');
-    await captureSheet(app, 'chart-cell-keypad', /^EtCO₂ at/);
+    await captureSheet(app, 'chart-cell-keypad', /^EtCO₂ at .*: \d/);
     await captureSheet(app, 'chart-cell-pressure', /^BP at .*: \d/);
     await captureSheet(app, 'chart-drug-picker', 'Drug');
     await captureSheet(app, 'chart-drug-bolus', /^Propofol \d/);
@@ -76,6 +76,9 @@ test('chart states', async ({ app, practice }) => {
   await app.signIn(practice.members.provider.user.email);
   await app.openChart(LONG_NAME);
   await app.saveScreenshot('chart-new');
+  await app.pressButtons('Chart actions', /^Edit history/);
+  await app.saveScreenshot('history-empty');
+  await app.pressButtons('Back');
   await app.pressButtons(/^Template/);
   await app.selectOption(/^Pediatric/);
   await app.saveScreenshot('chart-allergy-question');

@@ -65,6 +65,9 @@ test('addenda and history', async ({ app, practice }) => {
   );
   await app.getText('Arrived after sending').waitFor();
   await app.saveScreenshot('history');
+  await app.setOffline(true);
+  await app.saveScreenshot('history-offline');
+  await app.setOffline(false);
   await app.pressButtons('Back', 'Chart actions', /^Addenda/);
   await app.saveScreenshot('addenda-late');
   await app.pressButtons('Add addendum', 'Sign addendum');

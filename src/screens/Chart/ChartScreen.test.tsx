@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildChart, buildDrugEntry, buildPatient, buildTime } from '../../../test/fixtures';
 import { pressButton } from '../../../test/renderApp';
@@ -137,6 +138,40 @@ describe('the sheet of a drug with many entries', () => {
   });
 });
 
+describe('the drug sheet on a short screen', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 640 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  beforeEach(async () => {
+    const dose = buildDrugEntry({ amount: 11, start: buildTime('10:11') });
+    await renderChart(buildChart({ drugEntries: [dose] }));
+    await pressButton(/^Propofol at 10:10/);
+    await pressButton(/^Given/);
+  });
+
+  test('hides the earlier doses while the time wheel is open', () => {
+    expect(screen.queryByRole('button', { name: /^10:11/ })).toBeNull();
+  });
+
+  test('shows the earlier doses after the time wheel closes', async () => {
+    await pressButton(/^Given/);
+
+    expect(screen.getByRole('button', { name: /^10:11/ })).toBeOnTheScreen();
+  });
+});
+
+test('a cell with one monitor reading shows no range', async () => {
+  await renderChart(buildChart({ anesStart: buildTime('10:25') }));
+  streamHeartRate(123, buildTime('10:31'));
+
+  await pressButton(/^HR at 10:30/);
+
+  await screen.findByText(/^Monitor 123/);
+  expect(screen.queryByText(/^Lowest/)).toBeNull();
+});
+
 test('Pre-op shows the live values', async () => {
   await renderChart(buildChart());
   fireEvent.press(screen.getByRole('tab', { name: 'Pre-op' }));
@@ -155,7 +190,7 @@ test('Post-op warns of a throat pack that was not removed', async () => {
 
   fireEvent.press(screen.getByRole('tab', { name: 'Post-op' }));
 
-  expect(screen.getByText('The throat pack is still charted as in')).toBeOnTheScreen();
+  expect(screen.getByText('Is the throat pack still in?')).toBeOnTheScreen();
 });
 
 test('a cell in a future column opens with a warning', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,7 +23,7 @@ const APPEARANCES = {
   draft: { tone: 'info' },
   inProgress: { tone: 'solid', icon: Activity },
   notSent: { tone: 'warning' },
-  sent: { tone: 'success', icon: Check },
+  sent: { tone: 'success', icon: Lock },
   cancelled: { tone: 'neutral' },
 } as const;
 

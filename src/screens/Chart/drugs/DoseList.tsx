@@ -106,7 +106,7 @@ function DoseRow({
   return (
     <Row>
       <Touchable disabled={isReadOnly} onPress={onPress} style={styles.row}>
-        <AppText variant="label" style={styles.time}>
+        <AppText variant="label" isDense style={styles.time}>
           {entry.start ? formatShortTime(entry.start, timezone) : '–'}
         </AppText>
         <Stack fill>
@@ -150,6 +150,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  time: { minWidth: 40 },
+  time: { minWidth: 44 },
   title: { rowGap: 0, columnGap: spacing.sm - 2 },
 });

@@ -16,10 +16,16 @@ interface DoseTimeFieldsProps {
   draft: DoseDraft;
   isEditing: boolean;
   onChange: (draft: DoseDraft) => void;
+  onToggleStartWheel: (isExpanded: boolean) => void;
 }
 
 /** A dose's time, and an infusion's end. At most one wheel is shown, so they fit in the sheet's footer. */
-export function DoseTimeFields({ draft, isEditing, onChange }: DoseTimeFieldsProps) {
+export function DoseTimeFields({
+  draft,
+  isEditing,
+  onChange,
+  onToggleStartWheel,
+}: DoseTimeFieldsProps) {
   const { t } = useTranslation();
   const { timezone } = useChartContext();
   const { getDefaultTime, windowStart } = useEntryTime();
@@ -36,6 +42,7 @@ export function DoseTimeFields({ draft, isEditing, onChange }: DoseTimeFieldsPro
       label={t(isInfusion ? 'drugs.starts' : 'drugs.givenAt')}
       value={draft.start}
       onChange={start => onChange({ ...draft, start })}
+      onToggleWheel={onToggleStartWheel}
     >
       {isInfusion && (
         <SegmentedControl

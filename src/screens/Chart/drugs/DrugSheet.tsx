@@ -50,10 +50,12 @@ function DrugEditor({ drug }: { drug: Drug }) {
   const [editedEntry, setEditedEntry] = useState<DrugEntry | null>(null);
   const [draft, setDraft] = useState(() => createDraft(drug));
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const [isStartWheelOpen, setIsStartWheelOpen] = useState(false);
 
   const entries = chart.drugEntries.filter(entry => isSameDrug(entry.drug, drug.name));
-  // A short screen cannot fit the list beside the keypad or the end's wheel.
-  const isListReduced = windowHeight < MIN_FULL_HEIGHT && (isKeypadOpen || draft.end !== null);
+  // A short screen cannot fit the list beside the keypad or a time wheel.
+  const isListReduced =
+    windowHeight < MIN_FULL_HEIGHT && (isKeypadOpen || isStartWheelOpen || draft.end !== null);
   const listedEntries = entries.filter(entry => !isListReduced || entry.id === editedEntry?.id);
   const buildDraftEntry = () =>
     buildEntry(drug, draft, { id, authorId, editedEntry, defaultStart: getDefaultTime() });
@@ -64,6 +66,7 @@ function DrugEditor({ drug }: { drug: Drug }) {
     const isEditing = entry.id === editedEntry?.id;
     setEditedEntry(isEditing ? null : entry);
     setDraft(isEditing ? createDraft(drug) : createDraftFromEntry(drug, entry));
+    setIsStartWheelOpen(false);
   }
 
   function getSaveLabel(): string {
@@ -89,6 +92,7 @@ function DrugEditor({ drug }: { drug: Drug }) {
         draft={draft}
         isEditing={editedEntry !== null}
         onChange={setDraft}
+        onToggleStartWheel={setIsStartWheelOpen}
       />
       {error !== null && <FieldError message={error} />}
       <Row align="stretch">

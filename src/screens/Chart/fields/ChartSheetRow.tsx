@@ -5,6 +5,7 @@ import { ChartValueRow } from './ChartValueRow';
 interface ChartSheetRowProps {
   title: string;
   value: string | null;
+  placeholder?: string;
   renderSheet: (closeSheet: () => void) => ReactNode;
 }
 

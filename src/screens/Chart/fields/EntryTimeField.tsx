@@ -22,12 +22,19 @@ interface EntryTimeFieldProps {
   /** Null stands for the moment of saving. */
   value: number | null;
   onChange: (value: number) => void;
+  onToggleWheel?: (isExpanded: boolean) => void;
   /** Shown below the row while the wheel is collapsed. */
   children?: ReactNode;
 }
 
 /** A row with an entry's time, which expands into the time wheel. */
-export function EntryTimeField({ label, value, onChange, children }: EntryTimeFieldProps) {
+export function EntryTimeField({
+  label,
+  value,
+  onChange,
+  onToggleWheel,
+  children,
+}: EntryTimeFieldProps) {
   const { t } = useTranslation();
   const { chart, timezone } = useChartContext();
   const { getDefaultTime, isDefaultNow, windowStart } = useEntryTime();
@@ -42,6 +49,7 @@ export function EntryTimeField({ label, value, onChange, children }: EntryTimeFi
     // Fixes the time, so the wheel does not move with the clock.
     onChange(time);
     setIsExpanded(!isExpanded);
+    onToggleWheel?.(!isExpanded);
   }
 
   return (

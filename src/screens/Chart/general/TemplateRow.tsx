@@ -12,6 +12,7 @@ export function TemplateRow() {
     <ChartSheetRow
       title={t('chart.fields.template')}
       value={chart.template?.name ?? null}
+      placeholder={t('chart.templates.choose')}
       renderSheet={closeSheet => <TemplateSheet onClose={closeSheet} />}
     />
   );

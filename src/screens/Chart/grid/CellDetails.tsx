@@ -36,6 +36,7 @@ export function CellDetails({ row, columnTime, storedCells, onMarkArtifact }: Ce
     joinRowTexts(
       cells.map(cell => (cell?.monitor ? formatVitalValue(cell.kind, cell.monitor[property]) : '')),
     );
+  const range = { lowest: formatMonitor('lowest'), highest: formatMonitor('highest') };
 
   if (!enteredCell && !monitor) {
     return isReadOnly && <ListRow title={t('vitals.nothingCharted')} titleColor="muted" />;
@@ -55,10 +56,7 @@ export function CellDetails({ row, columnTime, storedCells, onMarkArtifact }: Ce
               `${t('vitals.sources.monitor')} ${formatMonitor('value')}`,
               formatTime(monitor.measuredAt, timezone),
             )}
-            subtitle={t('vitals.range', {
-              lowest: formatMonitor('lowest'),
-              highest: formatMonitor('highest'),
-            })}
+            subtitle={range.lowest === range.highest ? undefined : t('vitals.range', range)}
             trailing={
               !isReadOnly &&
               !enteredCell && (

@@ -5,7 +5,6 @@ import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { QueryView } from '../../../components/common/QueryView';
-import { CardListSkeleton } from '../../../components/common/Skeleton';
 import { KitStateCard } from '../../../components/kit/KitStateCard';
 import { formatTime, toMilliseconds } from '../../../domain/time';
 import type { Kit } from '../../../domain/types';
@@ -14,6 +13,7 @@ import { useChartContext } from '../chartContext';
 import { CaptionedAction } from './CaptionedAction';
 import { KitFailureBanner } from './KitFailureBanner';
 import { KitPanel } from './KitPanel';
+import { KitPlaceholder } from './KitPlaceholder';
 import { TrendPicker } from './TrendPicker';
 import { useKitConnection } from './useKitConnection';
 import { useKitStart } from './useKitStart';
@@ -61,7 +61,7 @@ export function ConnectPanel({ kit, pickedStart, onPickStart, children }: Connec
         {t(needsBoundary ? 'kits.trend.noGap' : 'kits.panel.checkPatient', { patient })}
       </AppText>
       {needsBoundary && (
-        <QueryView query={trendQuery} skeleton={<CardListSkeleton cardCount={1} />}>
+        <QueryView query={trendQuery} skeleton={<KitPlaceholder query={trendQuery} />}>
           {trend => (
             <TrendPicker
               trend={trend}

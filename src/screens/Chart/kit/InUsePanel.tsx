@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { QueryView } from '../../../components/common/QueryView';
-import { CardListSkeleton } from '../../../components/common/Skeleton';
 import { type KitConflict, type KitTrend, listOverlappingSessions } from '../../../domain/kits';
 import { toMilliseconds } from '../../../domain/time';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -14,6 +13,7 @@ import { ConflictingSessionsCard } from './ConflictingSessionsCard';
 import type { ConnectPanelProps } from './ConnectPanel';
 import { InUseActions } from './InUseActions';
 import { KitPanel } from './KitPanel';
+import { KitPlaceholder } from './KitPlaceholder';
 import { TrendPicker } from './TrendPicker';
 import { useKitConnection } from './useKitConnection';
 import { useKitStart } from './useKitStart';
@@ -40,7 +40,7 @@ export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }
   });
   const isPast = interval.end !== Infinity || kit.openSession === null;
   const hasTrendPicker = needsBoundary || conflict !== null;
-  const skeleton = <CardListSkeleton cardCount={2} />;
+  const skeleton = <KitPlaceholder query={trendQuery} />;
 
   function dismissConflict() {
     void outbox.removeEntries(conflict?.entries ?? []);
@@ -71,7 +71,6 @@ export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }
   function renderSessions(trend: KitTrend) {
     return (
       <>
-        <ConflictingSessionsCard kit={kit} sessions={listConflictingSessions(trend)} />
         {hasTrendPicker && (
           <TrendPicker
             trend={trend}
@@ -82,6 +81,7 @@ export function InUsePanel({ kit, conflict, pickedStart, onPickStart, children }
             onChange={onPickStart}
           />
         )}
+        <ConflictingSessionsCard kit={kit} sessions={listConflictingSessions(trend)} />
       </>
     );
   }

@@ -1,21 +1,24 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MonitorDot from 'lucide-react-native/icons/monitor-dot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { Row } from '../../../components/common/Layout';
 import { ListRow } from '../../../components/common/ListRow';
 import { QueryView } from '../../../components/common/QueryView';
 import { SaveErrorBanner } from '../../../components/common/SaveErrorBanner';
-import { CardListSkeleton } from '../../../components/common/Skeleton';
 import { KitStatePill } from '../../../components/kit/KitStatePill';
 import type { Kit } from '../../../domain/types';
 import { useIsKitListCurrent, useKitMutation, useKits } from '../../../hooks/useKits';
 import { useOffices } from '../../../hooks/useOffices';
 import { moveKit } from '../../../services/api/kits';
+import { colors } from '../../../styles/colors';
 import { useChartContext } from '../chartContext';
 
 import { KitPanel } from './KitPanel';
+import { KitPlaceholder } from './KitPlaceholder';
 import { KitSection } from './KitSection';
 
 interface KitListPanelProps {
@@ -28,7 +31,7 @@ export function KitListPanel({ onSelect, children }: KitListPanelProps) {
   const kitsQuery = useKits();
   return (
     <KitPanel title={t('kits.title')}>
-      <QueryView query={kitsQuery} skeleton={<CardListSkeleton cardCount={2} />}>
+      <QueryView query={kitsQuery} skeleton={<KitPlaceholder query={kitsQuery} />}>
         {kits => <KitList kits={kits.filter(kit => !kit.isRevoked)} onSelect={onSelect} />}
       </QueryView>
       {children}
@@ -70,7 +73,12 @@ function KitList({ kits, onSelect }: { kits: Kit[]; onSelect: (kit: Kit) => void
             key={kit.id}
             title={kit.name}
             subtitle={kit.openSession ? t('kits.status.inUse') : undefined}
-            trailing={<KitStatePill kit={kit} />}
+            trailing={
+              <Row>
+                <KitStatePill kit={kit} />
+                <ChevronRight size={18} color={colors.muted} />
+              </Row>
+            }
             onPress={() => onSelect(kit)}
           />
         ))}

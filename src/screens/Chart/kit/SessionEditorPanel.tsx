@@ -8,7 +8,6 @@ import { Row } from '../../../components/common/Layout';
 import { QueryView } from '../../../components/common/QueryView';
 import { SaveErrorBanner } from '../../../components/common/SaveErrorBanner';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
-import { CardListSkeleton } from '../../../components/common/Skeleton';
 import { listOverlappingSessions, type TimeInterval } from '../../../domain/kits';
 import { formatTime, toIsoString, toMilliseconds } from '../../../domain/time';
 import { useConfirmation } from '../../../hooks/useConfirmation';
@@ -18,6 +17,7 @@ import { saveKitSession } from '../../../services/api/kits';
 import { useChartContext } from '../chartContext';
 
 import { KitPanel } from './KitPanel';
+import { KitPlaceholder } from './KitPlaceholder';
 import { formatSessionTimes } from './sessionText';
 import { TrendPicker } from './TrendPicker';
 import { useKitTrend } from './useKitTrend';
@@ -103,7 +103,7 @@ export function SessionEditorPanel({ draft }: { draft: SessionDraft }) {
         </Row>
       }
     >
-      <QueryView query={trendQuery} skeleton={<CardListSkeleton cardCount={2} />}>
+      <QueryView query={trendQuery} skeleton={<KitPlaceholder query={trendQuery} />}>
         {trend => (
           <>
             <AppText variant="detail" color="muted">

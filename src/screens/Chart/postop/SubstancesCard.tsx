@@ -6,10 +6,10 @@ import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { CardPlaceholder } from '../../../components/common/CardPlaceholder';
 import { RowList } from '../../../components/common/ListRow';
 import { OptionSheet } from '../../../components/common/OptionSheet';
 import { Pill } from '../../../components/common/Pill';
-import { CardListSkeleton } from '../../../components/common/Skeleton';
 import { SubstanceRow } from '../../../components/substances/SubstanceRow';
 import { SubstanceSheet } from '../../../components/substances/SubstanceSheet';
 import { UnsavedEntriesBanner } from '../../../components/substances/UnsavedEntriesBanner';
@@ -48,7 +48,11 @@ export function SubstancesCard() {
   const otherDrugs = listControlledDrugs(activeDrugs).filter(drug => !findLine(drug));
 
   if (linesQuery.isLoading && !linesQuery.isFetched && !openDrug) {
-    return <CardListSkeleton cardCount={1} />;
+    return (
+      <Card title={t('substances.title')}>
+        <CardPlaceholder query={linesQuery} />
+      </Card>
+    );
   }
   return (
     <Card
