@@ -156,3 +156,33 @@ test('an outbox that was restored without its key does not block sign-in', async
 
   expect(session.isUnlocked()).toBe(true);
 });
+
+test("a refusal that arrives after the next sign-in keeps that sign-in's edits", async () => {
+  api.stallRequests(OPERATIONS_ROUTE);
+  const firstRuntime = await startRuntime(platform);
+  firstRuntime.outbox.enqueueEdits(TARGET, [buildNoteEdit('first')]);
+  await firstRuntime.session.signOut();
+  platform.setOnline(false);
+  const secondRuntime = await startRuntime(platform);
+  secondRuntime.outbox.enqueueEdits(TARGET, [buildNoteEdit('second')]);
+
+  api.setProblem(OPERATIONS_ROUTE, 409, 'patientMismatch');
+  await jest.advanceTimersByTimeAsync(20_000);
+  secondRuntime.stopRuntime();
+
+  expect(getOutboxState(await startRuntime(platform)).entries).toHaveLength(2);
+});
+
+test('a failed read of the key leaves the stored edits for the next sign-in', async () => {
+  (await queueOfflineEdit('kept')).stopRuntime();
+  const readKey = platform.keyStorage.getItem.bind(platform.keyStorage);
+  const keySpy = jest
+    .spyOn(platform.keyStorage, 'getItem')
+    .mockImplementation(name =>
+      name === 'outbox.user-1.key' ? Promise.reject(new Error('Read failed')) : readKey(name),
+    );
+  await expect(startRuntime(platform)).rejects.toThrow('Read failed');
+  keySpy.mockRestore();
+
+  expect(getOutboxState(await startRuntime(platform)).entries).toHaveLength(1);
+});

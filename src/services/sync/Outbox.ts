@@ -153,6 +153,10 @@ export class Outbox {
 
   private async processBatch(batch: Batch): Promise<void> {
     const results = await deliverBatch(batch);
+    if (this.isClosed) {
+      // The next sign-in may own the stored records by now. It delivers the batch again.
+      return;
+    }
     const acceptedEntries = results.filter(isPending);
     const rejectedEntries = results.filter(entry => !isPending(entry));
     if (rejectedEntries.length > 0) {
