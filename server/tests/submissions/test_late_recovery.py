@@ -100,3 +100,39 @@ def test_purge_keeps_offered_readings(practice, connected_kit, chart, time_machi
     purge_readings(practice)
 
     assert list_offered_values(chart) == {"10:30": (72, 72)}
+
+
+def test_next_chart_can_claim_readings_that_arrived_while_the_addendum_was_written(
+    practice, connected_kit, chart
+):
+    next_chart = ChartClient.open_new(practice)
+    connected_kit.send_signal(72, "10:20", "10:34")
+    offered_readings = get_addenda(chart)["lateEntries"]["readings"]
+    connected_kit.send_signal(110, "10:35", "10:39")
+    sign_addendum(chart, lateReadings=offered_readings).raise_for_status()
+
+    connected_kit.connect_chart(next_chart, "10:35").raise_for_status()
+
+    assert list_values(next_chart) == [110]
+
+
+def test_connects_that_arrive_out_of_order_divide_a_gapless_signal(practice, connected_kit, chart):
+    second_chart, third_chart = ChartClient.open_new(practice), ChartClient.open_new(practice)
+    connected_kit.send_signal(72, "10:20", "10:34")
+    connected_kit.send_signal(110, "10:35", "10:39")
+    connected_kit.send_signal(90, "10:40", "10:44")
+
+    connected_kit.connect_chart(third_chart, "10:40").raise_for_status()
+    connected_kit.connect_chart(second_chart, "10:35", "10:40").raise_for_status()
+
+    assert list_offered_values(chart) == {"10:30": (72, 72)}
+    assert (list_values(second_chart), list_values(third_chart)) == ([110], [90])
+
+
+def test_start_is_proposed_for_a_signal_that_began_before_sending(practice, connected_kit, chart):
+    connected_kit.send_signal(72, "10:20", "10:34")
+    connected_kit.send_signal(110, "10:40", "10:59")
+
+    signal = chart.user.get(f"{connected_kit.path}/signal?chartId={ChartClient.open_new(practice).id}").json()
+
+    assert signal["proposedStart"] == build_time("10:40")

@@ -53,7 +53,7 @@ def _insert_addendum(db: Session, signer: User, chart: Chart, content: AddendumC
     _check_corrected_times(content, existing.billable_times)
     _check_late_entries(content, existing.late_entries)
     if content.late_readings:
-        assign_late_recovery(db, chart)
+        assign_late_recovery(db, chart, content.late_readings)
     addendum = Addendum(
         id=content.id,
         chart_id=chart.id,

@@ -13,9 +13,9 @@ from tidemark.charts.errors import ChartSentError
 from tidemark.charts.models import Chart, ChartOperation, ChartState
 from tidemark.charts.monitor_cells import summarize_by_column
 from tidemark.charts.schemas.cells import MonitorCell, MonitorSummary
-from tidemark.charts.time_shifts import get_time_shifts
+from tidemark.charts.time_shifts import get_time_shifts, shift_time
 from tidemark.core.clock import floor_to_second
-from tidemark.kits.models import Kit, KitReading, KitSession
+from tidemark.kits.models import READING_RESOLUTION, Kit, KitReading, KitSession
 from tidemark.kits.readings import load_measurements
 from tidemark.kits.recovery import find_late_recovery_end
 from tidemark.kits.sessions import list_chart_sessions
@@ -74,10 +74,21 @@ def find_late_entries(db: Session, chart: Chart, addenda: Sequence[AddendumRespo
     )
 
 
-def assign_late_recovery(db: Session, chart: Chart) -> None:
-    """Extend the locked chart's sessions over their late readings, so that no other chart takes them."""
+def assign_late_recovery(db: Session, chart: Chart, signed_cells: Sequence[MonitorCell]) -> None:
+    """Extend the locked chart's sessions over `signed_cells`, so that no other chart takes their readings.
+
+    Later readings stay unassigned, because the signer has not seen them.
+    """
+    last_signed_at = max(cell.monitor.measured_at for cell in signed_cells)
+    shifts = get_time_shifts(chart)
     for session in list_chart_sessions(db, chart.id):
-        session.ended_at = find_late_recovery_end(db, session)
+        ended_at = session.ended_at or session.started_at
+        recovery = load_measurements(db, session.kit_id, ended_at, find_late_recovery_end(db, session))
+        signed_times = [
+            item.measured_at for item in recovery if shift_time(item.measured_at, shifts) <= last_signed_at
+        ]
+        if signed_times:
+            session.ended_at = max(signed_times) + READING_RESOLUTION
 
 
 def _find_late_edits(db: Session, chart: Chart, addenda: Sequence[AddendumResponse]) -> list[HistoryItem]:
