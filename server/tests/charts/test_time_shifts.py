@@ -3,7 +3,9 @@
 import pytest
 
 from tests.support.responses import list_rejection_codes
+from tests.support.rows import update_row
 from tests.support.times import build_time
+from tidemark.charts.models import Chart
 
 
 @pytest.fixture(autouse=True)
@@ -197,3 +199,9 @@ def test_dose_entered_after_the_start_was_set_back_keeps_its_time(chart):
     chart.add_drug(start=build_time("07:00"))
 
     assert list_dose_times(chart) == [build_time("07:00")]
+
+
+def test_stored_shift_that_is_not_aligned_does_not_move_the_end(practice, chart):
+    update_row(practice, Chart, chart.id, time_shifts=[{"hours": 12, "anesStart": build_time("22:00")}])
+
+    assert chart.get_chart()["anesEnd"] == build_time("10:30")

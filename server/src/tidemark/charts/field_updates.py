@@ -16,7 +16,10 @@ MAX_CASE_DURATION = timedelta(hours=24)
 
 def get_fields(chart: Chart) -> ChartFields:
     fields = ChartFields.model_validate(chart.fields)
-    _shift_fields(fields, get_time_shifts(chart))
+    shifts = get_time_shifts(chart)
+    # A sent chart may hold a shift that is not aligned with `anes_start`, which would move only its end.
+    if shift_optional_time(fields.anes_start, shifts) == fields.anes_start:
+        _shift_fields(fields, shifts)
     return fields
 
 
