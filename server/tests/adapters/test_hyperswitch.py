@@ -64,7 +64,7 @@ def test_link_without_consent_text_saves_no_card(gateway, mock):
     assert "setup_future_usage" not in mock.requests[0].body
 
 
-def test_link_result_has_its_address(gateway, mock):
+def test_link_result_has_its_url(gateway, mock):
     mock.set_response(
         200, {"status": "requires_payment_method", "payment_link": {"link": "https://pay.test/1"}}
     )
@@ -79,7 +79,7 @@ def test_refund_has_its_own_id(gateway, mock):
     assert mock.requests == [("POST /refunds", "key", expected_body)]
 
 
-def test_status_reads_ask_the_processor(gateway, mock):
+def test_status_reads_force_a_sync(gateway, mock):
     gateway.get_payment_status("key", PAYMENT_ID)
     gateway.get_refund_status("key", REFUND_ID)
 
@@ -156,7 +156,7 @@ def test_missing_payment_is_not_found(gateway, mock, body):
     assert gateway.get_payment_status("key", PAYMENT_ID).status is GatewayStatus.NOT_FOUND
 
 
-def test_404_from_a_proxy_is_not_an_answer(gateway, mock):
+def test_404_from_a_proxy_is_a_gateway_error(gateway, mock):
     mock.set_response(404, "Not Found")
 
     with pytest.raises(GatewayError):
@@ -174,7 +174,7 @@ def test_404_from_a_proxy_is_not_an_answer(gateway, mock):
         (200, "Sign in", GatewayError),
     ],
 )
-def test_only_an_invalid_request_proves_that_no_money_moved(gateway, mock, status, body, expected_error):
+def test_only_an_invalid_request_is_a_rejection(gateway, mock, status, body, expected_error):
     mock.set_response(status, body)
 
     with pytest.raises(GatewayError) as error:

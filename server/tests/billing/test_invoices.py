@@ -36,13 +36,13 @@ def test_email_has_the_pdf_attached(case, mailer):
     assert [part.get_filename() for part in mailer.messages[0].iter_attachments()] == ["Invoice 1001.pdf"]
 
 
-def test_email_has_a_link_where_there_is_a_gateway(case, gateway, mailer):
+def test_email_has_a_link_when_a_gateway_is_configured(case, gateway, mailer):
     case.send_invoice()
 
     assert case.get_last_payment()["linkUrl"] in mailer.messages[0].get_body().get_content()
 
 
-def test_email_goes_out_without_a_link_when_the_gateway_is_down(case, gateway, mailer):
+def test_email_is_sent_without_a_link_when_the_gateway_is_down(case, gateway, mailer):
     gateway.set_outcome("timeoutBeforeCharge")
 
     case.send_invoice()

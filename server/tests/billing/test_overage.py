@@ -41,7 +41,7 @@ def test_payer_can_forbid_billing_the_patient(practice):
     assert get_overage(case) == (15, 0, 0)
 
 
-def test_day_totals_keep_the_deposit_apart_from_the_balance(case):
+def test_day_totals_separate_the_deposit_from_the_balance(case):
     totals = case.user.get("/billing/day", params={"date": CASE_DATE}).json()[case.chart.id]
 
     assert (totals["depositDueCents"], totals["balanceCents"]) == (75_000, 18_750)

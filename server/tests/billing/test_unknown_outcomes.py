@@ -11,7 +11,7 @@ from tidemark.core.clock import get_current_time
 
 @pytest.fixture
 def charge_during_outage(card_case, gateway):
-    """Return the payment as the charge's response had it. The gateway then answers again."""
+    """Charge with `outcome`, restore the gateway, and return the payment from the charge's response."""
 
     def charge_card(outcome):
         gateway.set_outcome(outcome)
@@ -26,7 +26,7 @@ def test_gateway_timeout_makes_the_payment_unknown(charge_during_outage):
     assert charge_during_outage("timeoutAfterCharge")["state"] == "unknown"
 
 
-def test_rejected_request_fails_at_once(charge_during_outage):
+def test_rejected_request_fails_immediately(charge_during_outage):
     assert charge_during_outage("rejectKey")["failure"] == "rejected"
 
 
@@ -45,13 +45,13 @@ def test_repeated_request_is_not_sent_to_the_gateway(card_case, charge_during_ou
     assert gateway.list_transfers() == [75_000, 18_750]
 
 
-def test_billing_read_settles_a_charge_that_went_through(card_case, charge_during_outage):
+def test_billing_read_settles_a_successful_charge(card_case, charge_during_outage):
     charge_during_outage("timeoutAfterCharge")
 
     assert card_case.get_billing()["balanceCents"] == 0
 
 
-def test_payment_read_settles_a_charge_that_went_through(provider, charge_during_outage):
+def test_payment_read_settles_a_successful_charge(provider, charge_during_outage):
     payment = charge_during_outage("timeoutAfterCharge")
 
     assert provider.get(f"/payments/{payment['id']}").json()["state"] == "succeeded"
@@ -81,7 +81,7 @@ def test_not_found_fails_after_the_deadline(card_case, charge_during_outage, clo
 
 
 @pytest.mark.parametrize("outcome", ["timeoutBeforeCharge", "rejectKey"])
-def test_payment_stays_unknown_until_the_gateway_answers(
+def test_payment_stays_unknown_until_the_gateway_responds(
     card_case, charge_during_outage, gateway, clock, outcome
 ):
     charge_during_outage("timeoutAfterCharge")

@@ -34,7 +34,7 @@ def sum_cents(items):
 
 @settings(deadline=None, database=None)
 @given(LINE_LISTS)
-def test_lines_and_both_subtotals_add_up_to_the_total(lines):
+def test_lines_and_both_subtotals_sum_to_the_total(lines):
     worksheet = build_worksheet(lines)
 
     sums = {sum_cents(items) for items in (lines, worksheet.payer_subtotals, worksheet.age_band_subtotals)}

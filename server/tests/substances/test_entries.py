@@ -13,7 +13,7 @@ def test_only_controlled_drugs_are_listed(chart):
     assert get_problems_by_drug(chart) == {"Fentanyl": ["notLogged"]}
 
 
-def test_doses_are_summed_whatever_the_letter_case(chart):
+def test_doses_are_summed_case_insensitively(chart):
     add_fentanyl(chart)
     add_fentanyl(chart, drug="fentaNYL", amount=5)
 

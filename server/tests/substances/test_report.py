@@ -124,13 +124,13 @@ def test_pdf_prints_an_entry(practice):
     ) in text
 
 
-def test_pdf_points_out_a_drug_that_was_never_logged(practice):
+def test_pdf_flags_a_drug_that_was_never_logged(practice):
     create_case(practice)
 
     assert "Not logged" in extract_pdf_text(get_log(practice.provider, PDF_PATH).content)
 
 
-def test_pdf_of_an_empty_range_says_so(provider):
+def test_pdf_of_an_empty_range_prints_a_notice(provider):
     assert "No controlled substances" in extract_pdf_text(get_log(provider, PDF_PATH).content)
 
 

@@ -20,7 +20,7 @@ class RecordedRequest(NamedTuple):
 
 
 class MockHandler(BaseHTTPRequestHandler):
-    def answer_request(self):
+    def handle_api_request(self):
         content = self.rfile.read(int(self.headers.get("Content-Length", 0)))
         route = f"{self.command} {self.path}"
         request = RecordedRequest(route, self.headers["api-key"], json.loads(content or "null"))
@@ -32,7 +32,7 @@ class MockHandler(BaseHTTPRequestHandler):
             self.end_headers()
             self.wfile.write(json.dumps(body).encode())
 
-    do_GET = do_POST = answer_request  # noqa: N815
+    do_GET = do_POST = handle_api_request  # noqa: N815
 
 
 class HyperswitchMock(ThreadingHTTPServer):
