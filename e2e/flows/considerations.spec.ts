@@ -16,7 +16,7 @@ test('a provider picks a date of birth, decides a medication and approves', asyn
 
   await app.pressButtons('Confirm February 6, 2020');
   await expect(app.getText('Date of birth confirmed')).toBeVisible();
-  await app.pressButtons('Review and approve', 'Decide 1 medication');
+  await app.pressButtons('Review and approve', 'Decide on 1 medication');
   await app.selectOption('Continue');
   await app.getField('Instruction').fill('Bedtime dose as usual');
   await app.pressButtons('Save', 'Approve');

@@ -52,7 +52,7 @@ test('calendar states', async ({ app, practice }) => {
 
 test("an assistant's calendar", async ({ app, practice }) => {
   await app.signIn(practice.members.anesAssistant.user.email);
-  await app.getText('No appointments — add one.').waitFor();
+  await app.getText('No appointments').waitFor();
   await app.saveScreenshot('calendar-assistant-empty');
   await practice.createAppointment({ status: 'cancelled', cancelReason: 'Did not fast' });
   await app.restartApp();

@@ -43,7 +43,7 @@ test('editing and approving considerations', async ({ app, practice }) => {
   await app.saveScreenshot('considerations-draft');
   await app.pressButtons('Reflux');
   await app.saveScreenshot('considerations-note');
-  await app.pressButtons('Remove note', 'Decide 1 medication', 'Save');
+  await app.pressButtons('Remove note', 'Decide on 1 medication', 'Save');
   await app.saveScreenshot('considerations-medication');
   await app.selectOption('Continue');
   await app.pressButtons('Save', 'Approve');

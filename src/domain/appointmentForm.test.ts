@@ -32,12 +32,12 @@ test.each(LATE_STARTS)('the editor shows 23:30 on %s for %s', (expectedDate, sch
 
 test('a time that daylight saving skips is refused', () => {
   expect(findErrors({ date: '2027-03-14', time: { hour: 2, minute: 30 } })).toEqual({
-    time: 'The clocks skip this time on that day.',
+    time: 'Daylight saving skips this time. Choose another.',
   });
 });
 
 test('a deposit needs its covered minutes', () => {
   expect(findErrors({ deposit: '900' })).toEqual({
-    depositCoversMin: 'Enter the minutes that it covers.',
+    depositCoversMin: 'Enter the minutes the deposit covers.',
   });
 });

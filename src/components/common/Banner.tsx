@@ -9,6 +9,7 @@ import { radii, spacing } from '../../styles/metrics';
 
 import { AppText } from './AppText';
 import { Row, Stack } from './Layout';
+import { LineMarker } from './LineMarker';
 
 interface BannerProps {
   title: string;
@@ -33,7 +34,9 @@ export function Banner({
       align={action ? 'center' : 'flex-start'}
       style={[styles.banner, { backgroundColor: background }]}
     >
-      <Icon size={20} color={foreground} />
+      <LineMarker>
+        <Icon size={20} color={foreground} />
+      </LineMarker>
       <Stack fill>
         <AppText variant="label" style={{ color: foreground }}>
           {title}

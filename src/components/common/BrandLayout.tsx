@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 
@@ -27,6 +28,7 @@ export function BrandLayout({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const isCompact = height < COMPACT_HEIGHT;
   const scrollRef = useRef<ScrollView>(null);
 
@@ -66,7 +68,7 @@ export function BrandLayout({ children }: { children: ReactNode }) {
             </Svg>
           )}
         </Stack>
-        <Stack gap="lg" style={styles.content}>
+        <Stack gap="lg" style={[styles.content, isTablet && styles.tabletContent]}>
           {children}
         </Stack>
       </ScrollView>
@@ -87,4 +89,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.xl,
   },
+  tabletContent: { flexGrow: 1 },
 });

@@ -10,10 +10,12 @@ export function DetailRow({ label, value }: { label: string; value: string | nul
   if (!value) {
     return null;
   }
+  // A value that is too long for the row moves below the label, where it starts at the left edge.
+  const isList = value.includes('\n');
   return (
     <Row wrap justify="space-between" align="flex-start" style={styles.row}>
       <AppText color="muted">{label}</AppText>
-      <AppText align="right" style={layoutStyles.shrink}>
+      <AppText align={isList ? 'right' : undefined} style={layoutStyles.shrink}>
         {value}
       </AppText>
     </Row>

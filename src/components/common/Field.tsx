@@ -7,6 +7,7 @@ import { spacing } from '../../styles/metrics';
 
 import { AppText } from './AppText';
 import { layoutStyles, Row } from './Layout';
+import { LineMarker } from './LineMarker';
 
 /** Collects the view of each field that shows an error, so that its form can scroll to it. */
 export const InvalidFieldsContext = createContext<Set<View> | null>(null);
@@ -61,7 +62,9 @@ export function Field({
 export function FieldError({ message }: { message: string }) {
   return (
     <Row role="alert" gap="xs" align="flex-start">
-      <CircleAlert size={16} color={colors.danger} style={styles.errorIcon} />
+      <LineMarker>
+        <CircleAlert size={16} color={colors.danger} />
+      </LineMarker>
       <AppText variant="detail" color="danger" style={layoutStyles.fill}>
         {message}
       </AppText>
@@ -71,5 +74,4 @@ export function FieldError({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  errorIcon: { marginTop: 2 },
 });

@@ -7,10 +7,19 @@ import { radii } from '../../styles/metrics';
 import { Card } from './Card';
 import { layoutStyles, Row, Stack } from './Layout';
 
-export function CardListSkeleton({ cardCount = 4 }: { cardCount?: number }) {
+interface CardListSkeletonProps {
+  cardCount?: number;
+  isFullWidth?: boolean;
+}
+
+export function CardListSkeleton({ cardCount = 4, isFullWidth }: CardListSkeletonProps) {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={layoutStyles.scrollContent}>
+    <View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[layoutStyles.scrollContent, isFullWidth && styles.fullWidth]}
+    >
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={{ opacity: 1 - index / (cardCount + 1) }}>
           <Row gap="md">
@@ -27,6 +36,7 @@ export function CardListSkeleton({ cardCount = 4 }: { cardCount?: number }) {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { maxWidth: '100%' },
   tile: { width: 48, height: 48, borderRadius: radii.field, backgroundColor: colors.primaryTint },
   line: { height: 12, borderRadius: radii.round },
   titleLine: { width: '55%', backgroundColor: colors.border },

@@ -7,9 +7,10 @@ import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Row, Stack } from '../common/Layout';
+import { LineMarker } from '../common/LineMarker';
 import { Touchable } from '../common/Touchable';
 
-import { AlertLine, LineMarker } from './AlertLine';
+import { AlertLine, MARKER_SIZE } from './AlertLine';
 
 interface BulletSectionsProps {
   sections: Considerations['sections'];
@@ -57,7 +58,7 @@ function BulletLine({ bullet: { text, isCritical, origin } }: { bullet: Consider
   }
   return (
     <Row align="flex-start">
-      <LineMarker>
+      <LineMarker width={MARKER_SIZE}>
         <View style={styles.dot} />
       </LineMarker>
       <Stack fill>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getCaseDate } from '../../domain/cases';
 import { formatDate } from '../../domain/dates';
@@ -7,6 +8,7 @@ import type { ScheduledCase } from '../../domain/types';
 import { useConsiderations } from '../../hooks/useConsiderations';
 import { usePermission } from '../../hooks/useCurrentUser';
 import { useLocalIntake } from '../../hooks/useIntake';
+import { spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -87,7 +89,12 @@ function FullCard({ scheduledCase }: { scheduledCase: ScheduledCase }) {
         variant="tinted"
         isCompact
         onPress={() => navigation.navigate('Considerations', { scheduledCase })}
+        style={styles.openButton}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  openButton: { marginTop: spacing.xs },
+});

@@ -53,6 +53,9 @@ export function IntakeCard({ patient, scheduledCase, isOutlined }: IntakeCardPro
           message={getMessageForCode(localIntake.refusalCode)}
         />
       )}
+      {localIntake && (
+        <LocalIntakeActions intake={localIntake} patient={patient} scheduledCase={scheduledCase} />
+      )}
       {isError && !data && !localIntake && (
         <AppText variant="detail" color="muted">
           {t('intake.answersUnavailable')}
@@ -68,9 +71,7 @@ export function IntakeCard({ patient, scheduledCase, isOutlined }: IntakeCardPro
           <IntakeSummary intake={signedIntake} areAnswersHidden={isInConsiderations} />
         </>
       )}
-      {localIntake ? (
-        <LocalIntakeActions intake={localIntake} patient={patient} scheduledCase={scheduledCase} />
-      ) : (
+      {!localIntake && (
         <StartIntakeButton
           patient={patient}
           scheduledCase={scheduledCase}

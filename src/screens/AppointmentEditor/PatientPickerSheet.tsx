@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Stack } from '../../components/common/Layout';
 import { RowList } from '../../components/common/ListRow';
 import { QueryView } from '../../components/common/QueryView';
@@ -53,9 +56,11 @@ export function PatientPickerSheet({ onSelect, onClose }: PatientPickerSheetProp
           <QueryView query={searchQuery}>
             {() =>
               patients.length === 0 ? (
-                <AppText color="muted" align="center">
-                  {t(searchText ? 'patients.noMatches.title' : 'patients.empty.title')}
-                </AppText>
+                <EmptyState
+                  icon={searchText ? SearchX : Users}
+                  tone="primary"
+                  title={t(searchText ? 'patients.noMatches.title' : 'patients.empty.title')}
+                />
               ) : (
                 <RowList>
                   {patients.map(patient => (

@@ -87,3 +87,11 @@ test.each([
 
   expect(screen.queryByText(/\$750/) !== null).toBe(expected);
 });
+
+test('an empty day does not ask an assistant to add an appointment', async () => {
+  createPracticeApi({ user: buildUser({ role: 'anesAssistant' }), cases: [] });
+
+  await renderSignedInApp();
+
+  expect(await screen.findByText('No appointments')).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { PatientDrawer } from '../../components/case/PatientDrawer';
 import { Row, Stack } from '../../components/common/Layout';
 import { MonthCalendar } from '../../components/common/MonthCalendar';
 import { QueryView } from '../../components/common/QueryView';
+import { CardListSkeleton } from '../../components/common/Skeleton';
 import { filterByProvider } from '../../domain/calendar';
 import { listCases } from '../../domain/cases';
 import { useCalendarSelection } from '../../hooks/useCalendarSelection';
@@ -40,7 +41,7 @@ export function DayView() {
         </ScrollView>
       )}
       <Stack fill>
-        <QueryView query={scheduleQuery}>
+        <QueryView query={scheduleQuery} skeleton={<CardListSkeleton isFullWidth />}>
           {schedule => (
             <DayList
               date={date}

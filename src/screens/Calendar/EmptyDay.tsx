@@ -21,7 +21,7 @@ export function EmptyDay() {
   const { date, providerId, selectProvider } = useCalendarSelection();
   const providerName = useStaffNames()(providerId);
   const isNewPractice = useQuery(getSetupProgressQuery()).data?.hasAppointments === false;
-  const roleMessage = canSchedule ? undefined : t('calendar.assistantEmpty');
+  const roleMessage = canSchedule ? undefined : t('calendar.readOnlyEmpty.message');
 
   if (isNewPractice && canSchedule) {
     return <SetupGuide date={date} />;
@@ -29,7 +29,7 @@ export function EmptyDay() {
   return (
     <EmptyState
       icon={CalendarDays}
-      title={t('calendar.empty')}
+      title={t(canSchedule ? 'calendar.empty' : 'calendar.readOnlyEmpty.title')}
       message={providerName ? t('calendar.filteredEmpty', { name: providerName }) : roleMessage}
       action={
         <Stack gap="xs">

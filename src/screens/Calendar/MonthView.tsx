@@ -15,6 +15,7 @@ import { addMonths, type LocalDate } from '../../domain/dates';
 import { getInitials } from '../../domain/text';
 import type { MonthDay } from '../../domain/types';
 import { useCalendarSelection } from '../../hooks/useCalendarSelection';
+import { usePermission } from '../../hooks/useCurrentUser';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useMonthSchedule } from '../../hooks/useSchedule';
 import type { Tone } from '../../styles/colors';
@@ -48,6 +49,7 @@ interface MonthContentProps extends MonthViewProps {
 function MonthContent({ days, onOpenDay, onRefresh }: MonthContentProps) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
+  const canSchedule = usePermission('managePractice');
   const { date, today, selectDate } = useCalendarSelection();
   const offices = sumOfficeCounts(days ?? []);
   const patientCount = offices.reduce((total, office) => total + office.patientCount, 0);
@@ -88,7 +90,7 @@ function MonthContent({ days, onOpenDay, onRefresh }: MonthContentProps) {
       </SwipeArea>
       {days?.length === 0 && (
         <AppText color="muted" align="center">
-          {t('calendar.emptyMonth')}
+          {t(canSchedule ? 'calendar.emptyMonth' : 'calendar.readOnlyEmptyMonth')}
         </AppText>
       )}
       {offices.length > 0 && (

@@ -55,7 +55,12 @@ export function CameraView({ title, onAccept, onPickFile, onClose }: CameraViewP
       {capture.isError && <FieldError message={t('kiosk.camera.failed')} />}
       {photo ? (
         <Row>
-          <Button label={t('kiosk.camera.retake')} variant="outline" onPress={capture.reset} />
+          <Button
+            label={t('kiosk.camera.retake')}
+            variant="outline"
+            onPress={capture.reset}
+            style={styles.retake}
+          />
           <Button label={t('kiosk.camera.accept')} fill onPress={() => onAccept(photo)} />
         </Row>
       ) : (
@@ -89,6 +94,7 @@ export function CameraView({ title, onAccept, onPickFile, onClose }: CameraViewP
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  retake: { minWidth: '30%' },
   preview: { overflow: 'hidden', backgroundColor: colors.dark },
   frame: {
     width: '88%',

@@ -86,6 +86,18 @@ test('submitting goes to the lock', async () => {
   expect(await screen.findByText(LOCK_TITLE)).toBeVisible();
 });
 
+test('the review shows a member ID that was entered without a carrier', async () => {
+  await openKiosk(buildSignedDraft({ insuranceMemberId: 'M94970664' }));
+
+  expect(screen.getByText('M94970664')).toBeVisible();
+});
+
+test('the review shows the sex that was selected', async () => {
+  await openKiosk(buildSignedDraft({ sex: 'male' }));
+
+  expect(screen.getByText('June 2, 2020 · Male')).toBeVisible();
+});
+
 test('a submit that the device cannot store stays in the kiosk and says so', async () => {
   await openKiosk(buildSignedDraft());
   jest.spyOn(platform.intakeStorage, 'setItem').mockRejectedValue(new Error('Disk is full'));

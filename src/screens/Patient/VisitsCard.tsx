@@ -11,6 +11,7 @@ import { getCaseDate } from '../../domain/cases';
 import { formatDate } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
 import { formatTime } from '../../domain/time';
+import type { ScheduledCase } from '../../domain/types';
 import { usePatientVisits } from '../../hooks/usePatients';
 
 export function VisitsCard({ patientId }: { patientId: string }) {
@@ -19,6 +20,11 @@ export function VisitsCard({ patientId }: { patientId: string }) {
   const [openVisitId, setOpenVisitId] = useState<string | null>(null);
   const visits = visitsQuery.data;
   const openVisit = visits?.find(visit => visit.id === openVisitId);
+
+  function describeVisit({ procedure, office, outcome, status }: ScheduledCase): string {
+    const outcomeLine = outcome && outcome !== status && t('patients.visitOutcome', { outcome });
+    return [procedure, office.name, outcomeLine].filter(Boolean).join('\n');
+  }
 
   return (
     <Card title={t('patients.visits')} gap="xs">
@@ -32,11 +38,7 @@ export function VisitsCard({ patientId }: { patientId: string }) {
               formatDate(getCaseDate(visit), 'shortDate'),
               formatTime(visit.scheduledStart, visit.office.timezone),
             )}
-            subtitle={joinDetails(
-              visit.procedure,
-              visit.office.name,
-              visit.outcome !== visit.status && visit.outcome,
-            )}
+            subtitle={describeVisit(visit)}
             trailing={<StatusPill scheduledCase={visit} />}
             onPress={() => setOpenVisitId(visit.id)}
           />

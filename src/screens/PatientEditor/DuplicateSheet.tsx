@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { DetailCard } from '../../components/common/DetailCard';
 import { Sheet } from '../../components/common/Sheet';
 import { listContactDetails, listHealthDetails } from '../../domain/patientDetails';
 import type { Patient } from '../../domain/types';
+import { spacing } from '../../styles/metrics';
 
 interface DuplicateSheetProps {
   duplicates: Patient[];
@@ -34,9 +36,14 @@ export function DuplicateSheet({ duplicates, onSelect, onCreate, onClose }: Dupl
           <Button
             label={t('patients.duplicate.useExisting')}
             onPress={() => onSelect(patient.id)}
+            style={styles.selectButton}
           />
         </DetailCard>
       ))}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  selectButton: { marginTop: spacing.sm },
+});

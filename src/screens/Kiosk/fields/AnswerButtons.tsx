@@ -6,6 +6,7 @@ import type { Option, OptionValue } from '../../../components/common/options';
 import { inputStyles } from '../../../components/common/TextField';
 import { Touchable } from '../../../components/common/Touchable';
 import { colors } from '../../../styles/colors';
+import { spacing } from '../../../styles/metrics';
 
 const MAX_SINGLE_ROW_COUNT = 3;
 
@@ -52,6 +53,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 60,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -25,6 +25,7 @@ export function ReviewStep() {
   const { signer, details, conditions, medications, allergies, notes } = buildAnswers(intake);
   const weight = parseWeight(values.weight, values.weightUnit);
   const photoIds = PHOTO_SLOTS.flatMap(slot => values.photoIds[slot] ?? []);
+  const insurance = joinDetails(details.insuranceCarrier, details.insuranceMemberId);
 
   return (
     <>
@@ -33,12 +34,13 @@ export function ReviewStep() {
           title={details.name}
           details={[
             new Date(details.dob).toLocaleDateString(intake.language, DATE_OPTIONS),
+            details.sex !== 'unknown' && t(`kiosk.details.sexes.${details.sex}`),
             weight !== null && `${weight} ${values.weightUnit}`,
           ]}
         />
         <ReviewItem title={details.phone} details={[details.email]} />
       </ReviewSection>
-      <ReviewSection step="history" isEmpty={conditions.length === 0}>
+      <ReviewSection step="history" isEmpty={conditions.length === 0 && !notes}>
         {conditions.map(({ key, followUps, note }) => (
           <ReviewItem
             key={key}
@@ -69,7 +71,7 @@ export function ReviewStep() {
           />
         ))}
       </ReviewSection>
-      <ReviewSection step="photos" isEmpty={photoIds.length === 0 && !details.insuranceCarrier}>
+      <ReviewSection step="photos" isEmpty={photoIds.length === 0 && !insurance}>
         {photoIds.length > 0 && (
           <Row wrap>
             {photoIds.map(photoId => (
@@ -77,14 +79,14 @@ export function ReviewStep() {
             ))}
           </Row>
         )}
-        {!!details.insuranceCarrier && (
-          <ReviewItem title={details.insuranceCarrier} details={[details.insuranceMemberId]} />
-        )}
+        {!!insurance && <AppText weight="semibold">{insurance}</AppText>}
       </ReviewSection>
       <ReviewSection step="consents">
-        <AppText color="muted">
-          {joinDetails(...listConsents(intake).map(({ title }) => title))}
-        </AppText>
+        {listConsents(intake).map(({ kind, title }) => (
+          <AppText key={kind} color="muted">
+            {title}
+          </AppText>
+        ))}
         <View style={styles.signature}>
           <SignatureDrawing strokes={values.signature} />
         </View>
