@@ -27,7 +27,7 @@ export function BulletEditorScreen({ route }: StaticScreenProps<BulletEditorPara
   const [key] = useState(() => bullet?.key ?? generateId());
   const sendEdit = (edit: Schemas['BulletEdit']) => saveBullet(patient.id, edit);
   const save = useInvalidatingMutation(sendEdit, CONSIDERATIONS_KEY);
-  const removal = useToastMutation(sendEdit, CONSIDERATIONS_KEY, t('considerations.removed'));
+  const removal = useToastMutation(sendEdit, CONSIDERATIONS_KEY, t('considerations.note.removed'));
   const form = useScreenForm({
     initialValues: { section: bullet?.section ?? 'notes', text: bullet?.text ?? '' },
     schema: bulletSchema,
