@@ -1,5 +1,6 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { signInOtherDevice } from '../support/otherDevice';
+import { requestJson } from '../support/Practice';
 
 const LONG_NAME = 'Alexandria Montgomery-Featherstonehaughs';
 
@@ -28,9 +29,13 @@ test('audit log', async ({ app, practice }) => {
   await practice.startChart(await practice.createAppointment());
   await app.signIn(practice.members.admin.user.email);
   await practice.createPatient({ name: LONG_NAME });
+  const { email } = practice.members.officeStaff.user;
+  await expect(
+    requestJson('POST', '/auth/email/verify', { email, code: '000000', deviceName: 'Test phone' }),
+  ).rejects.toThrow('expiredCode');
   await app.openTab('Settings');
   await app.pressButtons(/^Audit log/);
-  await app.getText('Changed chart').waitFor();
+  await app.getText('Failed to sign in with email').waitFor();
   await app.saveScreenshot('audit-log');
   await app.pressButtons(/^Filter by patient/);
   await app.getText(/^Born/).waitFor();

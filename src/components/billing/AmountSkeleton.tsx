@@ -19,18 +19,24 @@ export function AmountSkeleton() {
         <Bar width="50%" height={32} />
         <Bar width="40%" />
       </Card>
-      <Card gap="xl">
-        {ROW_OPACITIES.map(opacity => (
-          <Row key={opacity} style={{ opacity }}>
-            <Stack fill gap="md">
-              <Bar width="50%" />
-              <Bar width="75%" height={8} />
-            </Stack>
-            <Bar width={64} />
-          </Row>
-        ))}
-      </Card>
+      <AmountRowsSkeleton />
     </View>
+  );
+}
+
+export function AmountRowsSkeleton() {
+  return (
+    <Card gap="xl">
+      {ROW_OPACITIES.map(opacity => (
+        <Row key={opacity} style={{ opacity }}>
+          <Stack fill gap="md">
+            <Bar width="50%" />
+            <Bar width="75%" height={8} />
+          </Stack>
+          <Bar width={64} />
+        </Row>
+      ))}
+    </Card>
   );
 }
 

@@ -43,11 +43,11 @@ export function BalanceText({ draft, given, error }: BalanceTextProps) {
   const { text, color } = describeBalance();
   return (
     <Stack fill aria-live="polite">
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} isDense>
         {text}
       </AppText>
       {given.tolerance > 0 && (
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" isDense>
           {t('substances.tolerance', {
             amount: formatAmount(given.tolerance, unit),
             percent: INFUSION_TOLERANCE_PERCENT,

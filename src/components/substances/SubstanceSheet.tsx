@@ -1,8 +1,10 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatConcentration } from '../../domain/chart/doseText';
+import { preventBreaksInDetails } from '../../domain/lineBreaks';
 import {
   describeAuthorship,
   describeRevision,
@@ -11,6 +13,7 @@ import {
 import type { SubstanceCase, SubstanceLine } from '../../domain/substances/types';
 import { joinDetails } from '../../domain/text';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/validation';
+import { spacing } from '../../styles/metrics';
 import { DrugMark } from '../case/DrugMark';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -47,8 +50,10 @@ export function SubstanceSheet({
   const strength = formatConcentration(drug.concentrationMgPerMl, drug.unit);
 
   const header = (
-    <Row>
-      <DrugMark category={drug.category} height={44} />
+    <Row align="flex-start">
+      <Stack style={styles.mark}>
+        <DrugMark category={drug.category} height={44} />
+      </Stack>
       <SheetTitle title={drug.name} subtitle={joinDetails(strength, patientName)} />
       <Stack align="flex-end">
         <AppText variant="title" isDense>
@@ -67,7 +72,7 @@ export function SubstanceSheet({
         <Banner
           icon={Users}
           title={t('substances.conflict.title', { name: conflict.recordedByName })}
-          message={describeRevision(conflict, drug.unit)}
+          message={preventBreaksInDetails(describeRevision(conflict, drug.unit))}
         />
       )}
       {!conflict && form.saveError && <SaveErrorBanner error={form.saveError} />}
@@ -125,7 +130,7 @@ export function SubstanceSheet({
                 <ListRow
                   key={revision.version}
                   title={describeAuthorship(revision, timezone)}
-                  subtitle={describeRevision(revision, drug.unit)}
+                  subtitle={preventBreaksInDetails(describeRevision(revision, drug.unit))}
                 />
               ))}
             </RowList>
@@ -135,3 +140,7 @@ export function SubstanceSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { paddingTop: spacing.xs },
+});

@@ -12,6 +12,7 @@ import {
   buildTemplateContent,
   createTemplateFormSchema,
   createTemplateFormValues,
+  findVitalError,
 } from './templateForm';
 
 const values = createTemplateFormValues(buildTemplate());
@@ -43,6 +44,18 @@ test.each([
   });
 
   expect(errors).toEqual({ [kind]: expected });
+});
+
+test('an out-of-range target marks only its own field', () => {
+  const error = findVitalError('temp', { low: '36', high: '100.4', defaultValue: '' });
+
+  expect(error?.fields).toEqual(['high']);
+});
+
+test('an inverted target marks both of its limits', () => {
+  const error = findVitalError('hr', { low: '120', high: '60', defaultValue: '80' });
+
+  expect(error?.fields).toEqual(['low', 'high']);
 });
 
 test.each([

@@ -12,8 +12,14 @@ import type { Template, TemplateDose } from './types';
 export const MAX_TEMPLATE_DOSE_COUNT = 30;
 export const TEMPLATE_VITAL_FIELDS = ['low', 'high', 'defaultValue'] as const;
 
-type VitalTexts = Record<(typeof TEMPLATE_VITAL_FIELDS)[number], string>;
+type VitalField = (typeof TEMPLATE_VITAL_FIELDS)[number];
 
+interface VitalError {
+  message: string;
+  fields: VitalField[];
+}
+
+export type VitalTexts = Record<VitalField, string>;
 export type TemplateContent = Omit<Template, 'id' | 'version'>;
 export type TemplateFormValues = Pick<Template, 'name' | 'ownerId' | 'doses'> &
   Record<VitalKind, VitalTexts>;
@@ -62,22 +68,25 @@ export function buildTemplateContent({
   return content;
 }
 
-function findVitalError(kind: VitalKind, texts: VitalTexts): string | null {
-  for (const text of Object.values(texts).filter(value => value.trim() !== '')) {
-    const error =
+export function findVitalError(kind: VitalKind, texts: VitalTexts): VitalError | null {
+  for (const field of TEMPLATE_VITAL_FIELDS.filter(name => texts[name].trim() !== '')) {
+    const text = texts[field];
+    const message =
       parseAmount(text) === null ? t('vitals.needsNumber') : parseCellInput(kind, text).error;
-    if (error !== undefined) {
-      return error;
+    if (message !== undefined) {
+      return { message, fields: [field] };
     }
   }
   const isInverted = (parseAmount(texts.low) ?? 0) > (parseAmount(texts.high) ?? Infinity);
-  return isInverted ? t('templates.invertedTarget') : null;
+  return isInverted ? { message: t('templates.invertedTarget'), fields: ['low', 'high'] } : null;
 }
 
 export function createTemplateFormSchema(): Joi.ObjectSchema {
   return Joi.object({
     name: createRequiredTextSchema(t('templates.nameRequired')),
     ownerId: createRequiredTextSchema(t('templates.ownerRequired')),
-    ...mapVitalKinds(kind => createRuleSchema((texts: VitalTexts) => findVitalError(kind, texts))),
+    ...mapVitalKinds(kind =>
+      createRuleSchema((texts: VitalTexts) => findVitalError(kind, texts)?.message ?? null),
+    ),
   });
 }

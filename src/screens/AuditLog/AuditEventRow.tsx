@@ -14,6 +14,7 @@ import { IconTile } from '../../components/common/IconTile';
 import { layoutStyles, Row, Stack } from '../../components/common/Layout';
 import { type AuditEvent, describeAuditEvent } from '../../domain/auditLog';
 import { formatDate, getLocalDate } from '../../domain/dates';
+import { preventBreaksInDetails } from '../../domain/lineBreaks';
 import { joinDetails } from '../../domain/text';
 import { formatTime } from '../../domain/time';
 import type { Tone } from '../../styles/colors';
@@ -46,7 +47,7 @@ export function AuditEventRow({ event, timezone }: { event: AuditEvent; timezone
         </Row>
         {!!event.patientName && <AppText variant="detail">{event.patientName}</AppText>}
         <AppText variant="caption" color="muted">
-          {joinDetails(dateText, event.userName, event.deviceName)}
+          {preventBreaksInDetails(joinDetails(dateText, event.userName, event.deviceName))}
         </AppText>
       </Stack>
     </Row>

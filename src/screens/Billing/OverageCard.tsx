@@ -12,7 +12,7 @@ import type { Billing } from '../../domain/billing/types';
 import { formatMoney } from '../../domain/money';
 import { formatTime } from '../../domain/time';
 import { colors } from '../../styles/colors';
-import { radii } from '../../styles/metrics';
+import { radii, spacing } from '../../styles/metrics';
 
 import type { BillingView } from './billingView';
 import { HeadlineAmount } from './HeadlineAmount';
@@ -89,7 +89,7 @@ function TimeBar({ billing, timezone }: { billing: Billing; timezone: string }) 
   ].filter(({ flex }) => flex > 0);
 
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.timeBar}>
       <Row gap="xs">
         {segments.map(segment => (
           <View key={segment.backgroundColor} style={[styles.segment, segment]} />
@@ -133,5 +133,6 @@ function BalanceRows({ billing }: { billing: Billing }) {
 }
 
 const styles = StyleSheet.create({
+  timeBar: { paddingTop: spacing.xs },
   segment: { height: 10, minWidth: 10, borderRadius: radii.round },
 });

@@ -11,6 +11,7 @@ import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { getPaymentStatus, type PaymentStatus } from '../../domain/billing/status';
 import { formatPaymentSummary, formatPaymentTitle } from '../../domain/billing/text';
+import { preventBreaksInDetails } from '../../domain/lineBreaks';
 import { getCurrentTime } from '../../network/serverClock';
 
 import type { BillingView } from './billingView';
@@ -42,7 +43,9 @@ export function PaymentHistory({
           key={payment.id}
           {...PAYMENT_APPEARANCES[getPaymentStatus(payment)]}
           title={formatPaymentTitle(payment, billing)}
-          subtitle={formatPaymentSummary(payment, scheduledCase.office.timezone, getCurrentTime())}
+          subtitle={preventBreaksInDetails(
+            formatPaymentSummary(payment, scheduledCase.office.timezone, getCurrentTime()),
+          )}
           amountCents={payment.refundedPaymentId ? -payment.amountCents : payment.amountCents}
           onPress={() => onOpenPayment(payment.id)}
         />

@@ -1,10 +1,12 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { IconTile } from '../../components/common/IconTile';
-import { ListRow } from '../../components/common/ListRow';
+import { layoutStyles, Row, Stack } from '../../components/common/Layout';
 import { formatDate, getDeviceTimezone, getLocalDate } from '../../domain/dates';
 import { countMinutes, formatTimeAgo, MINUTE_MS } from '../../domain/time';
 import type { Schemas } from '../../domain/types';
@@ -12,6 +14,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRevokeDevice } from '../../hooks/useDevices';
+import { spacing } from '../../styles/metrics';
 
 export function DeviceRow({ device }: { device: Schemas['DeviceResponse'] }) {
   const { t } = useTranslation();
@@ -41,22 +44,30 @@ export function DeviceRow({ device }: { device: Schemas['DeviceResponse'] }) {
   const signInDate = formatDate(getLocalDate(createdAt, getDeviceTimezone()), 'shortDate');
 
   return (
-    <ListRow
-      leading={<IconTile icon={Smartphone} tone={isCurrent ? 'primary' : 'neutral'} />}
-      title={name}
-      subtitle={t('security.devices.details', { activity, signInDate })}
-      trailing={
-        !isCurrent && (
-          <Button
-            label={t('security.devices.revoke.action')}
-            accessibilityLabel={t('security.devices.revoke.actionNamed', { name })}
-            variant="dangerTinted"
-            isCompact
-            isLoading={isRunning}
-            onPress={confirmRevocation}
-          />
-        )
-      }
-    />
+    <Row gap="md" style={styles.row}>
+      <IconTile icon={Smartphone} tone={isCurrent ? 'primary' : 'neutral'} />
+      <Stack fill>
+        <AppText weight="semibold">{name}</AppText>
+        <Row>
+          <AppText variant="detail" color="muted" style={layoutStyles.fill}>
+            {t('security.devices.details', { activity, signInDate })}
+          </AppText>
+          {!isCurrent && (
+            <Button
+              label={t('security.devices.revoke.action')}
+              accessibilityLabel={t('security.devices.revoke.actionNamed', { name })}
+              variant="dangerTinted"
+              isCompact
+              isLoading={isRunning}
+              onPress={confirmRevocation}
+            />
+          )}
+        </Row>
+      </Stack>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+});

@@ -6,6 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { Row, Stack } from '../../components/common/Layout';
 import { Touchable } from '../../components/common/Touchable';
 import { MissingRatePill } from '../../components/rates/MissingRatePill';
+import { preventBreaksInDetails } from '../../domain/lineBreaks';
 import { formatMoney } from '../../domain/money';
 import { explainLine, type ProductionLine } from '../../domain/production';
 import { usePermission } from '../../hooks/useCurrentUser';
@@ -25,7 +26,7 @@ export function LineRow({ line }: { line: ProductionLine }) {
           {line.patientName}
         </AppText>
         <AppText variant="caption" color="muted">
-          {explainLine(line)}
+          {preventBreaksInDetails(explainLine(line))}
         </AppText>
       </Stack>
       {amountCents !== null && <AppText variant="strong">{formatMoney(amountCents)}</AppText>}

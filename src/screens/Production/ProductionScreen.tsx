@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { AmountSkeleton } from '../../components/billing/AmountSkeleton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { TabBar } from '../../components/navigation/TabBar';
@@ -11,6 +10,7 @@ import { useToday } from '../../hooks/useToday';
 
 import { ProductionHeader } from './ProductionHeader';
 import { Worksheet } from './Worksheet';
+import { WorksheetSkeleton } from './WorksheetSkeleton';
 
 export function ProductionScreen() {
   const [selection, setSelection] = useState<Partial<ProductionFilter>>({});
@@ -27,7 +27,7 @@ export function ProductionScreen() {
       }
       footer={<TabBar />}
     >
-      <QueryView query={productionQuery} skeleton={<AmountSkeleton />}>
+      <QueryView query={productionQuery} skeleton={<WorksheetSkeleton />}>
         {worksheet => (
           <Worksheet
             // Another filter starts at the top of the list.

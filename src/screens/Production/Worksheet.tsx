@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Row, Stack } from '../../components/common/Layout';
+import { Stack } from '../../components/common/Layout';
 import { ScreenContent } from '../../components/common/Screen';
 import type { ProductionWorksheet } from '../../domain/production';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { spacing } from '../../styles/metrics';
 
 import { LineList } from './LineList';
 import { TotalCard } from './TotalCard';
+import { WorksheetPanes } from './WorksheetPanes';
 import { WorksheetSummary } from './WorksheetSummary';
 
 interface WorksheetProps {
@@ -44,14 +43,10 @@ export function Worksheet({ worksheet, isRange, onRefresh }: WorksheetProps) {
   }
   if (isTablet) {
     return (
-      <Row fill gap="none" align="stretch">
-        <Stack style={styles.overviewPane}>
-          <ScreenContent onRefresh={onRefresh}>{overview}</ScreenContent>
-        </Stack>
-        <Stack fill>
-          <LineList {...listProps} />
-        </Stack>
-      </Row>
+      <WorksheetPanes
+        overview={<ScreenContent onRefresh={onRefresh}>{overview}</ScreenContent>}
+        lines={<LineList {...listProps} />}
+      />
     );
   }
   // A range can have thousands of lines, so its summary precedes them.
@@ -80,8 +75,3 @@ function EmptyWorksheet() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // Both panes pad their content, which would double the gap between them.
-  overviewPane: { width: '46%', marginRight: -spacing.lg },
-});

@@ -52,7 +52,10 @@ export function RateSheet({ payer, band, table, onClose }: RateSheetProps) {
       }
       removal={
         rate && {
-          title: t('rates.rate.removeTitle', { band: formatAgeBand(band).toLowerCase() }),
+          title: t('rates.rate.removeTitle', {
+            payer: payer.name,
+            band: formatAgeBand(band).toLowerCase(),
+          }),
           message: t('rates.rate.removeMessage'),
           successMessage: t('rates.rate.removed'),
           onRemove: () => setRate.mutateAsync({ payerId, minAge, rate: null }),

@@ -8,7 +8,11 @@ import { FieldError } from '../../../components/common/Field';
 import { layoutStyles, Row, Stack } from '../../../components/common/Layout';
 import { VITAL_KINDS } from '../../../domain/chart/cells';
 import type { VitalKind } from '../../../domain/chart/types';
-import { TEMPLATE_VITAL_FIELDS } from '../../../domain/practice/templateForm';
+import {
+  findVitalError,
+  TEMPLATE_VITAL_FIELDS,
+  type VitalTexts,
+} from '../../../domain/practice/templateForm';
 import { fontScaleLimits } from '../../../styles/typography';
 import { NumberField } from '../NumberField';
 
@@ -45,14 +49,15 @@ export function VitalsCard() {
 
 function VitalRow({ kind }: { kind: VitalKind }) {
   const { t } = useTranslation();
-  const [, { touched, error }] = useField(kind);
+  const [{ value }, { touched }] = useField<VitalTexts>(kind);
+  const error = touched ? findVitalError(kind, value) : null;
   const name = t(`vitals.names.${kind}`);
 
   return (
     <Stack gap="xs">
       <Row gap="xs">
         <Stack style={styles.nameColumn}>
-          <AppText variant="label" color={touched && error ? 'danger' : 'text'} isDense>
+          <AppText variant="label" color={error ? 'danger' : 'text'} isDense>
             {name}
           </AppText>
           <AppText variant="caption" color="muted" isDense>
@@ -65,13 +70,14 @@ function VitalRow({ kind }: { kind: VitalKind }) {
               name={`${kind}.${field}`}
               label={t(`templates.fieldLabels.${field}`, { name })}
               isLabelHidden
+              isInvalid={error?.fields.includes(field)}
               maxFontSizeMultiplier={fontScaleLimits.dense}
               style={styles.input}
             />
           </Stack>
         ))}
       </Row>
-      {touched && !!error && <FieldError message={error} />}
+      {error && <FieldError message={error.message} />}
     </Stack>
   );
 }
