@@ -49,7 +49,10 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   const windowSize = useWindowDimensions();
   const extraHeaderHeight = useContext(ExtraHeaderHeightContext);
   const topInset = insets.top + VISIBLE_HEADER_HEIGHT + extraHeaderHeight;
-  const isScrollable = contentHeight > windowSize.height - topInset - HANDLE_HEIGHT;
+  // The library pushes an open sheet's footer off screen when its `topInset` grows.
+  const [initialTopInset] = useState(topInset);
+  const maxHeight = windowSize.height - Math.max(topInset, initialTopInset);
+  const isScrollable = contentHeight > maxHeight - HANDLE_HEIGHT;
   const marginHorizontal = Math.max(0, (windowSize.width - sizes.sheetMaxWidth) / 2);
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
 
@@ -74,7 +77,8 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
       // The library also reports the dismissal that follows unmounting, when another sheet may be open.
       onDismiss={() => isMounted.current && onClose()}
       stackBehavior="push"
-      topInset={topInset}
+      topInset={initialTopInset}
+      maxDynamicContentSize={maxHeight}
       keyboardBlurBehavior="restore"
       // Dragging the content would conflict with time wheels, and discard input by accident.
       enableContentPanningGesture={false}
