@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AppDriver } from '../support/AppDriver';
-import { buildDoseEdit, createFinishedCase, createSentCase } from '../support/finishedCases';
+import {
+  buildDoseEdit,
+  createCaseWithLateReadings,
+  createFinishedCase,
+  createSentCase,
+} from '../support/finishedCases';
 import { expect, test } from '../support/fixtures';
 import type { Practice } from '../support/Practice';
 
@@ -85,4 +90,22 @@ test('an assistant can review a chart but not send it', async ({ app, practice }
 
   await expect(app.getText('Nothing is missing from this chart.')).toBeVisible();
   await expect(app.getButton('Send chart')).toBeDisabled();
+});
+
+test('an addendum omits the late readings that are unchecked', async ({ app, practice }) => {
+  const { id } = await createCaseWithLateReadings(practice);
+  await openChartMenu(app, practice);
+  await app.pressButtons(/^Addenda/, 'Add addendum');
+  await app.getField('Note').fill('The kit was offline.');
+
+  await app.page
+    .getByRole('checkbox', { name: /^Monitor readings at/ })
+    .last()
+    .click();
+  await app.pressButtons('Sign addendum');
+
+  await expect(app.getText('Addendum 1')).toBeVisible();
+  expect(await practice.callApi('GET', `/charts/${id}/addenda`)).toMatchObject({
+    addenda: [{ lateReadings: [{ monitor: { value: 81 } }] }],
+  });
 });

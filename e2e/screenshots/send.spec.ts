@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildDoseEdit,
+  createCaseWithLateReadings,
   createFinishedCase,
   createSentCase,
   scheduleCase,
@@ -143,4 +144,12 @@ test("Send All Charts on another provider's day", async ({ app, practice }) => {
   await app.pressButtons('Send All Charts');
   await app.getText('No cases of yours on this day').waitFor();
   await app.saveScreenshot('send-all-empty');
+});
+
+test('an addendum with late readings', async ({ app, practice }) => {
+  await createCaseWithLateReadings(practice);
+  await app.signIn(practice.members.provider.user.email);
+  await app.openChart('Maya Torres');
+  await app.pressButtons('Chart actions', /^Addenda/, 'Add addendum');
+  await app.saveScreenshot('addenda-form-readings');
 });

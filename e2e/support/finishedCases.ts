@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ChartEdit, ChartFields, DrugEntryInput } from '../../src/domain/chart/types';
 
 import type { Appointment, Practice } from './Practice';
+import { TestKit } from './TestKit';
 import { getTimeFromNow } from './times';
 
 export async function scheduleCase(
@@ -85,4 +86,17 @@ export function buildDoseEdit(fields: Partial<DrugEntryInput> = {}): ChartEdit {
       ...fields,
     },
   };
+}
+
+/** The kit delivers two readings, ten minutes apart, after the chart was sent. */
+export async function createCaseWithLateReadings(practice: Practice): Promise<Appointment> {
+  const appointment = await createFinishedCase(practice);
+  const kit = await TestKit.create(practice);
+  await kit.connectChart(appointment.id, getTimeFromNow(-50));
+  await sendChart(practice, appointment.id);
+  await kit.sendReadings(
+    { kind: 'hr', value: 81, measuredAt: getTimeFromNow(-45) },
+    { kind: 'hr', value: 132, measuredAt: getTimeFromNow(-35) },
+  );
+  return appointment;
 }

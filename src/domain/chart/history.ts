@@ -68,15 +68,21 @@ function describeMonitorCell({ kind, monitor }: Schemas['MonitorCell']): string 
 }
 
 /** Returns one line for each column. */
+export function describeMonitorColumns(
+  cells: readonly Schemas['MonitorCell'][],
+): { column: string; description: string }[] {
+  return [...groupBy(cells, cell => cell.column)].map(([column, columnCells]) => ({
+    column,
+    description: joinDetails(...columnCells.map(describeMonitorCell)),
+  }));
+}
+
 export function describeMonitorCells(
   cells: readonly Schemas['MonitorCell'][],
   timezone: string,
 ): string {
-  return [...groupBy(cells, cell => cell.column)]
-    .map(
-      ([column, columnCells]) =>
-        `${formatTime(column, timezone)}: ${joinDetails(...columnCells.map(describeMonitorCell))}`,
-    )
+  return describeMonitorColumns(cells)
+    .map(({ column, description }) => `${formatTime(column, timezone)}: ${description}`)
     .join('\n');
 }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 
+import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { CheckRow } from '../../components/common/CheckRow';
 import { FormScreen } from '../../components/common/FormScreen';
@@ -15,10 +16,11 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
 import {
   describeLateEdits,
-  describeMonitorCells,
+  describeMonitorColumns,
   hasLateEntries,
 } from '../../domain/chart/history';
 import { toggleItem } from '../../domain/collections';
+import { formatTime } from '../../domain/time';
 import type { ScheduledCase, Schemas } from '../../domain/types';
 import { MAX_LONG_TEXT_LENGTH, setMessage } from '../../domain/validation';
 import { useCase } from '../../hooks/useSchedule';
@@ -28,12 +30,10 @@ import { useAddenda, useSignAddendum } from '../../hooks/useSubmissions';
 
 import { TimeCorrectionCard, type TimeCorrections } from './TimeCorrectionCard';
 
-const READINGS_KEY = 'readings';
-
 interface AddendumValues {
   text: string;
   corrections: TimeCorrections;
-  /** The operation ids, or `READINGS_KEY`, of the late entries that are left out. */
+  /** The operation ids and column times of the late entries that are left out. */
   excludedKeys: string[];
 }
 
@@ -73,7 +73,7 @@ function AddendumForm({
         text,
         ...corrections,
         lateEdits: lateEdits.filter(edit => !excludedKeys.includes(edit.operationId)),
-        lateReadings: excludedKeys.includes(READINGS_KEY) ? [] : lateEntries.readings,
+        lateReadings: lateEntries.readings.filter(cell => !excludedKeys.includes(cell.column)),
       }),
     successMessage: t('send.addenda.saved'),
   });
@@ -101,18 +101,24 @@ function AddendumForm({
       </Card>
       {hasLateEntries(lateEntries) && (
         <Section title={t('send.addenda.includeLate')}>
+          {lateEntries.readings.length > 0 && (
+            <AppText variant="detail" color="muted">
+              {t('send.addenda.readingsHint')}
+            </AppText>
+          )}
           <Card isList>
             <RowList>
               {lateEdits.map(({ operationId, description }) => (
                 <CheckRow key={operationId} label={description} {...getCheckProps(operationId)} />
               ))}
-              {lateEntries.readings.length > 0 && (
+              {describeMonitorColumns(lateEntries.readings).map(({ column, description }) => (
                 <CheckRow
-                  label={t('send.addenda.lateReadings')}
-                  description={describeMonitorCells(lateEntries.readings, timezone)}
-                  {...getCheckProps(READINGS_KEY)}
+                  key={column}
+                  label={t('send.addenda.readingsAt', { time: formatTime(column, timezone) })}
+                  description={description}
+                  {...getCheckProps(column)}
                 />
-              )}
+              ))}
             </RowList>
           </Card>
         </Section>
