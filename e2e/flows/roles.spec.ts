@@ -17,6 +17,14 @@ const ALL_SETTINGS_ROWS = [
   'Audit log',
 ];
 
+const ALL_DRAWER_ACTIONS = [
+  'Start intake',
+  'Open billing',
+  'Edit',
+  'Edit appointment',
+  'Start chart',
+];
+
 const EXPECTED_ACCESS = [
   {
     role: 'provider',
@@ -35,14 +43,14 @@ const EXPECTED_ACCESS = [
   {
     role: 'officeStaff',
     tabs: ['Calendar', 'Patients', 'Production', 'Settings'],
-    drawerActions: ['Start intake', 'Open billing', 'Edit'],
+    drawerActions: ['Start intake', 'Open billing', 'Edit appointment'],
     tabActions: ['Add appointment', 'Add patient'],
     settingsRows: ALL_SETTINGS_ROWS.filter(row => !['Staff and roles', 'Audit log'].includes(row)),
   },
   {
     role: 'admin',
     tabs: ['Calendar', 'Patients', 'Production', 'Settings'],
-    drawerActions: ['Start intake', 'Open billing', 'Edit'],
+    drawerActions: ['Start intake', 'Open billing', 'Edit appointment'],
     tabActions: ['Add appointment', 'Add patient'],
     settingsRows: ALL_SETTINGS_ROWS,
   },
@@ -88,7 +96,7 @@ for (const { role, tabs, drawerActions, tabActions, settingsRows } of EXPECTED_A
     await app.openDrawer('Maya Torres');
     await expect(app.page.getByRole('dialog')).toBeVisible();
     await requestLog.waitUntilLoaded();
-    expect(await filterVisibleButtons(app, FULL_ACCESS.drawerActions)).toEqual(drawerActions);
+    expect(await filterVisibleButtons(app, ALL_DRAWER_ACTIONS)).toEqual(drawerActions);
     await app.closeSheet();
 
     const visibleTabActions = [];

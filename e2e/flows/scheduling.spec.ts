@@ -40,7 +40,7 @@ test('two people editing one appointment keep both changes', async ({ app, pract
   const path = `/appointments/${(await practice.createAppointment()).id}`;
   await app.signIn(practice.members.officeStaff.user.email);
   await app.openDrawer('Maya Torres');
-  await app.pressButtons('Edit');
+  await app.pressButtons('Edit appointment');
   await app.getField('Deposit').fill('$1,200.50');
   await app.getField('Deposit covers').fill('90');
 
@@ -73,7 +73,7 @@ test('a deleted appointment leaves the calendar after confirmation', async ({ ap
   await app.signIn(practice.members.officeStaff.user.email);
   await app.openDrawer('Maya Torres');
 
-  await app.pressButtons('Edit', 'Delete appointment', 'Delete');
+  await app.pressButtons('Edit appointment', 'Delete appointment', 'Delete');
 
   await expect(app.getText('No appointments — add one.')).toBeVisible();
 });

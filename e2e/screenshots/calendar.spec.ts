@@ -95,7 +95,7 @@ test('appointment editor', async ({ app, practice }) => {
   await app.saveScreenshot('drawer-long-name');
   await app.pressButtons(/^Last visit/);
   await app.saveScreenshot('drawer-last-visit');
-  await app.pressButtons('Done', 'Edit');
+  await app.pressButtons('Done', 'Edit appointment');
   await app.saveScreenshot('appointment-editor');
   await app.pressButtons(/^Patient:/);
   await app.saveScreenshot('appointment-patient-picker');

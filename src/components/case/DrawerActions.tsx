@@ -37,7 +37,7 @@ export function DrawerActions({
     <Row>
       {canEdit && (
         <Button
-          label={t('common.edit')}
+          label={t(canOpenChart ? 'common.edit' : 'appointments.editTitle')}
           variant="outline"
           fill={!canOpenChart}
           onPress={openEditor}

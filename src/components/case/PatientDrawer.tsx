@@ -93,8 +93,12 @@ export function PatientDrawer({ scheduledCase, isOnPatientPage, onClose }: Patie
         />
       )}
       {lastVisit && <RepeatBadgeButton visit={lastVisit} />}
-      <ConsiderationsCard scheduledCase={scheduledCase} />
-      <IntakeCard patient={patient} scheduledCase={scheduledCase} isOutlined />
+      {scheduledCase.status !== 'cancelled' && (
+        <>
+          <ConsiderationsCard scheduledCase={scheduledCase} />
+          <IntakeCard patient={patient} scheduledCase={scheduledCase} isOutlined />
+        </>
+      )}
       <FilesCard patientId={patient.id} isOutlined />
       <BillingCard scheduledCase={scheduledCase} isOutlined />
       <DetailCard title={t('cases.visit')} details={listVisitDetails(scheduledCase)} isOutlined />
